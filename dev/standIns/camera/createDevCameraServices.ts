@@ -1,0 +1,7 @@
+import type { CameraServices } from '@/platform/CameraServices';
+
+import type { DevContext } from '../../DevContext';
+
+export function createDevCameraServices(_context: DevContext): CameraServices {
+  return {};
+}

@@ -1,0 +1,113 @@
+import type { AssetRef } from '@/domain/asset';
+import type { AssetFilter } from '@/domain/assetFilter';
+import { buildOutline, findDayBucket, type AssetListOutline } from '@/domain/assetListOutline';
+import type { Day } from '@/domain/day';
+
+import { ASSET_COLUMNS, toAssetRef, type AssetRow } from './assetRow';
+import { buildAssetCondition } from './buildAssetCondition';
+import type { SqlExecutor } from './Database';
+import { sql, type SqlQuery } from './sql';
+
+export interface IndexRange {
+  startIndex: number;
+  count: number;
+}
+
+export async function getAssetListOutline(
+  executor: SqlExecutor,
+  filter: AssetFilter,
+): Promise<AssetListOutline> {
+  if (filter.order === 'largest') {
+    const row = await executor.getFirst<{ count: number }>(
+      sql`SELECT count(*) AS count FROM assets WHERE ${buildAssetCondition(filter)}`,
+    );
+    return { count: row?.count ?? 0, days: [] };
+  }
+  // One JSON value crosses the native boundary much faster than thousands of rows.
+  const row = await executor.getFirst<{ json: string }>(
+    sql`SELECT json_group_array(json_array(day, asset_count)) AS json FROM (${buildDayCountQuery(filter)})`,
+  );
+  return buildOutline(JSON.parse(row?.json ?? '[]') as [Day, number][]);
+}
+
+function buildDayCountQuery(filter: AssetFilter): SqlQuery {
+  const { fromDay = '', toDay = '9999-12-31', order: _order, ...otherCriteria } = filter;
+  if (Object.values(otherCriteria).every((criterion) => criterion === undefined)) {
+    return sql`SELECT day, asset_count FROM day_counts
+      WHERE day BETWEEN ${fromDay} AND ${toDay} AND asset_count > 0 ORDER BY day DESC`;
+  }
+  return sql`SELECT day, count(*) AS asset_count FROM assets
+    WHERE ${buildAssetCondition(filter)} GROUP BY day ORDER BY day DESC`;
+}
+
+export async function getAssetRange(
+  executor: SqlExecutor,
+  filter: AssetFilter,
+  outline: AssetListOutline,
+  range: IndexRange,
+): Promise<AssetRef[]> {
+  const rows = await executor.getAll<AssetRow>(
+    sql`SELECT ${ASSET_COLUMNS} ${buildRangeClauses(filter, outline, range)}`,
+  );
+  return rows.map(toAssetRef);
+}
+
+export async function getAssetIdRange(
+  executor: SqlExecutor,
+  filter: AssetFilter,
+  outline: AssetListOutline,
+  range: IndexRange,
+): Promise<string[]> {
+  const row = await executor.getFirst<{ json: string }>(
+    sql`SELECT json_group_array(id) AS json FROM (SELECT id ${buildRangeClauses(filter, outline, range)})`,
+  );
+  return JSON.parse(row?.json ?? '[]') as string[];
+}
+
+/** Seeks to the day that holds `startIndex`, so that `OFFSET` skips at most one day's assets. */
+function buildRangeClauses(
+  filter: AssetFilter,
+  outline: AssetListOutline,
+  { startIndex, count }: IndexRange,
+): SqlQuery {
+  const firstBucket = findDayBucket(outline, startIndex);
+  const lastBucket = findDayBucket(outline, startIndex + count - 1);
+  const boundedFilter =
+    firstBucket && lastBucket
+      ? { ...filter, toDay: firstBucket.day, fromDay: lastBucket.day }
+      : filter;
+  return sql`FROM assets WHERE ${buildAssetCondition(boundedFilter)} ORDER BY ${buildOrder(filter)}
+    LIMIT ${count} OFFSET ${startIndex - (firstBucket?.startIndex ?? 0)}`;
+}
+
+function buildOrder(filter: AssetFilter): SqlQuery {
+  return filter.order === 'largest'
+    ? sql`assets.file_size DESC, assets.row_id DESC`
+    : sql`assets.day DESC, assets.created_at DESC, assets.row_id DESC`;
+}
+
+/** The first `limit` assets of a list, for covers and short lists. */
+export async function getFirstAssets(
+  executor: SqlExecutor,
+  filter: AssetFilter,
+  limit: number,
+): Promise<AssetRef[]> {
+  return getAssetRange(executor, filter, buildOutline([]), { startIndex: 0, count: limit });
+}
+
+/** Null when the asset is not in the list. */
+export async function findAssetIndex(
+  executor: SqlExecutor,
+  filter: AssetFilter,
+  outline: AssetListOutline,
+  assetId: string,
+): Promise<number | null> {
+  const [asset] = await getFirstAssets(executor, { ids: [assetId] }, 1);
+  if (!asset) return null;
+  const range = outline.days.find(({ day }) => day === asset.day) ?? {
+    startIndex: 0,
+    count: filter.order === 'largest' ? outline.count : 0,
+  };
+  const offset = (await getAssetIdRange(executor, filter, outline, range)).indexOf(assetId);
+  return offset === -1 ? null : range.startIndex + offset;
+}

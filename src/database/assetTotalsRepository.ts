@@ -1,0 +1,42 @@
+import { sumTotals, type AssetKind, type AssetTotals } from '@/domain/asset';
+import type { AssetFilter } from '@/domain/assetFilter';
+import type { Month } from '@/domain/day';
+
+import { buildAssetCondition } from './buildAssetCondition';
+import type { SqlExecutor } from './Database';
+import { sql } from './sql';
+
+export interface MonthTotals extends AssetTotals {
+  month: Month;
+  kind: AssetKind;
+}
+
+/** One row per month and kind that has assets, newest month first. */
+export function getMonthTotals(executor: SqlExecutor): Promise<MonthTotals[]> {
+  return executor.getAll<MonthTotals>(sql`
+    SELECT month, kind, asset_count AS assetCount, byte_count AS byteCount,
+      unsized_count AS unsizedCount, reviewed_count AS reviewedCount
+    FROM month_totals WHERE asset_count > 0 ORDER BY month DESC`);
+}
+
+export async function getLibraryTotals(executor: SqlExecutor): Promise<AssetTotals> {
+  return sumTotals(
+    await executor.getAll<AssetTotals>(sql`
+      SELECT total(asset_count) AS assetCount, total(byte_count) AS byteCount,
+        total(unsized_count) AS unsizedCount, total(reviewed_count) AS reviewedCount
+      FROM month_totals`),
+  );
+}
+
+/** Visits every matching asset; for the whole library use `getLibraryTotals`. */
+export async function getAssetTotals(
+  executor: SqlExecutor,
+  filter: AssetFilter,
+): Promise<AssetTotals> {
+  return sumTotals(
+    await executor.getAll<AssetTotals>(sql`
+      SELECT count(*) AS assetCount, total(file_size) AS byteCount,
+        total(file_size IS NULL) AS unsizedCount, total(is_reviewed) AS reviewedCount
+      FROM assets WHERE ${buildAssetCondition(filter)}`),
+  );
+}

@@ -1,0 +1,5 @@
+import type { AnalysisServices } from '@/platform/AnalysisServices';
+
+export function createAnalysisServices(): AnalysisServices {
+  return {};
+}

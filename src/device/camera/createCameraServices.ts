@@ -1,0 +1,5 @@
+import type { CameraServices } from '@/platform/CameraServices';
+
+export function createCameraServices(): CameraServices {
+  return {};
+}

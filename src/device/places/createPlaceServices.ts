@@ -1,0 +1,5 @@
+import type { PlaceServices } from '@/platform/PlaceServices';
+
+export function createPlaceServices(): PlaceServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ViewerServices } from '@/platform/ViewerServices';
+
+export function createViewerServices(): ViewerServices {
+  return {};
+}

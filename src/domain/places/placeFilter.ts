@@ -1,0 +1,3 @@
+export interface PlaceFilter {
+  geoKeys: readonly string[];
+}

@@ -1,0 +1,3 @@
+export interface SearchFilter {
+  terms: readonly string[];
+}

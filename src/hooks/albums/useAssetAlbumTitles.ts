@@ -1,0 +1,3 @@
+export function useAssetAlbumTitles(_assetId: string): readonly string[] {
+  return [];
+}

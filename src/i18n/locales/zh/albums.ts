@@ -1,0 +1,3 @@
+import type { albums as english } from '../en/albums';
+
+export const albums: typeof english = {};

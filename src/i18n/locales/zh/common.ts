@@ -1,0 +1,28 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: '留光',
+  back: '返回',
+  cancel: '取消',
+  close: '关闭',
+  done: '完成',
+  notNow: '暂不',
+  retry: '重试',
+  undo: '撤销',
+  clear: '清除',
+  loading: '加载中',
+  openSettings: '打开设置',
+  today: '今天',
+  yesterday: '昨天',
+  itemCount: { one: '%{count} 项', other: '%{count} 项' },
+  photoCount: { one: '%{count} 张照片', other: '%{count} 张照片' },
+  videoCount: { one: '%{count} 个视频', other: '%{count} 个视频' },
+  sizeUnknown: '大小未知',
+  sizeStillCounting: '%{size}，仍在统计',
+  kind: { photo: '照片', video: '视频', live: '实况照片', screenshot: '截图' },
+  kinds: { photo: '照片', video: '视频', live: '实况照片', screenshot: '截图' },
+  tabs: { index: '照片', albums: '相册', cleanup: '清理', footprints: '足迹', discover: '发现' },
+  loadErrorTitle: '加载失败',
+  loadErrorMessage: '你的照片没有受到影响，请稍后重试。',
+  saveError: '更改未能保存，请重试。',
+};

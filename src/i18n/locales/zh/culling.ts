@@ -1,0 +1,3 @@
+import type { culling as english } from '../en/culling';
+
+export const culling: typeof english = {};

@@ -1,0 +1,3 @@
+import type { pending as english } from '../en/pending';
+
+export const pending: typeof english = {};

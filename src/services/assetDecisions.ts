@@ -1,0 +1,48 @@
+import {
+  addPendingItems,
+  removePendingItems,
+  setFavoriteFlags,
+  setReviewedFlags,
+} from '@/database/assetDecisionRepository';
+import type { PendingSource } from '@/domain/asset';
+
+import type { WorkflowContext } from './workflow';
+
+/** Returns the ids that became pending. Nothing is deleted here. */
+export async function queueAssets(
+  { database, changes }: WorkflowContext,
+  assetIds: readonly string[],
+  source: PendingSource,
+): Promise<string[]> {
+  const queuedIds = await addPendingItems(database, assetIds, source);
+  changes.publish('pending');
+  return queuedIds;
+}
+
+export async function restoreAssets(
+  { database, changes }: WorkflowContext,
+  assetIds: readonly string[],
+): Promise<void> {
+  await removePendingItems(database, assetIds);
+  changes.publish('pending');
+}
+
+export async function setAssetsReviewed(
+  { database, changes }: WorkflowContext,
+  assetIds: readonly string[],
+  isReviewed: boolean,
+): Promise<void> {
+  const changedCount = await setReviewedFlags(database, assetIds, isReviewed);
+  if (changedCount > 0) changes.publish('reviewed');
+}
+
+/** Writes to the system library first, so that a refusal leaves the index unchanged. */
+export async function setAssetsFavorite(
+  { services, database, changes }: WorkflowContext<'photoLibrary'>,
+  assetIds: readonly string[],
+  isFavorite: boolean,
+): Promise<void> {
+  await services.photoLibrary.setFavorite(assetIds, isFavorite);
+  await setFavoriteFlags(database, assetIds, isFavorite);
+  changes.publish('favorites');
+}

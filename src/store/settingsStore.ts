@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { Language } from '@/i18n/translator';
+
+export interface Settings {
+  theme: 'system' | 'light' | 'dark';
+  language: 'system' | Language;
+}
+
+/** Change a setting with `useSettingsStore.setState`. */
+export const useSettingsStore = create<Settings>()(
+  persist((): Settings => ({ theme: 'system', language: 'system' }), {
+    name: 'settings',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
