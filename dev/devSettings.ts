@@ -1,0 +1,31 @@
+import type { LibraryAccess } from '@/platform/PhotoLibrary';
+
+/** Operations that the stand-ins can be told to fail. */
+export const FAILURE_NAMES = [
+  'libraryCalls',
+  'deletion',
+  'analysis',
+  'geocoder',
+  'cameraPermission',
+  'save',
+] as const;
+export type FailureName = (typeof FAILURE_NAMES)[number];
+
+/** The state of the simulated phone. */
+export interface DevSettings {
+  access: LibraryAccess;
+  platform: 'ios' | 'android';
+  isOffline: boolean;
+  failures: FailureName[];
+  appVersion: string;
+  isControlHidden: boolean;
+}
+
+export const DEFAULT_DEV_SETTINGS: DevSettings = {
+  access: 'undetermined',
+  platform: 'ios',
+  isOffline: false,
+  failures: [],
+  appVersion: '1.0.0',
+  isControlHidden: false,
+};
