@@ -51,6 +51,7 @@ export const CREATE_ASSETS = `
   CREATE INDEX favorite_assets_by_day ON assets (day, created_at) WHERE is_accessible AND is_favorite;
   CREATE INDEX assets_by_size ON assets (file_size) WHERE is_accessible AND file_size IS NOT NULL;
   CREATE INDEX assets_by_geo_key ON assets (geo_key, day, created_at) WHERE is_accessible AND geo_key IS NOT NULL;
+  CREATE INDEX assets_without_details ON assets (created_at) WHERE is_accessible AND NOT has_details;
 
   -- Totals of accessible assets, kept by triggers so that no screen counts the whole library.
   -- A row stays behind with asset_count = 0 when its last asset goes.
@@ -70,4 +71,9 @@ export const CREATE_ASSETS = `
   CREATE TRIGGER totals_after_asset_update
     AFTER UPDATE OF day, media_type, is_screenshot, file_size, is_accessible, is_reviewed ON assets
     BEGIN ${SUBTRACT_FROM_TOTALS} ${ADD_TO_TOTALS} END;
+
+  -- Android reuses row ids, for example after a restore: the id may now name another photo.
+  CREATE TRIGGER drop_pending_after_asset_replaced
+    AFTER UPDATE OF created_at ON assets WHEN NEW.created_at <> OLD.created_at
+    BEGIN DELETE FROM pending_items WHERE asset_id = NEW.id; END;
 `;

@@ -1,0 +1,42 @@
+import { getGeoKey, toValidCoordinates } from '@/domain/places/geoKey';
+import type { AssetDetails } from '@/platform/PhotoLibrary';
+
+import type { SqlExecutor } from '../Database';
+import { sql } from '../sql';
+
+const LACKS_DETAILS = sql`is_accessible AND NOT has_details`;
+
+export async function countAssetsWithoutDetails(executor: SqlExecutor): Promise<number> {
+  const row = await executor.getFirst<{ count: number }>(
+    sql`SELECT count(*) AS count FROM assets WHERE ${LACKS_DETAILS}`,
+  );
+  return row?.count ?? 0;
+}
+
+/** Newest first. */
+export async function getIdsWithoutDetails(
+  executor: SqlExecutor,
+  limit: number,
+): Promise<string[]> {
+  const row = await executor.getFirst<{ json: string }>(sql`
+    SELECT json_group_array(id) AS json
+    FROM (SELECT id FROM assets WHERE ${LACKS_DETAILS} ORDER BY created_at DESC LIMIT ${limit})`);
+  return JSON.parse(row?.json ?? '[]') as string[];
+}
+
+function toDetailsRow({ id, fileSize, lat, lon }: AssetDetails): unknown[] {
+  const knownSize = fileSize !== null && fileSize > 0 ? fileSize : null;
+  const coordinates = toValidCoordinates(lat, lon);
+  return coordinates ? [id, knownSize, lat, lon, getGeoKey(coordinates)] : [id, knownSize];
+}
+
+/** Stores a size of 0 as unknown and invalid coordinates as no location. Returns the row count. */
+export function setAssetDetails(
+  executor: SqlExecutor,
+  details: readonly AssetDetails[],
+): Promise<number> {
+  return executor.run(sql`
+    UPDATE assets SET has_details = 1,
+      file_size = value ->> 1, lat = value ->> 2, lon = value ->> 3, geo_key = value ->> 4
+    FROM json_each(${JSON.stringify(details.map(toDetailsRow))}) WHERE assets.id = value ->> 0`);
+}

@@ -1,0 +1,24 @@
+import { createWorkflowContext } from '@/services/createWorkflowContext';
+import { createLibrarySync, type LibrarySync } from '@/services/sync/librarySync';
+import type { WorkflowContext } from '@/services/workflow';
+
+import { createTestServices, type TestServices } from './createTestServices';
+import type { FakeLibraryOptions } from './fakes/FakePhotoLibrary';
+
+export interface SyncedContext extends WorkflowContext {
+  services: TestServices;
+  /** Not started: call `requestSync` after changing `services.photoLibrary`. */
+  librarySync: LibrarySync;
+}
+
+/** A workflow context over fakes and real SQLite, with the library already indexed. */
+export async function openSyncedContext(
+  libraryOptions: FakeLibraryOptions = {},
+): Promise<SyncedContext> {
+  const context = await createWorkflowContext(createTestServices(libraryOptions));
+  const librarySync = createLibrarySync(context);
+  await librarySync.requestSync();
+  const { error } = librarySync.status.getState();
+  if (error) throw error;
+  return { ...context, librarySync };
+}
