@@ -1,1 +1,5 @@
-export interface AnalysisServices {}
+import type { Analyzer } from './Analyzer';
+
+export interface AnalysisServices {
+  analyzer: Analyzer;
+}

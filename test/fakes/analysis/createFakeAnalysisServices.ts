@@ -1,9 +1,11 @@
-import type { AnalysisServices } from '@/platform/AnalysisServices';
-
 import type { FakePhotoLibrary } from '../FakePhotoLibrary';
 
-export type FakeAnalysisServices = AnalysisServices;
+import { FakeAnalyzer } from './FakeAnalyzer';
+
+export interface FakeAnalysisServices {
+  analyzer: FakeAnalyzer;
+}
 
 export function createFakeAnalysisServices(_photoLibrary: FakePhotoLibrary): FakeAnalysisServices {
-  return {};
+  return { analyzer: new FakeAnalyzer() };
 }

@@ -1,0 +1,6 @@
+import { clamp } from 'es-toolkit';
+
+/** Maps `value` linearly so that `zeroAt` gives 0 and `oneAt` gives 1, clamped to that range. */
+export function scaleToUnit(value: number, zeroAt: number, oneAt: number): number {
+  return clamp((value - zeroAt) / (oneAt - zeroAt), 0, 1);
+}
