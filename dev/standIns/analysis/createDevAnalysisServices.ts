@@ -1,7 +1,30 @@
+import { THUMBNAIL_SIZE, type LuminanceImage } from '@/domain/analysis/luminanceImage';
+import type { Observations } from '@/domain/analysis/observations';
 import type { AnalysisServices } from '@/platform/AnalysisServices';
+import { buildFace, buildObservations } from '@test/fakes/analysis/FakeAnalyzer';
 
-import type { DevContext } from '../../DevContext';
+import type { HeadlessDevContext } from '../../DevContext';
 
-export function createDevAnalysisServices(_context: DevContext): AnalysisServices {
-  return {};
+import { toLuminanceImage } from './toLuminanceImage';
+
+/** Real pixels, with the labels, text and faces of `library.json`. */
+export function createDevAnalysisServices(context: HeadlessDevContext): AnalysisServices {
+  async function readThumbnail(assetId: string): Promise<LuminanceImage> {
+    if (context.settings.getState().failures.includes('analysis')) {
+      throw new Error(`Simulated analysis failure for asset ${assetId}`);
+    }
+    return toLuminanceImage(await context.readPixels(assetId, THUMBNAIL_SIZE));
+  }
+
+  async function analyze(assetId: string): Promise<Observations> {
+    const { labels, textBlocks, faces, salientBox } = context.getCannedRecognition(assetId);
+    return buildObservations(await readThumbnail(assetId), {
+      labels,
+      textBlocks,
+      faces: faces.map(({ eyesClosed, box }) => buildFace(eyesClosed, box)),
+      salientBox: salientBox ?? undefined,
+    });
+  }
+
+  return { analyzer: { readThumbnail, analyze } };
 }

@@ -1,5 +1,7 @@
 import type { AnalysisServices } from '@/platform/AnalysisServices';
 
+import { deviceAnalyzer } from './deviceAnalyzer';
+
 export function createAnalysisServices(): AnalysisServices {
-  return {};
+  return { analyzer: deviceAnalyzer };
 }

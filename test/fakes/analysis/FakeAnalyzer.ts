@@ -36,17 +36,20 @@ function layOutText(text: string): TextBlock[] {
   }));
 }
 
+export function buildFace(eyesClosed: boolean, box: Rect = FACE_BOX): Face {
+  return { box, eyeOpenProbability: eyesClosed ? 0.05 : 0.95 };
+}
+
 export function buildObservations(
   thumbnail: LuminanceImage,
   canned: CannedRecognition,
 ): Observations {
   const { labels = [], text, eyesClosed } = canned;
-  const face = { box: FACE_BOX, eyeOpenProbability: eyesClosed ? 0.05 : 0.95 };
   return {
     thumbnail,
     labels: labels.map((identifier, index) => ({ identifier, confidence: 0.95 - index / 100 })),
     textBlocks: canned.textBlocks ?? (text ? layOutText(text) : []),
-    faces: canned.faces ?? (eyesClosed === undefined ? [] : [face]),
+    faces: canned.faces ?? (eyesClosed === undefined ? [] : [buildFace(eyesClosed)]),
     salientBox: canned.salientBox ?? null,
     aestheticsScore: canned.aestheticsScore ?? null,
   };
