@@ -1,0 +1,33 @@
+import type { AssetRef } from '../asset';
+
+/** The part of a list around one asset, the anchor. */
+export interface AssetWindow {
+  /** In list order. Holds the anchor even after it stops matching the list's filter. */
+  assets: readonly AssetRef[];
+  isAnchorListed: boolean;
+}
+
+export interface ViewerPosition {
+  assets: readonly AssetRef[];
+  /** Null when nothing is left to show. */
+  openAssetId: string | null;
+}
+
+/** `window` is anchored at the open asset, and is null when that has left the library. */
+export function applyAssetWindow(
+  position: ViewerPosition,
+  window: AssetWindow | null,
+): ViewerPosition {
+  if (!window) return removeOpenAsset(position);
+  const isListEmpty = !window.isAnchorListed && window.assets.length === 1;
+  return { assets: window.assets, openAssetId: isListEmpty ? null : position.openAssetId };
+}
+
+function removeOpenAsset({ assets, openAssetId }: ViewerPosition): ViewerPosition {
+  const index = assets.findIndex(({ id }) => id === openAssetId);
+  const successor = assets[index + 1] ?? assets[index - 1];
+  return {
+    assets: assets.filter(({ id }) => id !== openAssetId),
+    openAssetId: successor?.id ?? null,
+  };
+}
