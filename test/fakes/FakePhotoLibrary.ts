@@ -43,6 +43,8 @@ export class FakePhotoLibrary implements PhotoLibrary {
   private readonly assetsById = new Map<string, FakeAsset>();
   private sortedAssets: FakeAsset[] | null = null;
   private readonly changeLog: string[] = [];
+  /** Makes the tokens of another instance invalid, as an expired history does. */
+  private readonly historyId = Math.random().toString(36);
   private readonly listeners = new Set<() => void>();
 
   constructor({
@@ -124,16 +126,17 @@ export class FakePhotoLibrary implements PhotoLibrary {
   }
 
   async getChangeToken(): Promise<string> {
-    return String(this.changeLog.length);
+    return `${this.historyId}:${this.changeLog.length}`;
   }
 
   async getChanges(token: string): Promise<LibraryChanges | null> {
-    if (this.access !== 'all' || !(Number(token) <= this.changeLog.length)) return null;
-    const ids = [...new Set(this.changeLog.slice(Number(token)))];
+    const [historyId, logIndex] = token.split(':');
+    if (this.access !== 'all' || historyId !== this.historyId) return null;
+    const ids = [...new Set(this.changeLog.slice(Number(logIndex)))];
     return {
       changedIds: ids.filter((id) => this.assetsById.has(id)),
       deletedIds: this.platform === 'ios' ? ids.filter((id) => !this.assetsById.has(id)) : null,
-      nextToken: String(this.changeLog.length),
+      nextToken: await this.getChangeToken(),
     };
   }
 

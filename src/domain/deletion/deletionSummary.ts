@@ -1,0 +1,29 @@
+export interface PendingAsset {
+  id: string;
+  /** Bytes, or null while the size is unknown. */
+  fileSize: number | null;
+  isFavorite: boolean;
+}
+
+/** What the confirmation shows, together with exactly the ids that it stands for. */
+export interface DeletionSummary {
+  assetIds: string[];
+  byteCount: number;
+  unsizedCount: number;
+  favoriteCount: number;
+}
+
+/** Everything deleted through the app. `byteCount` leaves out files of unknown size. */
+export interface FreedSpace {
+  assetCount: number;
+  byteCount: number;
+}
+
+export function summarizeDeletion(assets: readonly PendingAsset[]): DeletionSummary {
+  return {
+    assetIds: assets.map(({ id }) => id),
+    byteCount: assets.reduce((sum, { fileSize }) => sum + (fileSize ?? 0), 0),
+    unsizedCount: assets.filter(({ fileSize }) => fileSize === null).length,
+    favoriteCount: assets.filter(({ isFavorite }) => isFavorite).length,
+  };
+}
