@@ -1,7 +1,5 @@
-import { useEffect, useImperativeHandle, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { createElement, useEffect, useImperativeHandle, useState, type ReactNode } from 'react';
 
-import { SelectableTextLayer } from '@/components/viewer/SelectableTextLayer';
 import type {
   LivePhotoPlayerProps,
   VideoSurfaceProps,
@@ -12,17 +10,21 @@ import type { FakePhotoLibrary } from '../FakePhotoLibrary';
 
 export type FakeViewerServices = ViewerServices;
 
-/** The players are empty views. A test reads their props and fires `end` or `error` on them. */
+/**
+ * Empty host views: a test reads their props and fires `end` or `error` on them. They are built
+ * without react-native because tests in plain Node also load these services.
+ */
 export function createFakeViewerServices(_photoLibrary: FakePhotoLibrary): FakeViewerServices {
   return {
-    TextSelectionLayer: SelectableTextLayer,
+    TextSelectionLayer: (props) =>
+      createElement('View', { testID: 'text-selection-layer', ...props }),
     LivePhotoPlayer: FakeLivePhotoPlayer,
     VideoSurface: FakeVideoSurface,
   };
 }
 
 function FakeLivePhotoPlayer(props: LivePhotoPlayerProps): ReactNode {
-  return <View testID="live-photo-player" {...props} />;
+  return createElement('View', { testID: 'live-photo-player', ...props });
 }
 
 function FakeVideoSurface({ ref, onPlayingChange, ...props }: VideoSurfaceProps): ReactNode {
@@ -34,5 +36,5 @@ function FakeVideoSurface({ ref, onPlayingChange, ...props }: VideoSurfaceProps)
     seekTo: setSeconds,
   }));
   useEffect(() => onPlayingChange?.(isPlaying), [isPlaying, onPlayingChange]);
-  return <View testID="video-surface" {...{ ...props, isPlaying, seconds }} />;
+  return createElement('View', { testID: 'video-surface', isPlaying, seconds, ...props });
 }
