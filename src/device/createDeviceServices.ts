@@ -1,0 +1,30 @@
+import Constants from 'expo-constants';
+import { Linking } from 'react-native';
+
+import type { Services } from '@/platform/Services';
+
+import { createAnalysisServices } from './analysis/createAnalysisServices';
+import { createCameraServices } from './camera/createCameraServices';
+import { createPhotoLibrary } from './library/createPhotoLibrary';
+import { openDeviceDatabase } from './openDeviceDatabase';
+import { createPlaceServices } from './places/createPlaceServices';
+import { createViewerServices } from './viewer/createViewerServices';
+
+export function createDeviceServices(): Services {
+  return {
+    ...createAnalysisServices(),
+    ...createCameraServices(),
+    ...createPlaceServices(),
+    ...createViewerServices(),
+    appVersion: getAppVersion(),
+    photoLibrary: createPhotoLibrary(),
+    openDatabase: openDeviceDatabase,
+    openSystemSettings: () => Linking.openSettings(),
+  };
+}
+
+function getAppVersion(): string {
+  const version = Constants.expoConfig?.version;
+  if (!version) throw new Error('The embedded app config has no version');
+  return version;
+}
