@@ -1,7 +1,28 @@
 import type { PlaceFilter } from '@/domain/places/placeFilter';
 
-import { sql, sqlList, type SqlQuery } from '../sql';
+import { sql, type SqlQuery } from '../sql';
+
+/** Far below the 0.01° step between keys; absorbs differences in parsing decimals. */
+const TOLERANCE_DEGREES = 0.001;
 
 export function buildPlaceCondition(place: PlaceFilter): SqlQuery {
-  return sql`assets.geo_key IN ${sqlList(place.geoKeys)}`;
+  return sql`assets.geo_key IN (${buildGeoKeyQuery(place)})`;
+}
+
+function buildGeoKeyQuery(place: PlaceFilter): SqlQuery {
+  switch (place.kind) {
+    case 'country':
+      return sql`SELECT geo_key FROM place_cache WHERE country_code = ${place.countryCode}`;
+    case 'city':
+      return sql`SELECT geo_key FROM place_cache
+        WHERE country_code = ${place.countryCode} AND city = ${place.city}`;
+    case 'unknown':
+      return sql`SELECT geo_key FROM geo_totals
+        WHERE geo_key NOT IN (SELECT geo_key FROM place_cache)`;
+    case 'area':
+      return sql`SELECT geo_key FROM json_each(${JSON.stringify(place.rectangles)})
+        CROSS JOIN geo_totals
+        WHERE key_lon BETWEEN (value ->> 0) - ${TOLERANCE_DEGREES} AND (value ->> 2) + ${TOLERANCE_DEGREES}
+          AND key_lat BETWEEN (value ->> 1) - ${TOLERANCE_DEGREES} AND (value ->> 3) + ${TOLERANCE_DEGREES}`;
+  }
 }

@@ -14,6 +14,11 @@ export function getGeoKey({ lat, lon }: Coordinates): string {
   return `${formatDegrees(lat)},${formatDegrees(lon)}`;
 }
 
+export function parseGeoKey(geoKey: string): Coordinates {
+  const [lat, lon] = geoKey.split(',');
+  return { lat: Number(lat), lon: Number(lon) };
+}
+
 function formatDegrees(degrees: number): string {
   const text = degrees.toFixed(2);
   return text === '-0.00' ? '0.00' : text;

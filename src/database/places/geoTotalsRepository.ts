@@ -1,0 +1,78 @@
+import type { AssetRef } from '@/domain/asset';
+import type { DayRange } from '@/domain/day';
+import type { GeoTotal, Place, PlaceCounts, PlaceSummary } from '@/domain/places/place';
+import type { PlaceFilter } from '@/domain/places/placeFilter';
+
+import { ASSET_COLUMNS, toAssetRef, type AssetRow } from '../assetRow';
+import { buildAssetCondition } from '../buildAssetCondition';
+import type { SqlExecutor } from '../Database';
+import { sql } from '../sql';
+
+export type PlaceLevel = 'country' | 'city';
+
+const COVER_CANDIDATE_COUNT = 50;
+
+/** One entry per `geoKey`, of the whole library or of the days in `range`. */
+export async function getGeoTotals(executor: SqlExecutor, range?: DayRange): Promise<GeoTotal[]> {
+  const counts = range
+    ? sql`SELECT geo_key, sum(asset_count) AS count FROM geo_day_totals
+        WHERE day BETWEEN ${range.fromDay} AND ${range.toDay} GROUP BY geo_key`
+    : sql`SELECT geo_key, asset_count AS count FROM geo_totals`;
+  // One JSON value crosses the native boundary much faster than thousands of rows.
+  const row = await executor.getFirst<{ json: string }>(
+    sql`SELECT json_group_array(json_object('geoKey', geo_key, 'count', count,
+        'lat', round(lat_sum / asset_count, 5), 'lon', round(lon_sum / asset_count, 5))) AS json
+      FROM (${counts}) JOIN geo_totals USING (geo_key)`,
+  );
+  return JSON.parse(row?.json ?? '[]') as GeoTotal[];
+}
+
+/** Largest first, with the assets of unknown places as one last entry. */
+export async function getPlaceSummaries(
+  executor: SqlExecutor,
+  level: PlaceLevel,
+): Promise<PlaceSummary[]> {
+  type Row = Omit<PlaceSummary, 'place' | 'filter'> & (Place | Record<keyof Place, null>);
+  // With max(), SQLite takes the bare columns from the group's largest row.
+  const rows = await executor.getAll<Row>(
+    sql`SELECT city, country, country_code AS countryCode, geo_key AS coverGeoKey, max(asset_count),
+        sum(asset_count) AS count, count(DISTINCT city) AS cityCount
+      FROM geo_totals LEFT JOIN place_cache USING (geo_key)
+      GROUP BY ${level === 'city' ? sql`country_code, city` : sql`country_code`}
+      ORDER BY country_code IS NULL, count DESC, country, city`,
+  );
+  return rows.map(({ city, country, countryCode, count, cityCount, coverGeoKey }) => {
+    const place = countryCode === null ? null : { city, country, countryCode };
+    return { place, filter: toPlaceFilter(place, level), count, cityCount, coverGeoKey };
+  });
+}
+
+function toPlaceFilter(place: Place | null, level: PlaceLevel): PlaceFilter {
+  if (!place) return { kind: 'unknown' };
+  const { countryCode, city } = place;
+  return level === 'city' ? { kind: 'city', countryCode, city } : { kind: 'country', countryCode };
+}
+
+export async function getPlaceCounts(executor: SqlExecutor): Promise<PlaceCounts> {
+  const counts = await executor.getFirst<PlaceCounts>(
+    sql`SELECT count(DISTINCT country_code) AS countryCount, count(*) AS cityCount
+      FROM (SELECT DISTINCT country_code, city FROM place_cache JOIN geo_totals USING (geo_key))`,
+  );
+  return counts ?? { countryCount: 0, cityCount: 0 };
+}
+
+/** Of the newest assets at `geoKey`: not pending if possible, then a favourite, then a photo. */
+export async function getCoverAsset(
+  executor: SqlExecutor,
+  geoKey: string,
+  range?: DayRange,
+): Promise<AssetRef | null> {
+  const row = await executor.getFirst<AssetRow>(
+    sql`SELECT * FROM (
+        SELECT ${ASSET_COLUMNS} FROM assets
+        WHERE assets.geo_key = ${geoKey} AND ${buildAssetCondition({ ...range })}
+        ORDER BY assets.day DESC, assets.created_at DESC LIMIT ${COVER_CANDIDATE_COUNT})
+      ORDER BY isPending, isFavorite DESC, kind IN ('screenshot', 'video'), createdAt DESC LIMIT 1`,
+  );
+  return row && toAssetRef(row);
+}

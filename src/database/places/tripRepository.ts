@@ -1,0 +1,64 @@
+import type { Day, DayRange } from '@/domain/day';
+import type { GeoTotal } from '@/domain/places/place';
+import { findTrips, summarizeTrip, type DayLocation, type Trip } from '@/domain/places/trips';
+
+import type { SqlExecutor } from '../Database';
+import { sql } from '../sql';
+
+export interface CountedTrip extends Trip {
+  /** Every asset of the trip's days, located or not. */
+  assetCount: number;
+}
+
+export interface TripDetails extends CountedTrip {
+  /** Where each day was spent. */
+  stops: GeoTotal[];
+}
+
+const ALL_DAYS: DayRange = { fromDay: '0000-01-01', toDay: '9999-12-31' };
+
+/** Newest first. */
+export async function getTrips(executor: SqlExecutor): Promise<CountedTrip[]> {
+  const trips = findTrips(await getDayLocations(executor, ALL_DAYS));
+  const assetCounts = await countAssetsByRange(executor, trips);
+  return trips.map((trip, index) => ({ ...trip, assetCount: assetCounts[index] ?? 0 }));
+}
+
+/** Null when no located asset is left in `range`. */
+export async function getTripDetails(
+  executor: SqlExecutor,
+  range: DayRange,
+): Promise<TripDetails | null> {
+  const stops = await getDayLocations(executor, range);
+  const trip = summarizeTrip(stops);
+  const [assetCount = 0] = await countAssetsByRange(executor, [range]);
+  return trip && { ...trip, assetCount, stops };
+}
+
+async function getDayLocations(executor: SqlExecutor, range: DayRange): Promise<DayLocation[]> {
+  // With max(), SQLite takes geo_key from the day's largest row.
+  const row = await executor.getFirst<{ json: string }>(
+    sql`SELECT json_group_array(json_object(
+        'day', day, 'geoKey', geo_key, 'count', count, 'lat', key_lat, 'lon', key_lon,
+        'place', json(iif(city IS NULL, NULL,
+          json_object('city', city, 'country', country, 'countryCode', country_code)))
+      ) ORDER BY day) AS json
+      FROM (SELECT day, geo_key, max(asset_count) AS count FROM geo_day_totals
+        WHERE day BETWEEN ${range.fromDay} AND ${range.toDay} GROUP BY day)
+      JOIN geo_totals USING (geo_key) LEFT JOIN place_cache USING (geo_key)`,
+  );
+  return JSON.parse(row?.json ?? '[]') as DayLocation[];
+}
+
+async function countAssetsByRange(
+  executor: SqlExecutor,
+  ranges: readonly DayRange[],
+): Promise<number[]> {
+  const dayPairs = ranges.map(({ fromDay, toDay }): Day[] => [fromDay, toDay]);
+  const rows = await executor.getAll<{ count: number }>(
+    sql`SELECT (SELECT total(asset_count) FROM day_counts
+        WHERE day BETWEEN value ->> 0 AND value ->> 1) AS count
+      FROM json_each(${JSON.stringify(dayPairs)}) ORDER BY key`,
+  );
+  return rows.map(({ count }) => count);
+}

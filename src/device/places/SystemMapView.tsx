@@ -1,0 +1,91 @@
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { Marker, type MapMarker } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { MapCamera } from '@/domain/places/mapCamera';
+import type { MapPin } from '@/domain/places/pinIndex';
+import type { MapViewProps } from '@/platform/PlaceServices';
+
+import { toCamera, toRegion } from './mapRegion';
+
+const MOVE_DURATION_MS = 300;
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+/** Apple Maps on iOS and Google Maps on Android. */
+export function SystemMapView(props: MapViewProps): ReactNode {
+  const { frame, colorScheme, targetCamera, onCameraChange, pins, isMovable } = props;
+  const mapRef = useRef<MapView>(null);
+  const isReadyRef = useRef(false);
+  const isMotionReduced = useReducedMotion();
+
+  function moveCamera(camera: MapCamera, duration: number): void {
+    if (!isReadyRef.current) return;
+    mapRef.current?.animateToRegion(toRegion(camera, frame), duration);
+    // Apple Maps suppresses region events during an animation.
+    onCameraChange(camera);
+  }
+
+  const animateCamera = useEffectEvent((camera: MapCamera) =>
+    moveCamera(camera, isMotionReduced ? 0 : MOVE_DURATION_MS),
+  );
+  useEffect(() => animateCamera(targetCamera), [targetCamera]);
+
+  return (
+    <MapView
+      // Google Maps reads userInterfaceStyle only when the view is created.
+      key={colorScheme}
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      userInterfaceStyle={colorScheme}
+      initialRegion={toRegion(targetCamera, frame)}
+      // Keeps the provider's logo and legal link clear of the sheet.
+      mapPadding={{ top: frame.topInset, bottom: frame.bottomInset, left: 0, right: 0 }}
+      onMapReady={() => {
+        // initialRegion may have been applied before mapPadding.
+        isReadyRef.current = true;
+        moveCamera(targetCamera, 0);
+      }}
+      onRegionChangeComplete={(region) => onCameraChange(toCamera(region, frame))}
+      scrollEnabled={isMovable}
+      zoomEnabled={isMovable}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      showsMyLocationButton={false}
+      showsPointsOfInterests={false}
+    >
+      {pins.map((pin) => (
+        <PinMarker key={`${pin.coverGeoKey} ${pin.count}`} {...props} pin={pin} />
+      ))}
+    </MapView>
+  );
+}
+
+function PinMarker({
+  pin,
+  renderPin,
+  getPinLabel,
+  onPinPress,
+}: MapViewProps & { pin: MapPin }): ReactNode {
+  const markerRef = useRef<MapMarker>(null);
+
+  // Google Maps draws a bitmap of the view; Apple Maps shows the view itself.
+  function redrawMarker(): void {
+    if (Platform.OS === 'android') markerRef.current?.redraw();
+  }
+
+  return (
+    <Marker
+      ref={markerRef}
+      coordinate={{ latitude: pin.lat, longitude: pin.lon }}
+      anchor={CENTER_ANCHOR}
+      accessibilityRole="button"
+      accessibilityLabel={getPinLabel(pin)}
+      onPress={() => onPinPress(pin)}
+    >
+      {renderPin(pin, redrawMarker)}
+    </Marker>
+  );
+}

@@ -1,0 +1,75 @@
+import { groupBy, maxBy, meanBy } from 'es-toolkit';
+
+import { getMonth, type Day, type Month } from '../day';
+import type { Coordinates } from './geoKey';
+
+type DatedPoint = Coordinates & { day: Day };
+
+/** The days of one month that were spent in one grid cell. */
+interface Stay extends Coordinates {
+  monthIndex: number;
+  cellKey: string;
+  dayCount: number;
+}
+
+const CELL_SIZE_DEGREES = 0.5;
+const WINDOW_MONTH_COUNT = 12;
+/** A long holiday touches two calendar months, so a home needs more. */
+const MIN_HOME_MONTH_COUNT = 3;
+
+/**
+ * Where the user lived in each month: the place photographed in the most months of the year before,
+ * and that of the year after. Around a move both homes are usual, so neither becomes a trip.
+ * A month with too little evidence on both sides takes the most frequent place of all `days`.
+ */
+export function findUsualPlaces(days: readonly DatedPoint[]): Map<Month, Coordinates[]> {
+  const daysByMonth = Object.entries(groupBy(days, ({ day }) => getMonth(day)));
+  const stays = daysByMonth.flatMap(([month, monthDays]) => getStays(month, monthDays));
+  const overallHome = findHome(stays, 1);
+
+  return new Map(
+    daysByMonth.map(([month]) => {
+      const index = getMonthIndex(month);
+      const homes = [index - WINDOW_MONTH_COUNT + 1, index].flatMap((firstIndex) => {
+        const windowStays = stays.filter(
+          ({ monthIndex }) =>
+            monthIndex >= firstIndex && monthIndex < firstIndex + WINDOW_MONTH_COUNT,
+        );
+        return findHome(windowStays, MIN_HOME_MONTH_COUNT) ?? [];
+      });
+      return [month, homes.length === 0 && overallHome ? [overallHome] : homes];
+    }),
+  );
+}
+
+function getStays(month: Month, days: readonly DatedPoint[]): Stay[] {
+  const daysByCell = groupBy(
+    days,
+    ({ lat, lon }) =>
+      `${Math.floor(lat / CELL_SIZE_DEGREES)},${Math.floor(lon / CELL_SIZE_DEGREES)}`,
+  );
+  return Object.entries(daysByCell).map(([cellKey, cellDays]) => ({
+    monthIndex: getMonthIndex(month),
+    cellKey,
+    dayCount: cellDays.length,
+    lat: meanBy(cellDays, ({ lat }) => lat),
+    lon: meanBy(cellDays, ({ lon }) => lon),
+  }));
+}
+
+/** The longest stay in the cell with the most months; the number of days breaks a tie. */
+function findHome(stays: readonly Stay[], minMonthCount: number): Stay | undefined {
+  const [homeStays = []] = Object.values(groupBy(stays, ({ cellKey }) => cellKey)).sort(
+    (first, second) => second.length - first.length || countDays(second) - countDays(first),
+  );
+  if (homeStays.length < minMonthCount) return undefined;
+  return maxBy(homeStays, ({ dayCount }) => dayCount);
+}
+
+function countDays(stays: readonly Stay[]): number {
+  return stays.reduce((sum, { dayCount }) => sum + dayCount, 0);
+}
+
+function getMonthIndex(month: Month): number {
+  return Number(month.slice(0, 4)) * 12 + Number(month.slice(5));
+}
