@@ -43,3 +43,10 @@ export interface DevContext extends HeadlessDevContext {
   /** Resolves with the `answer` of the pressed button. */
   showSystemDialog<Answer extends string>(dialog: SystemDialog<Answer>): Promise<Answer>;
 }
+
+declare global {
+  interface Window {
+    /** Lets browser tests and the console act as the phone. */
+    devContext: DevContext;
+  }
+}

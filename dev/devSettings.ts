@@ -29,3 +29,6 @@ export const DEFAULT_DEV_SETTINGS: DevSettings = {
   appVersion: '1.0.0',
   isControlHidden: false,
 };
+
+/** The localStorage key under which zustand persists the settings. */
+export const DEV_SETTINGS_KEY = 'dev.settings';

@@ -1,0 +1,25 @@
+import type { FakeAlbum, FakeAsset } from '@test/fakes/FakePhotoLibrary';
+
+import type { CannedRecognition } from '../DevContext';
+
+/** One file of a library directory. `asset.id` is its path relative to the directory. */
+export interface LibraryEntry {
+  asset: FakeAsset;
+  recognition: CannedRecognition;
+  /** Absolute paths. A video without a poster has no `imagePath`; a still has no `videoPath`. */
+  imagePath: string | null;
+  videoPath: string | null;
+}
+
+export interface LibraryContents {
+  entries: LibraryEntry[];
+  albums: FakeAlbum[];
+}
+
+/** What the media server tells the browser. */
+export interface LibraryManifest extends LibraryContents {
+  /** Changes whenever any other field does. */
+  libraryId: string;
+  /** Options for repeating `entries` under generated metadata, or null to use them as they are. */
+  generation: { assetCount: number; endTime: number } | null;
+}

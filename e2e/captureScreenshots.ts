@@ -1,0 +1,101 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { parseArgs } from 'node:util';
+
+import type { Browser } from 'playwright-core';
+import { z } from 'zod';
+
+import { createTranslator } from '@/i18n/translator';
+
+import { runCommand } from '../dev/runCommand';
+import { launchBrowser, openApp, waitForImages, type AppOptions } from './browser';
+import type { Scene } from './Scene';
+import { withDevServer } from './withDevServer';
+
+const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
+
+type Variant = Required<Pick<AppOptions, 'colorScheme' | 'locale' | 'width'>>;
+
+const optionsSchema = z.object({
+  scheme: z.array(z.enum(['light', 'dark'])).default(['light', 'dark']),
+  locale: z.array(z.enum(['en', 'zh'])).default(['en', 'zh']),
+  width: z.array(z.coerce.number().int().positive()).default([320, 430]),
+  port: z.coerce.number().int().optional(),
+  output: z.string().default(path.join(__dirname, '../screenshots')),
+});
+
+/** Names are prefixed with their file's, as in `viewer-info`. */
+async function loadScenes(): Promise<Scene[]> {
+  const allScenes: Scene[] = [];
+  for (const file of readdirSync(SCENE_DIRECTORY).filter((name) => name.endsWith('.ts'))) {
+    const { scenes }: { scenes: Scene[] } = await import(
+      pathToFileURL(path.join(SCENE_DIRECTORY, file)).href
+    );
+    const prefix = path.basename(file, '.ts');
+    allScenes.push(...scenes.map((scene) => ({ ...scene, name: `${prefix}-${scene.name}` })));
+  }
+  return allScenes;
+}
+
+/** A scene that fails is still captured, as it stands, and sets the exit code. */
+async function captureScene(
+  browser: Browser,
+  scene: Scene,
+  options: Variant & { origin: string },
+  outputDirectory: string,
+): Promise<void> {
+  const { colorScheme, locale, width } = options;
+  const outputPath = path.join(
+    outputDirectory,
+    `${scene.name}.${colorScheme}.${locale}.${width}.png`,
+  );
+  const { page, warnings, close } = await openApp(browser, { ...scene, ...options });
+  try {
+    await scene.prepare(page, createTranslator(locale));
+    await waitForImages(page);
+  } catch (error) {
+    console.error(`Scene ${scene.name} failed: ${error}`);
+    process.exitCode = 1;
+  }
+  await page.screenshot({ path: outputPath });
+  console.log([outputPath, ...new Set(warnings)].join('\n  warning: '));
+  await close();
+}
+
+runCommand(async () => {
+  const { values, positionals: filters } = parseArgs({
+    options: {
+      scheme: { type: 'string', multiple: true },
+      locale: { type: 'string', multiple: true },
+      width: { type: 'string', multiple: true },
+      port: { type: 'string' },
+      output: { type: 'string' },
+    },
+    allowPositionals: true,
+  });
+  const options = optionsSchema.parse(values);
+  const variants = options.scheme.flatMap((colorScheme) =>
+    options.locale.flatMap((locale) =>
+      options.width.map((width) => ({ colorScheme, locale, width })),
+    ),
+  );
+  const scenes = (await loadScenes()).filter(
+    ({ name }) => filters.length === 0 || filters.some((filter) => name.includes(filter)),
+  );
+  if (scenes.length === 0) throw new Error(`No scene name matches ${filters.join(', ')}`);
+
+  async function captureScenes(origin: string): Promise<void> {
+    const browser = await launchBrowser();
+    for (const scene of scenes) {
+      for (const variant of variants) {
+        await captureScene(browser, scene, { ...variant, origin }, options.output);
+      }
+    }
+    await browser.close();
+  }
+
+  await (options.port
+    ? captureScenes(`http://localhost:${options.port}`)
+    : withDevServer(captureScenes));
+});
