@@ -10,7 +10,7 @@ const FREED_SPACE_KEY = 'deletion.freedSpace';
 export async function getPendingAssets(executor: SqlExecutor): Promise<PendingAsset[]> {
   // CROSS JOIN fixes the join order, so that the query visits only pending rows.
   const rows = await executor.getAll<Omit<PendingAsset, 'isFavorite'> & { isFavorite: number }>(sql`
-    SELECT id, file_size AS fileSize, is_favorite AS isFavorite
+    SELECT id, media_type AS mediaType, file_size AS fileSize, is_favorite AS isFavorite
     FROM pending_items CROSS JOIN assets ON id = asset_id
     WHERE is_accessible AND created_at = asset_created_at
     ORDER BY created_at DESC, row_id DESC`);

@@ -1,15 +1,13 @@
-export interface PendingAsset {
-  id: string;
-  /** Bytes, or null while the size is unknown. */
-  fileSize: number | null;
-  isFavorite: boolean;
-}
+import type { AssetRef } from '../asset';
+
+export type PendingAsset = Pick<AssetRef, 'id' | 'mediaType' | 'fileSize' | 'isFavorite'>;
 
 /** What the confirmation shows, together with exactly the ids that it stands for. */
 export interface DeletionSummary {
   assetIds: string[];
   byteCount: number;
   unsizedCount: number;
+  videoCount: number;
   favoriteCount: number;
 }
 
@@ -24,6 +22,7 @@ export function summarizeDeletion(assets: readonly PendingAsset[]): DeletionSumm
     assetIds: assets.map(({ id }) => id),
     byteCount: assets.reduce((sum, { fileSize }) => sum + (fileSize ?? 0), 0),
     unsizedCount: assets.filter(({ fileSize }) => fileSize === null).length,
+    videoCount: assets.filter(({ mediaType }) => mediaType === 'video').length,
     favoriteCount: assets.filter(({ isFavorite }) => isFavorite).length,
   };
 }
