@@ -1,7 +1,56 @@
+import { getDirtyIds } from '@/database/groups/groupedPhotoRepository';
+
+import { createBackgroundTask, type BackgroundTask } from '../backgroundTask';
+import type { ChangeTopic } from '../changeBus';
 import type { Workflow, WorkflowContext } from '../workflow';
+import { regroupNextBatch } from './regroupBatch';
 
-export type GroupUpdater = Workflow;
+const SOURCE_TOPICS: readonly ChangeTopic[] = [
+  'analysis',
+  'assets',
+  'assetDetails',
+  'favorites',
+  'pending',
+  'albums',
+];
 
-export function createGroupUpdater(_context: WorkflowContext): GroupUpdater {
-  return { start: () => undefined, stop: () => Promise.resolve() };
+export interface GroupUpdater extends Workflow {
+  state: BackgroundTask['state'];
+  /** Resolves when groups and verdicts reflect the stored analyses. Rejects if the update fails. */
+  runUntilIdle(): Promise<void>;
+}
+
+export function createGroupUpdater({
+  database,
+  changes,
+  scheduler,
+}: WorkflowContext): GroupUpdater {
+  let unsubscribe: (() => void) | undefined;
+
+  const task = createBackgroundTask(async (signal) => {
+    while ((await getDirtyIds(database, 1)).length > 0) {
+      await scheduler.waitForIdle(signal);
+      await database.runTransaction(regroupNextBatch);
+      changes.publishThrottled('groups');
+    }
+  });
+
+  return {
+    state: task.state,
+    start() {
+      unsubscribe = changes.subscribe((topics) => {
+        if (topics.some((topic) => SOURCE_TOPICS.includes(topic))) void task.requestRun();
+      });
+      void task.requestRun();
+    },
+    stop() {
+      unsubscribe?.();
+      return task.cancel();
+    },
+    async runUntilIdle() {
+      await task.requestRun();
+      const { error } = task.state.getState();
+      if (error) throw error;
+    },
+  };
 }

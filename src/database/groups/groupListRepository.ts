@@ -1,0 +1,140 @@
+import { computeScore } from '@/domain/culling/score';
+import type { Reason, Verdict, VerdictOverride } from '@/domain/culling/verdict';
+import type { DayRange } from '@/domain/day';
+import type {
+  GroupCollection,
+  GroupMember,
+  GroupSummary,
+  PhotoGroup,
+} from '@/domain/groups/photoGroup';
+
+import { ASSET_COLUMNS, toAssetRef, type AssetRow } from '../assetRow';
+import type { SqlExecutor } from '../Database';
+import { sql, sqlList, type SqlQuery } from '../sql';
+import { SCORE_COLUMNS, toScoreParts, type ScoreRow } from './candidateRow';
+import { getIds } from './groupedPhotoRepository';
+
+type GroupRow = Omit<PhotoGroup, 'best' | 'members' | 'isResolved'> & { isResolved: number };
+
+interface MemberRow extends AssetRow, ScoreRow {
+  verdict: Verdict;
+  reasons: string;
+  isSuggested: number;
+  isRedundant: number;
+  override: VerdictOverride | null;
+}
+
+function selectReviewGroups(collection: GroupCollection, columns: SqlQuery): SqlQuery {
+  return sql`SELECT ${columns} FROM photo_groups WHERE collection = ${collection} AND kind <> 'lone'`;
+}
+
+/** The `similar` members captured in `range`, joined to `assets`. */
+export function buildMembersInRange({ fromDay, toDay }: DayRange): SqlQuery {
+  return sql`assets CROSS JOIN group_members ON asset_id = assets.id AND collection = 'similar'
+    AND assets.is_accessible AND assets.day BETWEEN ${fromDay} AND ${toDay}`;
+}
+
+/** The groups of several photos, newest first. */
+export function getGroupIds(
+  executor: SqlExecutor,
+  collection: GroupCollection,
+  { isResolved, limit }: { isResolved: boolean; limit: number },
+): Promise<string[]> {
+  return getIds(
+    executor,
+    sql`${selectReviewGroups(collection, sql`id`)} AND is_resolved = ${isResolved}
+      ORDER BY created_at DESC, id LIMIT ${limit}`,
+  );
+}
+
+/** Every burst, similar group and lone photo with a member in `range`, oldest first. */
+export function getGroupOutline(
+  executor: SqlExecutor,
+  range: DayRange,
+): Promise<Pick<PhotoGroup, 'id' | 'kind'>[]> {
+  return executor.getAll(sql`
+    SELECT id, kind FROM photo_groups
+    WHERE id IN (SELECT group_id FROM ${buildMembersInRange(range)}) ORDER BY created_at, id`);
+}
+
+export async function getGroup(executor: SqlExecutor, groupId: string): Promise<PhotoGroup | null> {
+  const row = await executor.getFirst<GroupRow>(sql`
+    SELECT id, kind, day, created_at AS createdAt, redundant_count AS redundantCount,
+      redundant_bytes AS redundantByteCount, is_resolved AS isResolved
+    FROM photo_groups WHERE id = ${groupId}`);
+  const memberRows = await executor.getAll<MemberRow>(sql`
+    SELECT ${ASSET_COLUMNS}, ${SCORE_COLUMNS}, verdict, reasons, override,
+      is_suggested AS isSuggested, is_redundant AS isRedundant
+    FROM group_members
+    JOIN asset_analyses USING (asset_id)
+    LEFT JOIN photo_decisions USING (asset_id)
+    JOIN assets ON assets.id = group_members.asset_id
+    WHERE group_id = ${groupId} ORDER BY rank`);
+  const members = memberRows.map(toMember);
+  const [best] = members;
+  return row && best ? { ...row, isResolved: row.isResolved === 1, best, members } : null;
+}
+
+export async function getGroupSummary(
+  executor: SqlExecutor,
+  collection: GroupCollection,
+): Promise<GroupSummary> {
+  const columns = sql`count(*) AS groupCount, total(redundant_count) AS assetCount,
+    total(redundant_bytes) AS byteCount`;
+  const totals = await executor.getFirst<Omit<GroupSummary, 'coverIds'>>(
+    sql`${selectReviewGroups(collection, columns)} AND is_resolved = 0`,
+  );
+  const newestIds = await getGroupIds(executor, collection, { isResolved: false, limit: 1 });
+  const coverIds = await getIds(
+    executor,
+    sql`SELECT asset_id AS id FROM group_members WHERE group_id IN ${sqlList(newestIds)}
+      ORDER BY rank LIMIT 2`,
+  );
+  return { groupCount: 0, assetCount: 0, byteCount: 0, ...totals, coverIds };
+}
+
+export interface AssetVerdict {
+  assetId: string;
+  /** Null for a lone photo. */
+  groupId: string | null;
+  retakeGroupId: string | null;
+  verdict: Verdict;
+  score: number;
+  reasons: Reason[];
+}
+
+/** The culling verdict of every scored photo in the library. For reports, not for screens. */
+export async function getAllAssetVerdicts(executor: SqlExecutor): Promise<AssetVerdict[]> {
+  type Row = Omit<AssetVerdict, 'score' | 'reasons'> & ScoreRow & { reasons: string };
+  const rows = await executor.getAll<Row>(sql`
+    SELECT own.asset_id AS assetId, iif(kind = 'lone', NULL, own.group_id) AS groupId,
+      retake.group_id AS retakeGroupId, own.verdict, own.reasons, ${SCORE_COLUMNS}
+    FROM group_members own
+    JOIN photo_groups ON photo_groups.id = own.group_id
+    JOIN asset_analyses ON asset_analyses.asset_id = own.asset_id AND status = 'done'
+    LEFT JOIN group_members retake ON retake.asset_id = own.asset_id AND retake.collection = 'retake'
+    WHERE own.collection = 'similar'`);
+  return rows.map((row) => ({
+    assetId: row.assetId,
+    groupId: row.groupId,
+    retakeGroupId: row.retakeGroupId,
+    verdict: row.verdict,
+    score: computeScore(row),
+    reasons: JSON.parse(row.reasons) as Reason[],
+  }));
+}
+
+function toMember(row: MemberRow): GroupMember {
+  const parts = row.isScored ? toScoreParts(row) : null;
+  return {
+    assetId: row.id,
+    asset: toAssetRef(row),
+    verdict: row.verdict,
+    reasons: JSON.parse(row.reasons) as Reason[],
+    isSuggested: row.isSuggested === 1,
+    isRedundant: row.isRedundant === 1,
+    override: row.override,
+    score: parts && computeScore(parts),
+    parts,
+  };
+}

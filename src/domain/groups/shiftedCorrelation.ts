@@ -1,0 +1,110 @@
+import { countSetBits } from './hashDistance';
+
+const SIZE = 16;
+const MEAN_RADIUS = 3;
+const MAX_SHIFT = 3;
+const ROW_MASK = (1 << SIZE) - 1;
+
+/** A signature without its local mean, so that exposure and broad gradients do not count. */
+export interface SignatureDetail {
+  values: Float32Array;
+  /** Per row, bit `x` is set where the value is positive. */
+  signRows: Uint16Array;
+}
+
+interface Shift {
+  x: number;
+  y: number;
+}
+
+export function extractDetail(signature: Uint8Array): SignatureDetail {
+  const means = blurAndTranspose(blurAndTranspose(signature));
+  const values = new Float32Array(SIZE * SIZE);
+  const signRows = new Uint16Array(SIZE);
+  for (let y = 0; y < SIZE; y++) {
+    let signs = 0;
+    for (let x = 0, index = y * SIZE; x < SIZE; x++, index++) {
+      const value = (signature[index] ?? 0) - (means[index] ?? 0);
+      values[index] = value;
+      if (value > 0) signs |= 1 << x;
+    }
+    signRows[y] = signs;
+  }
+  return { values, signRows };
+}
+
+/**
+ * The normalised correlation, −1 to 1, at the best shift of up to 3 cells in each direction.
+ * Sign bits locate that shift 16 cells at a time, so only one of 49 correlations is computed.
+ */
+export function getShiftedCorrelation(first: SignatureDetail, second: SignatureDetail): number {
+  return correlate(first.values, second.values, findBestShift(first.signRows, second.signRows));
+}
+
+function findBestShift(firstRows: Uint16Array, secondRows: Uint16Array): Shift {
+  let bestShift: Shift = { x: 0, y: 0 };
+  let minMismatchRate = Infinity;
+  for (let shiftY = -MAX_SHIFT; shiftY <= MAX_SHIFT; shiftY++) {
+    const startY = Math.max(0, -shiftY);
+    const endY = Math.min(SIZE, SIZE - shiftY);
+    for (let shiftX = -MAX_SHIFT; shiftX <= MAX_SHIFT; shiftX++) {
+      const firstOffset = Math.max(0, -shiftX);
+      const secondOffset = Math.max(0, shiftX);
+      const mask = ROW_MASK >> Math.abs(shiftX);
+      let mismatchCount = 0;
+      for (let y = startY; y < endY; y++) {
+        const firstSigns = (firstRows[y] ?? 0) >> firstOffset;
+        const secondSigns = (secondRows[y + shiftY] ?? 0) >> secondOffset;
+        mismatchCount += countSetBits((firstSigns ^ secondSigns) & mask);
+      }
+      const mismatchRate = mismatchCount / ((endY - startY) * (SIZE - Math.abs(shiftX)));
+      if (mismatchRate < minMismatchRate) {
+        minMismatchRate = mismatchRate;
+        bestShift = { x: shiftX, y: shiftY };
+      }
+    }
+  }
+  return bestShift;
+}
+
+function correlate(first: Float32Array, second: Float32Array, shift: Shift): number {
+  const startX = Math.max(0, -shift.x);
+  const endX = Math.min(SIZE, SIZE - shift.x);
+  const endY = Math.min(SIZE, SIZE - shift.y);
+  const offset = shift.y * SIZE + shift.x;
+  let product = 0;
+  let firstEnergy = 0;
+  let secondEnergy = 0;
+  for (let y = Math.max(0, -shift.y); y < endY; y++) {
+    for (let index = y * SIZE + startX, end = y * SIZE + endX; index < end; index++) {
+      const firstValue = first[index] ?? 0;
+      const secondValue = second[index + offset] ?? 0;
+      product += firstValue * secondValue;
+      firstEnergy += firstValue * firstValue;
+      secondEnergy += secondValue * secondValue;
+    }
+  }
+  return product === 0 ? 0 : product / Math.sqrt(firstEnergy * secondEnergy);
+}
+
+/** A box blur of each row, written as a column. Applied twice it is the two-dimensional blur. */
+function blurAndTranspose(cells: Uint8Array | Float32Array): Float32Array {
+  const result = new Float32Array(SIZE * SIZE);
+  for (let y = 0; y < SIZE; y++) {
+    const rowStart = y * SIZE;
+    let sum = 0;
+    let cellCount = 0;
+    for (let x = -MEAN_RADIUS; x < SIZE; x++) {
+      if (x + MEAN_RADIUS < SIZE) {
+        sum += cells[rowStart + x + MEAN_RADIUS] ?? 0;
+        cellCount++;
+      }
+      if (x > MEAN_RADIUS) {
+        sum -= cells[rowStart + x - MEAN_RADIUS - 1] ?? 0;
+        cellCount--;
+      }
+      if (x >= 0) result[x * SIZE + y] = sum / cellCount;
+    }
+  }
+  return result;
+}

@@ -1,0 +1,135 @@
+import { addPendingItems, removePendingItems } from '@/database/assetDecisionRepository';
+import type { SqlExecutor } from '@/database/Database';
+import {
+  filterPendingIds,
+  getGroupDecisions,
+  saveDecisions,
+  type PhotoDecision,
+} from '@/database/groups/photoDecisionRepository';
+import { getQueueableIds, type SuggestionScope } from '@/database/groups/suggestionRepository';
+import type { VerdictOverride } from '@/domain/culling/verdict';
+
+import type { WorkflowContext } from '../workflow';
+import type { GroupUpdater } from './groupUpdater';
+import { regroupNextBatch, regroupPhotos } from './regroupBatch';
+
+type GroupContext = WorkflowContext & { groupUpdater: GroupUpdater };
+
+/** What `undoDecision` needs to reverse a decision. */
+export interface DecisionUndo {
+  previousDecisions: PhotoDecision[];
+  restoredIds: string[];
+}
+
+/**
+ * Queues what `scope` offers and returns the ids that became pending. The verdicts are brought up
+ * to date in the same transaction, so the safety rules hold for the library as it is now.
+ */
+export async function queueSuggestions(
+  context: GroupContext,
+  scope: SuggestionScope,
+): Promise<string[]> {
+  const { database, groupUpdater } = context;
+  // Clears a backlog in the background first, which keeps the transaction short.
+  await groupUpdater.runUntilIdle();
+  const queuedIds = await database.runTransaction(async (transaction) => {
+    while (await regroupNextBatch(transaction));
+    const assetIds = await getQueueableIds(transaction, scope);
+    return addPendingItems(transaction, assetIds, 'dayRange' in scope ? 'cull' : 'similar');
+  });
+  await publishWhenRegrouped(context);
+  return queuedIds;
+}
+
+/** Reverses `queueSuggestions`, or restores a group's pending members. */
+export async function restoreSuggestions(
+  context: GroupContext,
+  assetIds: readonly string[],
+): Promise<void> {
+  await removePendingItems(context.database, assetIds);
+  await publishWhenRegrouped(context);
+}
+
+export function choosePick(
+  context: WorkflowContext,
+  groupId: string,
+  assetId: string,
+): Promise<DecisionUndo> {
+  return updateDecisions(context, groupId, (decision) => {
+    if (decision.assetId === assetId) {
+      const override = decision.override === 'keep' ? 'keep' : null;
+      return { assetId, override, pickedAt: Date.now() };
+    }
+    return decision.pickedAt === null ? null : { ...decision, pickedAt: null };
+  });
+}
+
+export function keepGroup(context: WorkflowContext, groupId: string): Promise<DecisionUndo> {
+  return updateDecisions(context, groupId, (decision) => ({ ...decision, override: 'keep' }));
+}
+
+/** Lets the rules judge every member again. A chosen pick stays. */
+export function clearOverrides(context: WorkflowContext, groupId: string): Promise<DecisionUndo> {
+  return updateDecisions(context, groupId, (decision) =>
+    decision.override === null ? null : { ...decision, override: null },
+  );
+}
+
+/** `override` null returns the photo to the rules. `groupId` may name a lone photo's group. */
+export function overrideVerdict(
+  context: WorkflowContext,
+  groupId: string,
+  assetId: string,
+  override: VerdictOverride | null,
+): Promise<DecisionUndo> {
+  return updateDecisions(context, groupId, (decision) =>
+    decision.assetId === assetId ? { assetId, override, pickedAt: null } : null,
+  );
+}
+
+export async function undoDecision(
+  { database, changes }: WorkflowContext,
+  { previousDecisions, restoredIds }: DecisionUndo,
+): Promise<void> {
+  await database.runTransaction(async (transaction) => {
+    await addPendingItems(transaction, restoredIds, 'manual');
+    await saveAndRegroup(transaction, previousDecisions);
+  });
+  changes.publish('groups', 'pending');
+}
+
+/** `getNextDecision` returns null for a member that stays as it is. */
+async function updateDecisions(
+  { database, changes }: WorkflowContext,
+  groupId: string,
+  getNextDecision: (decision: PhotoDecision) => PhotoDecision | null,
+): Promise<DecisionUndo> {
+  const undo = await database.runTransaction(async (transaction) => {
+    const previousDecisions = await getGroupDecisions(transaction, groupId);
+    if (previousDecisions.length === 0) throw new Error(`Group ${groupId} no longer exists`);
+    const decisions = previousDecisions.flatMap((decision) => getNextDecision(decision) ?? []);
+    const keptIds = decisions
+      .filter(({ override, pickedAt }) => override === 'keep' || pickedAt !== null)
+      .map(({ assetId }) => assetId);
+    const restoredIds = await filterPendingIds(transaction, keptIds);
+    await removePendingItems(transaction, restoredIds);
+    await saveAndRegroup(transaction, decisions);
+    return { previousDecisions, restoredIds };
+  });
+  changes.publish('groups', 'pending');
+  return undo;
+}
+
+async function saveAndRegroup(transaction: SqlExecutor, decisions: PhotoDecision[]): Promise<void> {
+  await saveDecisions(transaction, decisions);
+  await regroupPhotos(
+    transaction,
+    decisions.map(({ assetId }) => assetId),
+  );
+}
+
+async function publishWhenRegrouped({ changes, groupUpdater }: GroupContext): Promise<void> {
+  changes.publish('pending');
+  await groupUpdater.runUntilIdle();
+  changes.publish('groups');
+}
