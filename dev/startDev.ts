@@ -33,6 +33,8 @@ function startMetro(port: number, mediaOrigin: string): void {
         ...process.env,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
+        // Keeps the CLI from downloading the React Native DevTools desktop app.
+        EXPO_UNSTABLE_HEADLESS: '1',
         EXPO_NO_TYPESCRIPT_SETUP: '1',
         EXPO_PUBLIC_MEDIA_ORIGIN: mediaOrigin,
       },
