@@ -71,7 +71,7 @@ const config: ExpoConfig = {
     'expo-router',
     // Below API 30, Android deletes media without a system confirmation.
     ['expo-build-properties', { android: { minSdkVersion: 30 } }],
-    ['expo-localization', { supportedLocales: { ios: ['en', 'zh-Hans'] } }],
+    ['expo-localization', { supportedLocales: { ios: ['en', 'zh-Hans'] }, supportsRTL: false }],
     [
       'expo-splash-screen',
       {
