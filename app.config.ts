@@ -59,6 +59,7 @@ const config: ExpoConfig = {
     // The project template and the libraries declare these; the app uses none of them.
     blockedPermissions: [
       'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_MEDIA_AUDIO',
       'android.permission.RECORD_AUDIO',
