@@ -1,21 +1,33 @@
 import type { PixelMetrics } from './assetAnalysis';
+import type { Histogram } from './histogram';
 import { scaleToUnit } from './scaleToUnit';
 
 const FAULT_THRESHOLD = 0.4;
+const MAX_UNCLIPPED_LEVEL = 249;
+/** The most that dark midtones cost. They are no fault, since a night scene has them too. */
+const DARK_MIDTONE_PENALTY = 0.3;
 
-function getPercentile(histogram: Uint32Array, pixelCount: number, fraction: number): number {
-  let cumulativeCount = 0;
-  return histogram.findIndex((count) => (cumulativeCount += count) >= pixelCount * fraction);
+/** A night scene has lamps or stars, and an underexposed photo has no highlight at all. */
+function scoreHighlights(histogram: Histogram): number {
+  return scaleToUnit(histogram.getPercentile(0.999), 30, 200);
 }
 
+/** Overexposure either clips large areas or leaves no shadow. */
+function scoreHeadroom(histogram: Histogram): number {
+  return Math.min(
+    scaleToUnit(histogram.getFractionAbove(MAX_UNCLIPPED_LEVEL), 0.55, 0.05),
+    scaleToUnit(histogram.getPercentile(0.02), 230, 110),
+  );
+}
+
+/** docs/scoring.md explains the limits. */
 export function scoreExposure(
-  pixels: Uint8Array,
+  histogram: Histogram,
 ): Pick<PixelMetrics, 'exposure' | 'exposureFault'> {
-  const histogram = new Uint32Array(256);
-  for (const luminance of pixels) histogram[luminance] = (histogram[luminance] ?? 0) + 1;
-  const underScore = scaleToUnit(getPercentile(histogram, pixels.length, 0.99), 30, 160);
-  const overScore = scaleToUnit(getPercentile(histogram, pixels.length, 0.05), 200, 90);
-  const exposure = Math.min(underScore, overScore);
-  if (exposure >= FAULT_THRESHOLD) return { exposure, exposureFault: null };
-  return { exposure, exposureFault: underScore < overScore ? 'under' : 'over' };
+  const highlights = scoreHighlights(histogram);
+  const headroom = scoreHeadroom(histogram);
+  const darkness = scaleToUnit(histogram.getPercentile(0.5), 80, 10);
+  const exposure = Math.min(highlights * (1 - DARK_MIDTONE_PENALTY * darkness), headroom);
+  if (highlights < FAULT_THRESHOLD) return { exposure, exposureFault: 'under' };
+  return { exposure, exposureFault: headroom < FAULT_THRESHOLD ? 'over' : null };
 }

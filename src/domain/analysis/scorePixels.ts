@@ -3,6 +3,7 @@ import { mean } from 'es-toolkit';
 import type { PixelMetrics } from './assetAnalysis';
 import { computeDHash } from './dHash';
 import { scoreExposure } from './exposure';
+import { computeHistogram } from './histogram';
 import { computeCellMeans, halveImage, type LuminanceImage } from './luminanceImage';
 import { scoreSharpness } from './sharpness';
 
@@ -19,11 +20,12 @@ export function scorePixels(thumbnail: LuminanceImage): PixelMetrics {
   const halfImage = halveImage(thumbnail);
   const quarterImage = halveImage(halfImage);
   const cellMeans = computeCellMeans(quarterImage, SIGNATURE_GRID);
+  const histogram = computeHistogram(quarterImage.pixels);
   return {
     dHash: computeDHash(quarterImage),
     isUniform: computeStandardDeviation(cellMeans) < UNIFORM_DEVIATION,
     signature: Uint8Array.from(cellMeans, Math.round),
-    sharpness: scoreSharpness(halfImage),
-    ...scoreExposure(quarterImage.pixels),
+    sharpness: scoreSharpness(halfImage, histogram),
+    ...scoreExposure(histogram),
   };
 }

@@ -10,12 +10,13 @@ export interface SceneOptions {
   /** Camera movement in pixels. 2 is a burst frame; 25 is a retake. */
   shiftX?: number;
   shiftY?: number;
-  /** Exposure bias in EV. −5 scores as underexposed and 3 as overexposed. */
+  /** Exposure bias in EV. −5 scores as underexposed and 4 as overexposed. */
   exposure?: number;
+  /** A multiple of 4; the image is 4:3. */
+  width?: number;
 }
 
-const WIDTH = 256;
-const HEIGHT = 192;
+const DEFAULT_WIDTH = 256;
 const GAMMA = 2.2;
 /** Layers of randomly shaded blocks, from large shapes to fine texture. */
 const LAYERS = [
@@ -67,10 +68,10 @@ export function blurImage(
 
 /** A textured scene that the real scoring code treats like a photo. */
 export function drawScene(options: SceneOptions): LuminanceImage {
-  const { blur = 0, shiftX = 0, shiftY = 0, exposure = 0 } = options;
+  const { blur = 0, shiftX = 0, shiftY = 0, exposure = 0, width = DEFAULT_WIDTH } = options;
   const seed = hashSeed(options.seed);
   const gain = 2 ** (exposure / GAMMA);
-  const image = drawImage(WIDTH, HEIGHT, (x, y) => {
+  const image = drawImage(width, (width * 3) / 4, (x, y) => {
     let luminance = 125;
     for (const { blockSize, amplitude } of LAYERS) {
       const column = Math.floor((x + shiftX) / blockSize);
