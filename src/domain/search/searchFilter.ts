@@ -1,3 +1,13 @@
-export interface SearchFilter {
-  terms: readonly string[];
-}
+import type { AssetKind } from '../asset';
+
+export type SearchKind = AssetKind | 'favorite';
+
+/** A parsed query, as a tree of sets of assets. `all` and `any` have at least one operand. */
+export type SearchFilter =
+  | { type: 'all' | 'any'; operands: readonly SearchFilter[] }
+  /** Assets indexed under any of `terms`. */
+  | { type: 'indexTerms'; terms: readonly string[] }
+  | { type: 'indexPrefix'; prefix: string }
+  | { type: 'kind'; kind: SearchKind }
+  /** `pattern` is a glob over `YYYY-MM-DD`. */
+  | { type: 'days'; pattern: string };

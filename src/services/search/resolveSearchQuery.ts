@@ -1,0 +1,42 @@
+import type { SqlExecutor } from '@/database/Database';
+import { getLibraryEntities, hasMatches } from '@/database/search/searchRepository';
+import type { AssetFilter } from '@/domain/assetFilter';
+import { getDay } from '@/domain/day';
+import { buildSearchFilter, getWordTerms } from '@/domain/search/buildSearchFilter';
+import { createDictionary } from '@/domain/search/dictionary';
+import {
+  isQueryTooLong,
+  MAX_QUERY_LENGTH,
+  parseQueryTerms,
+  type QueryTerm,
+} from '@/domain/search/queryTerms';
+import type { SearchFilter } from '@/domain/search/searchFilter';
+import { tokenizeText } from '@/domain/search/tokens';
+
+export interface ResolvedQuery {
+  terms: readonly QueryTerm[];
+  filter: AssetFilter & { search: SearchFilter };
+}
+
+/** Turns what the user typed into a list of assets. Throws a `RangeError` if `query` is too long. */
+export async function resolveSearchQuery(
+  executor: SqlExecutor,
+  query: string,
+): Promise<ResolvedQuery> {
+  if (isQueryTooLong(query)) {
+    throw new RangeError(`query exceeds the limit of ${MAX_QUERY_LENGTH} characters`);
+  }
+  const tokens = tokenizeText(query);
+  const cities = await getLibraryEntities(executor, 'city');
+  const dictionary = createDictionary(
+    cities.map(({ id }) => id),
+    getDay(Date.now()),
+  );
+  const lastToken = tokens.at(-1);
+  const isLastWordIndexed =
+    lastToken !== undefined &&
+    (lastToken.type === 'word' || !lastToken.isAttached) &&
+    (await hasMatches(executor, { type: 'indexTerms', terms: getWordTerms(lastToken) }));
+  const terms = parseQueryTerms(tokens, dictionary, isLastWordIndexed);
+  return { terms, filter: { search: buildSearchFilter(terms) } };
+}
