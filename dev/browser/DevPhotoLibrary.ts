@@ -10,7 +10,7 @@ import { FakePhotoLibrary } from '@test/fakes/FakePhotoLibrary';
 
 import type { FailureName } from '../devSettings';
 import type { ExpandedLibrary } from '../library/expandManifest';
-import type { LibraryEntry } from '../library/libraryManifest';
+import { getEntry, type LibraryEntry } from '../library/libraryManifest';
 import { devSettingsStore } from './devSettingsStore';
 import { getMediaUrl, uploadPhoto } from './mediaClient';
 import { saveLibraryEdits, type LibraryEdits } from './phoneStorage';
@@ -49,10 +49,6 @@ export class DevPhotoLibrary extends FakePhotoLibrary {
     devSettingsStore.subscribe((settings, previous) => {
       if (settings.access !== previous.access) this.applyAccess();
     });
-  }
-
-  findEntry(assetId: string): LibraryEntry | undefined {
-    return this.entriesByAssetId.get(assetId);
   }
 
   override async requestAccess(): Promise<LibraryAccess> {
@@ -148,15 +144,13 @@ export class DevPhotoLibrary extends FakePhotoLibrary {
   }
 
   override getImageUri(id: string, size: ImageSize): string {
-    const entry = this.findEntry(id);
+    const entry = this.entriesByAssetId.get(id);
     return entry ? getMediaUrl(`image/${MAX_IMAGE_SIZES[size]}`, entry) : 'data:,';
   }
 
   override async getVideoUri(id: string): Promise<string> {
     throwIfFailing('libraryCalls');
-    const entry = this.findEntry(id);
-    if (!entry) throw new Error(`No asset has id "${id}"`);
-    return getMediaUrl('video', entry);
+    return getMediaUrl('video', getEntry(this.entriesByAssetId, id));
   }
 
   private async confirmDeletion(ids: readonly string[]): Promise<boolean> {

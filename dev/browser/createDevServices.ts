@@ -2,7 +2,7 @@ import type { Services } from '@/platform/Services';
 
 import type { DevContext } from '../DevContext';
 import { expandManifest } from '../library/expandManifest';
-import type { LibraryEntry, LibraryManifest } from '../library/libraryManifest';
+import { getEntry, type LibraryManifest } from '../library/libraryManifest';
 import { createDevAnalysisServices } from '../standIns/analysis/createDevAnalysisServices';
 import { createDevCameraServices } from '../standIns/camera/createDevCameraServices';
 import { createDevPlaceServices } from '../standIns/places/createDevPlaceServices';
@@ -14,22 +14,19 @@ import { loadLibraryEdits, openPhoneDatabase } from './phoneStorage';
 import { showAccessDialog, showSystemDialog } from './systemDialogs';
 
 export function createDevContext(manifest: LibraryManifest): DevContext {
-  const photoLibrary = new DevPhotoLibrary(expandManifest(manifest), loadLibraryEdits());
-
-  function getEntry(assetId: string): LibraryEntry {
-    const entry = photoLibrary.findEntry(assetId);
-    if (!entry) throw new Error(`No asset has assetId "${assetId}"`);
-    return entry;
-  }
+  const library = expandManifest(manifest);
+  const { entriesByAssetId } = library;
+  const photoLibrary = new DevPhotoLibrary(library, loadLibraryEdits());
 
   return {
     photoLibrary,
     settings: devSettingsStore,
     showSystemDialog,
-    getCannedRecognition: (assetId) => getEntry(assetId).recognition,
-    readPixels: async (assetId, maxSize) => fetchPixels(getEntry(assetId), maxSize),
+    getCannedRecognition: (assetId) => getEntry(entriesByAssetId, assetId).recognition,
+    readPixels: async (assetId, maxSize) =>
+      fetchPixels(getEntry(entriesByAssetId, assetId), maxSize),
     getLiveVideoUri(assetId) {
-      const entry = getEntry(assetId);
+      const entry = getEntry(entriesByAssetId, assetId);
       return entry.asset.mediaType === 'live' ? getMediaUrl('video', entry) : null;
     },
   };

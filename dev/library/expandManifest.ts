@@ -3,7 +3,7 @@ import { groupBy } from 'es-toolkit';
 import type { FakeAlbum, FakeAsset } from '@test/fakes/FakePhotoLibrary';
 
 import { generateAssets } from './generateAssets';
-import type { LibraryEntry, LibraryManifest } from './libraryManifest';
+import { indexEntries, type LibraryEntry, type LibraryManifest } from './libraryManifest';
 
 /** Albums draw on this many of the newest generated assets, so that they fit in localStorage. */
 const ALBUM_CANDIDATE_COUNT = 2000;
@@ -21,7 +21,7 @@ export function expandManifest({ entries, albums, generation }: LibraryManifest)
     return {
       assets: entries.map(({ asset }) => asset),
       albums,
-      entriesByAssetId: new Map(entries.map((entry) => [entry.asset.id, entry])),
+      entriesByAssetId: indexEntries(entries),
     };
   }
 

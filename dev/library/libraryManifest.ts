@@ -23,3 +23,18 @@ export interface LibraryManifest extends LibraryContents {
   /** Options for repeating `entries` under generated metadata, or null to use them as they are. */
   generation: { assetCount: number; endTime: number } | null;
 }
+
+export function indexEntries(entries: readonly LibraryEntry[]): Map<string, LibraryEntry> {
+  return new Map(entries.map((entry) => [entry.asset.id, entry]));
+}
+
+export function getEntry(entriesById: ReadonlyMap<string, LibraryEntry>, id: string): LibraryEntry {
+  const entry = entriesById.get(id);
+  if (!entry) throw new Error(`No library entry has id "${id}"`);
+  return entry;
+}
+
+export function getImagePath({ asset, imagePath }: LibraryEntry): string {
+  if (!imagePath) throw new Error(`Library entry "${asset.id}" has no imagePath`);
+  return imagePath;
+}

@@ -1,10 +1,10 @@
-import { clamp } from 'es-toolkit';
+import { clamp, difference } from 'es-toolkit';
 
 import type { Rect } from '@/domain/geometry';
 
 import type { AssetOverrides } from '../library/libraryFile';
 import type { PhotoRecipe, Recipe } from './renderSample';
-import type { SampleDay } from './sampleDays';
+import { SAMPLE_DAYS, type SampleDay } from './sampleDays';
 import { SAMPLE_PAGES, type PageName } from './samplePages';
 import { SAMPLE_PHOTOS, SAMPLE_VIDEO_PATH, type PhotoName } from './samplePhotos';
 
@@ -20,9 +20,13 @@ export interface PlannedSample {
   isCopy?: boolean;
 }
 
-/** In capture order. Crops of one photo are kept apart, so that they form no group by accident. */
+/** In capture order. Crops come from other days where possible, so that a day's grid is varied. */
 export function planSamples(day: SampleDay): PlannedSample[] {
-  const largePhotos = day.photos.filter((photo) => !LOW_RESOLUTION_PHOTOS.includes(photo));
+  const placeDays = SAMPLE_DAYS.filter(({ place }) => place === day.place);
+  const dayIndex = placeDays.indexOf(day);
+  const uprightPhotos = placeDays.at(dayIndex - 1)?.photos ?? [];
+  const closePhotos = placeDays.length > 2 ? (placeDays.at(dayIndex - 2)?.photos ?? []) : [];
+  const largePhotos = difference(closePhotos, LOW_RESOLUTION_PHOTOS);
   return [
     ...(day.pages ?? []).map(planPage),
     ...(day.copies ?? []).map((photo) => ({
@@ -33,7 +37,7 @@ export function planSamples(day: SampleDay): PlannedSample[] {
     ...(day.burst ? planBurst(day.burst) : []),
     ...(day.similar ? planSeries(day.similar, 0.94, 0.012, 4) : []),
     ...(day.retake ? planSeries(day.retake, 0.76, 0.11, 20) : []),
-    ...day.photos.map((photo, index) => planUprightPhoto(photo, index === 0)),
+    ...uprightPhotos.map((photo, index) => planUprightPhoto(photo, index === 0)),
     ...(day.video ? [planVideo(...day.video)] : []),
     ...day.photos.map((photo) => planPhoto({ photo, crop: FULL_FRAME })),
   ];

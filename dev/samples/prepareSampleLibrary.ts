@@ -26,7 +26,7 @@ interface Sample extends PlannedSample {
   day: SampleDay;
 }
 
-/** Renders the sample files when their recipes changed, dates them once a day, and returns their directory. */
+/** Renders the files when their recipes change, dates them once a day, and returns the directory. */
 export async function prepareSampleLibrary(): Promise<string> {
   const samples = SAMPLE_DAYS.flatMap((day) =>
     planSamples(day).map((sample) => ({ ...sample, day })),
@@ -34,8 +34,9 @@ export async function prepareSampleLibrary(): Promise<string> {
     ...sample,
     file: `IMG_${2001 + index}.${sample.overrides.isScreenshot ? 'PNG' : 'JPG'}`,
   }));
-  const recipes = samples.map(({ recipe }) => recipe);
-  const rendered = await readOrCompute('rendered', recipes, () => renderSamples(samples));
+  const rendererSource = await readFile(path.join(__dirname, 'renderSample.ts'), 'utf8');
+  const renderInputs = [rendererSource, samples.map(({ recipe }) => recipe)];
+  const rendered = await readOrCompute('rendered', renderInputs, () => renderSamples(samples));
   const libraryFile = await readOrCompute('dated', [samples, getDay(Date.now())], async () =>
     describeSamples(samples, rendered),
   );
@@ -106,6 +107,7 @@ function describeSamples(samples: Sample[], rendered: RenderedSample[]): Library
 
 function getAlbumTitle({ day, isCopy, overrides }: Sample): string {
   if (isCopy) return 'WhatsApp';
+  if (overrides.labels?.includes('child')) return 'Family';
   return overrides.isScreenshot ? '' : (day.album ?? '');
 }
 

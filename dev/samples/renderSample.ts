@@ -109,7 +109,7 @@ async function renderLine(page: SamplePage, text: string, index: number): Promis
   if (isPaper) return { ...line, x: 150, y: 230 + index * 110 };
   if (isTitle) return { ...line, x: 36, y: 96 };
   const x = isOwnMessage ? SCREEN_SIZE.width - 48 - info.width : 48;
-  return { ...line, x, y: (page.photo ? 550 : 140) + index * 104 };
+  return { ...line, x, y: page.photo ? 550 + index * 104 : 130 + index * 140 };
 }
 
 function drawShapes({ layout, color }: SamplePage, lines: TextLine[]): string {

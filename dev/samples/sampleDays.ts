@@ -8,7 +8,7 @@ export interface SampleDay {
   /** Defaults to home. */
   place?: keyof typeof SAMPLE_PLACES;
   album?: string;
-  /** Each gives a wide shot, an upright crop and, unless it is low in resolution, a close crop. */
+  /** Wide shots. Crops of them fill the neighbouring days in the same place. */
   photos: PhotoName[];
   /** Six frames, half a second apart: some blurred, overexposed or with closed eyes. */
   burst?: PhotoName;
@@ -35,9 +35,9 @@ export const SAMPLE_DAYS: SampleDay[] = [
   { age: [4, 201], place: 'newYork', photos: ['plaza', 'harbor'], similar: 'bridge' },
   { age: [4, 200], place: 'newYork', photos: ['nightSkyline', 'clouds'], video: ['bridge', 48] },
   { age: [3, 95], place: 'london', photos: ['meadow', 'mirrorLake', 'haze'] },
-  { age: [3, 0], album: 'Family', photos: ['sofaPlay', 'reading'], video: ['sofaPlay', 312] },
+  { age: [3, 0], photos: ['sofaPlay', 'reading'], video: ['sofaPlay', 312] },
   { age: [2, 182], ...CALIFORNIA, photos: ['halfDome', 'nightFalls', 'tent'], retake: 'viewpoint', pages: ['trail'] },
-  { age: [2, 181], ...CALIFORNIA, photos: ['bobcat', 'redCliff', 'greenStars'], video: ['redCliff', 127] },
+  { age: [2, 181], ...CALIFORNIA, photos: ['forestDeer', 'redCliff', 'greenStars'], video: ['redCliff', 127] },
   { age: [2, 180], ...CALIFORNIA, photos: ['summit', 'boardwalk', 'silhouette'] },
   { age: [2, 60], photos: ['packing', 'floorRest', 'diningRoom'], similar: 'boxes', pages: ['movingChat', 'leaseFirstPage', 'leaseSecondPage'] },
   { age: [2, 0], photos: ['coffee', 'yoga'] },
@@ -56,6 +56,6 @@ export const SAMPLE_DAYS: SampleDay[] = [
   { age: [0, 18], ...ICELAND, photos: ['iceCave', 'wreck'], burst: 'puffin', video: ['canyon', 184] },
   { age: [0, 17], ...ICELAND, photos: ['iceWalk'], copies: ['beach'] },
   { age: [0, 6], photos: ['library', 'curlyHair'], similar: 'cafe', pages: ['receipt', 'parcel'], copies: ['deer'] },
-  { age: [0, 1], album: 'Family', photos: ['grandfather', 'flying'], burst: 'family', video: ['flying', 36] },
-  { age: [0, 0], photos: ['rooftops', 'dog', 'cat'], pages: ['dinnerChat'] },
+  { age: [0, 1], photos: ['grandfather', 'flying'], burst: 'family', video: ['flying', 36] },
+  { age: [0, 0], photos: ['dog', 'rooftops', 'cat'], pages: ['dinnerChat'] },
 ];

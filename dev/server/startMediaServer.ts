@@ -9,7 +9,13 @@ import express, { type ErrorRequestHandler } from 'express';
 
 import { CACHE_DIRECTORY, getCacheKey } from '../cache';
 import { decodePixels, resizeImage } from '../library/decodeImage';
-import type { LibraryEntry, LibraryManifest } from '../library/libraryManifest';
+import {
+  getEntry,
+  getImagePath,
+  indexEntries,
+  type LibraryEntry,
+  type LibraryManifest,
+} from '../library/libraryManifest';
 import { readLibraryDirectory, readLibraryEntry } from '../library/readLibraryDirectory';
 
 const IMAGE_DIRECTORY = path.join(CACHE_DIRECTORY, 'resized');
@@ -27,15 +33,7 @@ export async function startMediaServer(
   await mkdir(IMAGE_DIRECTORY, { recursive: true });
   await mkdir(SAVED_DIRECTORY, { recursive: true });
   const { entries: savedEntries } = await readLibraryDirectory(SAVED_DIRECTORY);
-  const entriesById = new Map(
-    [...savedEntries, ...manifest.entries].map((entry) => [entry.asset.id, entry]),
-  );
-
-  function getEntry(id: string): LibraryEntry {
-    const entry = entriesById.get(id);
-    if (!entry) throw new Error(`No entry has id "${id}"`);
-    return entry;
-  }
+  const entriesById = indexEntries([...savedEntries, ...manifest.entries]);
 
   const app = express();
   app.use((_request, response, next) => {
@@ -47,15 +45,21 @@ export async function startMediaServer(
     response.json(manifest);
   });
   app.get('/image/:maxSize/:id', async ({ params }, response) => {
-    response.sendFile(await cacheImage(getEntry(params.id), Number(params.maxSize)), SEND_OPTIONS);
+    response.sendFile(
+      await cacheImage(getEntry(entriesById, params.id), Number(params.maxSize)),
+      SEND_OPTIONS,
+    );
   });
   app.get('/pixels/:maxSize/:id', async ({ params }, response) => {
-    const image = await decodePixels(getImagePath(getEntry(params.id)), Number(params.maxSize));
+    const image = await decodePixels(
+      getImagePath(getEntry(entriesById, params.id)),
+      Number(params.maxSize),
+    );
     response.set({ 'Image-Width': image.width, 'Image-Height': image.height });
     response.set('Cache-Control', 'max-age=3600').send(image.data);
   });
   app.get('/video/:id', ({ params }, response) => {
-    const { videoPath } = getEntry(params.id);
+    const { videoPath } = getEntry(entriesById, params.id);
     if (!videoPath) throw new Error(`Entry "${params.id}" has no video`);
     response.sendFile(videoPath, SEND_OPTIONS);
   });
@@ -81,11 +85,6 @@ export async function startMediaServer(
 const sendError: ErrorRequestHandler = (error, _request, response, _next) => {
   if (!response.headersSent) response.status(404).type('text').send(String(error));
 };
-
-function getImagePath({ asset, imagePath }: LibraryEntry): string {
-  if (!imagePath) throw new Error(`Entry "${asset.id}" has no image`);
-  return imagePath;
-}
 
 async function cacheImage(entry: LibraryEntry, maxSize: number): Promise<string> {
   const { id, modifiedAt, fileSize } = entry.asset;
