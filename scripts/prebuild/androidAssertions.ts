@@ -1,5 +1,5 @@
 import { difference, uniq } from 'es-toolkit';
-import { AndroidConfig } from 'expo/config-plugins';
+import { AndroidConfig, XML } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { existsSync, readdirSync } from 'node:fs';
 import { test } from 'node:test';
@@ -25,9 +25,10 @@ async function readApplication(): Promise<AndroidConfig.Manifest.ManifestApplica
 }
 
 async function listMergedPermissions(): Promise<string[]> {
-  const manifests = await Promise.all(
-    [APP_MANIFEST, ...LIBRARY_MANIFESTS].map(readAndroidManifestAsync),
-  );
+  // `readAndroidManifestAsync` rejects the empty manifests of some libraries.
+  const manifests = (await Promise.all(
+    [APP_MANIFEST, ...LIBRARY_MANIFESTS].map((path) => XML.readXMLAsync({ path })),
+  )) as AndroidConfig.Manifest.AndroidManifest[];
   const entries = manifests.flatMap(({ manifest }) => manifest['uses-permission'] ?? []);
   const removedEntries = entries.filter(({ $ }) => $['tools:node'] === 'remove');
   const names = difference(
