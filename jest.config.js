@@ -5,12 +5,13 @@ const TRANSPILED_PACKAGES = [
   'expo',
   '@expo',
   'standard-navigation',
+  'tamagui',
+  '@tamagui',
   '@likashefqet',
   '@legendapp',
   'supercluster',
   'kdbush',
-  'd3-',
-  'internmap',
+  'geojson-vt',
 ];
 
 const sharedOptions = {

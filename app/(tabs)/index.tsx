@@ -1,6 +1,34 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
+import { YStack } from 'tamagui';
+
+import { LimitedAccessBanner } from '@/components/access/LimitedAccessBanner';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { HomeTimeline } from '@/components/home/HomeTimeline';
+import { ShortcutChips } from '@/components/home/ShortcutChips';
+import { SyncStatusBanner } from '@/components/sync/SyncStatusBanner';
+import { Screen, SegmentedControl } from '@/components/ui';
+import { TIMELINE_MODES, type TimelineMode } from '@/domain/grid/gridMetrics';
+import { useStoredValue } from '@/hooks/useStoredValue';
+import { useLocale } from '@/i18n/LocaleProvider';
 
 export default function HomeScreen(): ReactNode {
-  return <Text>Keeplight</Text>;
+  const { t } = useLocale();
+  const [mode, setMode] = useStoredValue<TimelineMode>('homeMode', 'day');
+  return (
+    <Screen>
+      <HomeHeader />
+      <YStack gap="$xs" paddingBottom={6}>
+        <SegmentedControl
+          options={TIMELINE_MODES.map((value) => ({ value, title: t(`home.modes.${value}`) }))}
+          value={mode ?? 'day'}
+          onChange={setMode}
+          marginHorizontal="$lg"
+        />
+        <ShortcutChips />
+        <LimitedAccessBanner />
+        <SyncStatusBanner />
+      </YStack>
+      <HomeTimeline mode={mode} onModeChange={setMode} />
+    </Screen>
+  );
 }

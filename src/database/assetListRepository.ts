@@ -111,3 +111,8 @@ export async function findAssetIndex(
   const offset = (await getAssetIdRange(executor, filter, outline, range)).indexOf(assetId);
   return offset === -1 ? null : range.startIndex + offset;
 }
+
+export function getAllAssetIds(executor: SqlExecutor, filter: AssetFilter): Promise<string[]> {
+  // SQLite reads a negative LIMIT as no limit.
+  return getAssetIdRange(executor, filter, buildOutline([]), { startIndex: 0, count: -1 });
+}

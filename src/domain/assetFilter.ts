@@ -1,5 +1,7 @@
+import { attempt, isPlainObject } from 'es-toolkit';
+
 import type { AssetKind } from './asset';
-import type { Day } from './day';
+import { getDayRange, type Day } from './day';
 import type { PlaceFilter } from './places/placeFilter';
 import type { SearchFilter } from './search/searchFilter';
 
@@ -21,4 +23,25 @@ export interface AssetFilter {
   search?: SearchFilter;
   /** Defaults to `newest`. `largest` leaves out assets of unknown size. */
   order?: 'newest' | 'largest';
+}
+
+/** Escapes `%`, which the router would otherwise decode a second time. */
+export function encodeAssetFilter(filter: AssetFilter): string {
+  return JSON.stringify(filter).replace(/%/g, '\\u0025');
+}
+
+/** No text means every asset. Text that is not a JSON object, from a broken link, matches none. */
+export function decodeAssetFilter(text = '{}'): AssetFilter {
+  const [, filter] = attempt((): unknown => JSON.parse(text));
+  return isPlainObject(filter) ? filter : { ids: [] };
+}
+
+/** The part of a list that falls in a year, a month or a day. */
+export function narrowToPeriod(filter: AssetFilter, period: string): AssetFilter {
+  const { fromDay, toDay } = getDayRange(period);
+  return {
+    ...filter,
+    fromDay: filter.fromDay && filter.fromDay > fromDay ? filter.fromDay : fromDay,
+    toDay: filter.toDay && filter.toDay < toDay ? filter.toDay : toDay,
+  };
 }

@@ -29,4 +29,25 @@ export const common = {
   loadErrorTitle: 'This didn’t load',
   loadErrorMessage: 'Your photos are safe. Try again in a moment.',
   saveError: 'That change couldn’t be saved. Try again.',
+  failure: {
+    diskFull: {
+      title: 'Your phone is out of space',
+      message:
+        'Keeplight can’t save anything. Free some space in your phone’s settings, then try again.',
+    },
+    damaged: {
+      title: 'Keeplight’s data is damaged',
+      message:
+        'Your photos are not affected. If trying again doesn’t help, reinstalling Keeplight rebuilds its index, without your pending list and progress.',
+    },
+    newerVersion: {
+      title: 'Update Keeplight',
+      message:
+        'Your data was saved by a newer version. Update the app to open it. Nothing has been changed.',
+    },
+    unknown: { title: 'Something went wrong', message: 'Your photos and your choices are safe.' },
+  },
+  notFoundTitle: 'This page doesn’t exist',
+  notFoundMessage: 'The link that you followed leads nowhere in Keeplight.',
+  goHome: 'Go to Photos',
 };

@@ -1,1 +1,30 @@
-export const grid = {};
+export const grid = {
+  queued: {
+    one: '%{count} item added to Pending deletion',
+    other: '%{count} items added to Pending deletion',
+  },
+  nothingQueued: 'Nothing new to add to Pending deletion',
+  restored: { one: '%{count} item restored', other: '%{count} items restored' },
+  favorited: {
+    one: '%{count} item added to Favorites',
+    other: '%{count} items added to Favorites',
+  },
+  unfavorited: {
+    one: '%{count} item removed from Favorites',
+    other: '%{count} items removed from Favorites',
+  },
+  select: 'Select',
+  selectSection: 'Select all from %{title}',
+  selectedCount: '%{count} selected',
+  cancelSelection: 'Cancel selection',
+  queue: 'Add to Pending deletion',
+  restore: 'Restore',
+  favorite: 'Favorite',
+  unfavorite: 'Remove from Favorites',
+  addToAlbum: 'Add to album',
+  pendingMark: 'Pending deletion',
+  scrubber: 'Jump to a date',
+  showAll: 'Show all %{count} items',
+  emptyTitle: 'Nothing here',
+  emptyMessage: 'Photos and videos that belong here will show up on their own.',
+};

@@ -25,4 +25,23 @@ export const common: typeof english = {
   loadErrorTitle: '加载失败',
   loadErrorMessage: '你的照片没有受到影响，请稍后重试。',
   saveError: '更改未能保存，请重试。',
+  failure: {
+    diskFull: {
+      title: '手机存储空间已满',
+      message: '留光暂时无法保存任何内容。请在系统设置中腾出一些空间后重试。',
+    },
+    damaged: {
+      title: '留光的数据已损坏',
+      message:
+        '你的照片没有受到影响。如果重试无效，重新安装留光可以重建索引，但待删除列表和整理进度会丢失。',
+    },
+    newerVersion: {
+      title: '请更新留光',
+      message: '你的数据由更新的版本保存，更新应用后即可打开。数据没有任何改动。',
+    },
+    unknown: { title: '出了点问题', message: '你的照片和整理记录都完好无损。' },
+  },
+  notFoundTitle: '页面不存在',
+  notFoundMessage: '这个链接在留光中没有对应的页面。',
+  goHome: '前往照片',
 };

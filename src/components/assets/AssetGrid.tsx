@@ -1,0 +1,83 @@
+import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { View } from 'tamagui';
+
+import { EmptyState, ErrorState } from '@/components/ui';
+import type { AssetRef, PendingSource } from '@/domain/asset';
+import { decodeAssetFilter, encodeAssetFilter, type AssetFilter } from '@/domain/assetFilter';
+import type { GridMode, TimelineMode } from '@/domain/grid/gridMetrics';
+import { useSelectionLifetime } from '@/hooks/grid/useSelectionLifetime';
+import { useAssetOutline } from '@/hooks/useAssetList';
+import { useFloatingBarClearance } from '@/hooks/useBottomClearance';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+import { GridScrollView } from './grid/GridScrollView';
+import { GridSkeleton } from './grid/GridSkeleton';
+import { SelectionBar } from './grid/SelectionBar';
+
+export interface AssetGridProps {
+  filter: AssetFilter;
+  mode: GridMode;
+  /** Enables pinching between Month, Day and Expanded, and opening a year. */
+  onModeChange?(mode: TimelineMode): void;
+  /** Scrolls away with the assets. */
+  header?: ReactNode;
+  /** Shown in place of an empty list. */
+  empty?: ReactNode;
+  /** Recorded for the assets that are queued from this grid's selection. */
+  pendingSource?: PendingSource;
+  /** Replaces each tile's badges. It positions itself over the tile, and may hold a button. */
+  TileOverlay?: ComponentType<{ asset: AssetRef }>;
+  initialOffset?: number;
+  onScrollSettle?(offset: number): void;
+}
+
+/**
+ * Shows any list of assets, in any mode, with only the visible rows in memory. It reaches to the
+ * bottom of the screen, where its selection bar floats: hide an `ActionBar` during a selection.
+ */
+export function AssetGrid(props: AssetGridProps): ReactNode {
+  const filterText = encodeAssetFilter(props.filter);
+  const filter = useMemo(() => decodeAssetFilter(filterText), [filterText]);
+  // Another list starts at its top, with nothing selected.
+  return <FilteredGrid key={filterText} {...props} filter={filter} />;
+}
+
+function FilteredGrid(props: AssetGridProps): ReactNode {
+  const { filter, mode, header, empty, pendingSource = 'manual' } = props;
+  const { t } = useLocale();
+  const { data: outline, isError, refetch } = useAssetOutline(filter);
+  const isSelecting = useSelectionLifetime();
+  const bottomInset = useFloatingBarClearance();
+
+  function renderPlaceholder(): ReactNode {
+    if (outline)
+      return (
+        empty ?? (
+          <EmptyState
+            icon="images-outline"
+            title={t('grid.emptyTitle')}
+            message={t('grid.emptyMessage')}
+          />
+        )
+      );
+    return isError ? <ErrorState onRetry={() => void refetch()} /> : <GridSkeleton mode={mode} />;
+  }
+
+  return (
+    <View flex={1}>
+      {outline && outline.count > 0 ? (
+        <GridScrollView {...props} outline={outline} bottomInset={bottomInset} />
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
+        >
+          {header}
+          {renderPlaceholder()}
+        </ScrollView>
+      )}
+      {isSelecting && <SelectionBar pendingSource={pendingSource} />}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { range } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { XStack, YStack } from 'tamagui';
+
+import { Skeleton } from '@/components/ui';
+import {
+  CARD_GAP,
+  CARD_MARGIN,
+  getGridMetrics,
+  TILE_GAP,
+  type GridMode,
+} from '@/domain/grid/gridMetrics';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+export function GridSkeleton({ mode }: { mode: GridMode }): ReactNode {
+  const { t } = useLocale();
+  const { width, height } = useWindowDimensions();
+  const { columnCount, headerHeight, getRowHeight } = getGridMetrics(mode, { width, fontScale: 1 });
+  const rowHeight = getRowHeight(Infinity);
+  const hasTiles = columnCount > 1 && Number.isFinite(columnCount);
+  return (
+    <YStack
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      flex={1}
+      overflow="hidden"
+    >
+      {headerHeight > 0 && (
+        <Skeleton
+          width={140}
+          height={18}
+          marginHorizontal={CARD_MARGIN}
+          marginVertical={(headerHeight - 18) / 2}
+        />
+      )}
+      {range(Math.ceil(height / rowHeight)).map((rowIndex) =>
+        hasTiles ? (
+          <XStack key={rowIndex} height={rowHeight} paddingBottom={TILE_GAP} gap={TILE_GAP}>
+            {range(columnCount).map((column) => (
+              <Skeleton key={column} flex={1} borderRadius={0} />
+            ))}
+          </XStack>
+        ) : (
+          <Skeleton
+            key={rowIndex}
+            height={rowHeight - CARD_GAP}
+            marginHorizontal={CARD_MARGIN}
+            marginBottom={CARD_GAP}
+            borderRadius="$card"
+          />
+        ),
+      )}
+    </YStack>
+  );
+}

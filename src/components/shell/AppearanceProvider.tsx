@@ -1,0 +1,33 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useSyncExternalStore, type PropsWithChildren, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { TamaguiProvider } from 'tamagui';
+
+import { LocaleProvider } from '@/i18n/LocaleProvider';
+import { useSettingsStore } from '@/store/settingsStore';
+import { tamaguiConfig } from '@/theme/tamaguiConfig';
+import { FONT_ASSETS } from '@/theme/typography';
+
+const FONTS = { ...FONT_ASSETS, ...Ionicons.font };
+
+/** Provides the theme, the language and the fonts. The splash screen stays up until they load. */
+export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const { onFinishHydration, hasHydrated } = useSettingsStore.persist;
+  const areSettingsLoaded = useSyncExternalStore(onFinishHydration, hasHydrated);
+  const preference = useSettingsStore((settings) => settings.theme);
+  const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = preference === 'system' ? systemTheme : preference;
+
+  if (!areSettingsLoaded || (!areFontsLoaded && !fontError)) return null;
+  return (
+    <LocaleProvider>
+      <TamaguiProvider config={tamaguiConfig} defaultTheme={theme}>
+        <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
+        {children}
+      </TamaguiProvider>
+    </LocaleProvider>
+  );
+}

@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+
+import { createQueryClient, invalidateTopics } from '@/hooks/queryClient';
+import { useRuntime } from '@/hooks/useRuntime';
+
+function isPersistedQuery(query: Query): boolean {
+  return query.meta?.isPersisted === true && query.state.status === 'success';
+}
+
+/** Mounted only while the library is readable, so that losing access empties the cache. */
+export function QueryProvider({ children }: PropsWithChildren): ReactNode {
+  const { changes, services } = useRuntime();
+  const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() => ({
+    persister: createAsyncStoragePersister({ storage: AsyncStorage }),
+    buster: services.appVersion,
+    dehydrateOptions: { shouldDehydrateQuery: isPersistedQuery },
+  }));
+
+  useEffect(
+    () => changes.subscribe((topics) => invalidateTopics(queryClient, topics)),
+    [changes, queryClient],
+  );
+
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      onSuccess={() => void queryClient.invalidateQueries({ predicate: isPersistedQuery })}
+    >
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

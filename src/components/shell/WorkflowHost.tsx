@@ -1,0 +1,45 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { AppState, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '@/hooks/useRuntime';
+
+/** Runs the workflows while the library is readable, and pauses them in the background and under a finger. */
+export function WorkflowHost({ children }: PropsWithChildren): ReactNode {
+  const runtime = useRuntime();
+  const { scheduler, librarySync } = runtime;
+  const isReadable = useStore(
+    runtime.libraryAccess,
+    (access) => access === 'all' || access === 'limited',
+  );
+
+  useEffect(() => {
+    if (!isReadable) return;
+    runtime.startWorkflows();
+    return () => void runtime.stopWorkflows();
+  }, [isReadable, runtime]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      scheduler.setPaused('background', state === 'background');
+      scheduler.setPaused('touch', false);
+      if (state === 'active' && isReadable) void librarySync.requestSync();
+    });
+    return () => {
+      subscription.remove();
+      scheduler.setPaused('background', false);
+      scheduler.setPaused('touch', false);
+    };
+  }, [isReadable, librarySync, scheduler]);
+
+  return (
+    <View
+      style={{ flex: 1 }}
+      onTouchStart={() => scheduler.setPaused('touch', true)}
+      onTouchEnd={() => scheduler.setPaused('touch', false)}
+      onTouchCancel={() => scheduler.setPaused('touch', false)}
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { XStack, type XStackProps } from 'tamagui';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const TONES = {
+  overlay: { background: '$overlay', foreground: '$white' },
+  danger: { background: '$danger', foreground: '$white' },
+  pick: { background: '$pick', foreground: '$white' },
+  accent: { background: '$accent', foreground: '$onAccent' },
+  neutral: { background: '$fill', foreground: '$textSecondary' },
+} as const;
+
+interface BadgeProps extends XStackProps {
+  title: string;
+  tone?: keyof typeof TONES;
+  icon?: IconName;
+}
+
+export function Badge({ title, tone = 'overlay', icon, ...props }: BadgeProps): ReactNode {
+  const { background, foreground } = TONES[tone];
+  return (
+    <XStack
+      alignSelf="flex-start"
+      alignItems="center"
+      gap="$xs"
+      minHeight={22}
+      paddingHorizontal="$sm"
+      borderRadius="$full"
+      backgroundColor={background}
+      {...props}
+    >
+      {icon && <Icon name={icon} size={13} color={foreground} />}
+      <Text variant="caption" weight={600} color={foreground} numberOfLines={1} flexShrink={1}>
+        {title}
+      </Text>
+    </XStack>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View, YStack } from 'tamagui';
+
+import { useLocale } from '@/i18n/LocaleProvider';
+
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: { title: string; onPress(): void };
+}
+
+const CARD = { position: 'absolute', width: 84, height: 104, borderRadius: 20 } as const;
+
+/** Fills and centres itself in the space that its parent has left. */
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <YStack flexGrow={1} padding="$xxxl" gap="$sm" alignItems="center" justifyContent="center">
+      <View width={170} height={120} marginBottom="$md" alignItems="center" justifyContent="center">
+        <View {...CARD} x={-34} y={6} rotate="-12deg" scale={0.88} backgroundColor="$fill" />
+        <View {...CARD} x={34} y={6} rotate="12deg" scale={0.88} backgroundColor="$accentTint" />
+        <View
+          {...CARD}
+          alignItems="center"
+          justifyContent="center"
+          borderWidth={3}
+          borderColor="$background"
+          backgroundColor="$accent"
+        >
+          <Icon name={icon} size={38} color="$white" />
+        </View>
+      </View>
+      <Text role="heading" variant="subtitle" textAlign="center">
+        {title}
+      </Text>
+      <Text color="$textHint" textAlign="center">
+        {message}
+      </Text>
+      {action && (
+        <Button title={action.title} onPress={action.onPress} marginTop="$lg" minWidth={180} />
+      )}
+    </YStack>
+  );
+}
+
+/** For a read that failed. */
+export function ErrorState({ onRetry }: { onRetry(): void }): ReactNode {
+  const { t } = useLocale();
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title={t('common.loadErrorTitle')}
+      message={t('common.loadErrorMessage')}
+      action={{ title: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
+import { View, XStack, YStack } from 'tamagui';
+
+import type { ColorToken } from '@/theme/colors';
+
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: IconName;
+  iconColor?: ColorToken;
+  /** A 52 pt thumbnail, in place of `icon`. */
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+export function ListRow(props: ListRowProps): ReactNode {
+  const {
+    title,
+    subtitle,
+    value,
+    icon,
+    iconColor = '$textSecondary',
+    leading,
+    trailing,
+    onPress,
+  } = props;
+  const row = (
+    <XStack minHeight={leading ? 68 : 50} paddingVertical="$sm" gap="$md" alignItems="center">
+      {leading}
+      {icon && <Icon name={icon} color={iconColor} />}
+      <YStack flex={1}>
+        <Text weight={500} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="label" color="$textHint" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </YStack>
+      {value ? (
+        <Text variant="label" color="$textHint" textAlign="right" style={{ maxWidth: '50%' }}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={16} color="$textHint" />)}
+    </XStack>
+  );
+  return onPress ? <Touchable onPress={onPress}>{row}</Touchable> : row;
+}
+
+/** A card of rows with a hairline between each two. */
+export function ListGroup({ children }: PropsWithChildren): ReactNode {
+  return (
+    <Card paddingVertical={0}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={index}>
+          {index > 0 && <View height={1} backgroundColor="$fill" />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { XStack } from 'tamagui';
+
+import { Text } from './Text';
+
+export function SectionTitle({ title, action }: { title: string; action?: ReactNode }): ReactNode {
+  return (
+    <XStack minHeight={32} alignItems="flex-end" justifyContent="space-between" gap="$sm">
+      <Text role="heading" variant="heading" weight={700} flexShrink={1}>
+        {title}
+      </Text>
+      {action}
+    </XStack>
+  );
+}

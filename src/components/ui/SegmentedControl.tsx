@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { XStack, type XStackProps } from 'tamagui';
+
+import { RAISED_SHADOW } from '@/theme/metrics';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> extends Omit<XStackProps, 'onChange'> {
+  options: readonly { value: Value; title: string }[];
+  value: Value;
+  onChange(value: Value): void;
+  shape?: 'rounded' | 'capsule';
+}
+
+export function SegmentedControl<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  shape = 'rounded',
+  ...props
+}: SegmentedControlProps<Value>): ReactNode {
+  const isCapsule = shape === 'capsule';
+  return (
+    <XStack
+      role="tablist"
+      padding={3}
+      borderRadius={isCapsule ? '$full' : '$md'}
+      backgroundColor="$fill"
+      {...props}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            isSelected={isSelected}
+            onPress={() => onChange(option.value)}
+            hitSlop={{ top: 6, bottom: 6 }}
+            flexGrow={1}
+            flexShrink={1}
+            minHeight={32}
+            paddingHorizontal={isCapsule ? '$xl' : '$xs'}
+            alignItems="center"
+            justifyContent="center"
+            borderRadius={isCapsule ? '$full' : 9}
+            backgroundColor={isSelected ? '$surface' : 'transparent'}
+            boxShadow={isSelected ? RAISED_SHADOW : undefined}
+          >
+            <Text
+              variant="label"
+              weight={isSelected ? 600 : 500}
+              color={isSelected ? '$text' : '$textSecondary'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {option.title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </XStack>
+  );
+}

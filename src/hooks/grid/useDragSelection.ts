@@ -1,0 +1,112 @@
+import { useEffect, useMemo, useState } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+
+import type { IndexRange } from '@/database/assetListRepository';
+import type { Point, Size } from '@/domain/geometry';
+import { getAssetIndexAt, type GridLayout } from '@/domain/grid/gridLayout';
+import { setDragRange, useSelectionStore } from '@/store/selectionStore';
+
+import type { ScrollWindow } from './useScrollWindow';
+
+export const LONG_PRESS_DELAY_MS = 300;
+
+const AUTO_SCROLL_INTERVAL_MS = 32;
+const AUTO_SCROLL_MARGIN = 100;
+const AUTO_SCROLL_GAIN = 0.3;
+
+interface DragSelectionOptions extends Pick<ScrollWindow, 'offsetStore' | 'scrollToOffset'> {
+  layout: GridLayout;
+  headerHeight: number;
+  viewport: Size;
+  selectRange(range: IndexRange): void;
+}
+
+interface DragController {
+  setOptions(options: DragSelectionOptions): void;
+  start(point: Point): void;
+  move(point: Point): void;
+  finish(): void;
+}
+
+function createDragController(initialOptions: DragSelectionOptions): DragController {
+  let options = initialOptions;
+  let drag: { anchorIndex: number; point: Point; timer: ReturnType<typeof setInterval> } | null =
+    null;
+
+  function getIndexAt({ x, y }: Point): number {
+    const { layout, offsetStore, headerHeight, viewport } = options;
+    return getAssetIndexAt(layout, offsetStore.getState() + y - headerHeight, x / viewport.width);
+  }
+
+  function move(point: Point): void {
+    if (!drag) return;
+    drag.point = point;
+    const index = getIndexAt(point);
+    if (index === drag.anchorIndex && !useSelectionStore.getState().dragRange) return;
+    setDragRange({
+      firstIndex: Math.min(index, drag.anchorIndex),
+      lastIndex: Math.max(index, drag.anchorIndex),
+    });
+  }
+
+  function scrollNearEdges(): void {
+    // Waiting for a range keeps a plain long press near an edge from scrolling.
+    if (!drag || !useSelectionStore.getState().dragRange) return;
+    const { viewport, offsetStore, scrollToOffset } = options;
+    const topDepth = Math.max(0, AUTO_SCROLL_MARGIN - drag.point.y);
+    const bottomDepth = Math.max(0, drag.point.y - (viewport.height - 1.5 * AUTO_SCROLL_MARGIN));
+    if (topDepth === bottomDepth) return;
+    scrollToOffset(offsetStore.getState() + (bottomDepth - topDepth) * AUTO_SCROLL_GAIN);
+    move(drag.point);
+  }
+
+  return {
+    move,
+    setOptions(nextOptions) {
+      options = nextOptions;
+    },
+    start(point) {
+      if (options.offsetStore.getState() + point.y < options.headerHeight) return;
+      drag = {
+        anchorIndex: getIndexAt(point),
+        point,
+        timer: setInterval(scrollNearEdges, AUTO_SCROLL_INTERVAL_MS),
+      };
+    },
+    finish() {
+      if (!drag) return;
+      clearInterval(drag.timer);
+      drag = null;
+      const range = useSelectionStore.getState().dragRange;
+      if (range)
+        options.selectRange({
+          startIndex: range.firstIndex,
+          count: range.lastIndex - range.firstIndex + 1,
+        });
+    },
+  };
+}
+
+/** After a long press, selects every asset between the pressed one and the finger. */
+export function useDragSelection(options: DragSelectionOptions): PanGesture {
+  const [controller] = useState(() => createDragController(options));
+  useEffect(() => controller.setOptions(options));
+  useEffect(() => controller.finish, [controller]);
+  const isEnabled =
+    Number.isFinite(options.layout.metrics.columnCount) && options.layout.assetCount > 0;
+
+  return useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId('drag-selection')
+        .enabled(isEnabled)
+        .runOnJS(true)
+        .maxPointers(1)
+        // Later than the tile's own long press, which selects the first asset.
+        .activateAfterLongPress(LONG_PRESS_DELAY_MS + 60)
+        .onStart(controller.start)
+        .onUpdate(controller.move)
+        .onFinalize(controller.finish),
+    [controller, isEnabled],
+  );
+}

@@ -1,0 +1,56 @@
+import * as Haptics from 'expo-haptics';
+import type { PressableProps } from 'react-native';
+
+import type { AssetRef } from '@/domain/asset';
+import { useAssetLabel } from '@/hooks/useAssetLabel';
+import { useAssetAt } from '@/hooks/useAssetList';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { setAssetsSelected, useSelectionStore } from '@/store/selectionStore';
+
+import { LONG_PRESS_DELAY_MS } from './useDragSelection';
+import { useGridContext } from './useGridContext';
+
+interface GridItem {
+  asset: AssetRef | undefined;
+  /** Undefined while nothing is being selected. */
+  isSelected: boolean | undefined;
+  pressableProps: PressableProps;
+}
+
+/** The asset at `index` of the enclosing grid, and the handlers that open or select it. */
+export function useGridItem(index: number): GridItem {
+  const { t } = useLocale();
+  const { filter, openAsset } = useGridContext();
+  const asset = useAssetAt(filter, index);
+  const label = useAssetLabel(asset);
+  const isSelected = useSelectionStore(({ isActive, assetIds, dragRange }) => {
+    if (!isActive || !asset) return undefined;
+    return (
+      assetIds.has(asset.id) ||
+      (dragRange !== null && index >= dragRange.firstIndex && index <= dragRange.lastIndex)
+    );
+  });
+  if (!asset)
+    return { asset, isSelected, pressableProps: { accessible: false, testID: 'loading-tile' } };
+
+  const select = (): void => {
+    void Haptics.selectionAsync();
+    setAssetsSelected([asset.id], true);
+  };
+  return {
+    asset,
+    isSelected,
+    pressableProps: {
+      testID: `tile-${asset.id}`,
+      role: isSelected === undefined ? 'button' : 'checkbox',
+      'aria-label': label,
+      'aria-checked': isSelected,
+      accessibilityActions: [{ name: 'longpress', label: t('grid.select') }],
+      onAccessibilityAction: select,
+      delayLongPress: LONG_PRESS_DELAY_MS,
+      onLongPress: select,
+      onPress: () =>
+        isSelected === undefined ? openAsset(asset.id) : setAssetsSelected([asset.id], !isSelected),
+    },
+  };
+}

@@ -1,0 +1,109 @@
+import { clamp } from 'es-toolkit';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import type {
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+  ScrollView,
+  ScrollViewProps,
+} from 'react-native';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { getCanvasOrigin, MAX_CANVAS_HEIGHT } from '@/domain/grid/scrollCanvas';
+
+/** Rows are chosen again each time the offset crosses a multiple of this distance. */
+export const WINDOW_STEP = 160;
+const SETTLE_DELAY_MS = 300;
+
+interface ScrollWindowOptions {
+  scrollViewRef: RefObject<ScrollView | null>;
+  contentHeight: number;
+  viewportHeight: number;
+  initialOffset: number;
+  onSettle?(offset: number): void;
+}
+
+export interface ScrollWindow {
+  /** The exact offset into the content. It changes on every frame of a scroll. */
+  offsetStore: StoreApi<number>;
+  /** The offset, rounded down to `WINDOW_STEP`. */
+  windowOffset: number;
+  /** The content offset of the canvas's top edge. */
+  canvasOrigin: number;
+  canvasHeight: number;
+  scrollToOffset(offset: number): void;
+  scrollViewProps: Pick<ScrollViewProps, 'onScroll' | 'onScrollBeginDrag' | 'onContentSizeChange'>;
+}
+
+/** Tracks which part of a list of known height is on screen, and moves it. */
+export function useScrollWindow(options: ScrollWindowOptions): ScrollWindow {
+  const { scrollViewRef, contentHeight, viewportHeight, initialOffset, onSettle } = options;
+  const maxOffset = Math.max(0, contentHeight - viewportHeight);
+  const [offsetStore] = useState(() => createStore<number>(() => initialOffset));
+  const [windowOffset, setWindowOffset] = useState(initialOffset);
+  const [jump, setJump] = useState({
+    offset: initialOffset,
+    origin: getCanvasOrigin(initialOffset, contentHeight),
+  });
+  const isJumpUnsettled = useRef(true);
+
+  const setOffset = useCallback(
+    (offset: number) => {
+      offsetStore.setState(offset);
+      setWindowOffset(offset - (offset % WINDOW_STEP));
+    },
+    [offsetStore],
+  );
+
+  const scrollToOffset = useCallback(
+    (requestedOffset: number) => {
+      const offset = clamp(requestedOffset, 0, maxOffset);
+      isJumpUnsettled.current = true;
+      setOffset(offset);
+      setJump({ offset, origin: getCanvasOrigin(offset, contentHeight) });
+    },
+    [contentHeight, maxOffset, setOffset],
+  );
+
+  const applyJump = useCallback(() => {
+    scrollViewRef.current?.scrollTo({ y: jump.offset - jump.origin, animated: false });
+  }, [jump, scrollViewRef]);
+  useLayoutEffect(applyJump, [applyJump]);
+
+  useEffect(() => {
+    function settle(): void {
+      const offset = offsetStore.getState();
+      isJumpUnsettled.current = false;
+      onSettle?.(offset);
+      if (offset > maxOffset + 1 || getCanvasOrigin(offset, contentHeight) !== jump.origin)
+        scrollToOffset(offset);
+    }
+    let timer = setTimeout(settle, SETTLE_DELAY_MS);
+    const unsubscribe = offsetStore.subscribe(() => {
+      clearTimeout(timer);
+      timer = setTimeout(settle, SETTLE_DELAY_MS);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [contentHeight, jump, maxOffset, offsetStore, onSettle, scrollToOffset]);
+
+  return {
+    offsetStore,
+    windowOffset: Math.min(windowOffset, maxOffset),
+    canvasOrigin: jump.origin,
+    canvasHeight: Math.min(contentHeight, MAX_CANVAS_HEIGHT),
+    scrollToOffset,
+    scrollViewProps: {
+      onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+        setOffset(jump.origin + Math.max(0, nativeEvent.contentOffset.y)),
+      onScrollBeginDrag: () => {
+        isJumpUnsettled.current = false;
+      },
+      // Android runs a scroll command before it mounts a new height, and clamps it to the old one.
+      onContentSizeChange: () => {
+        if (isJumpUnsettled.current) applyJump();
+      },
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { useMemo } from 'react';
+
+import type { PendingSource } from '@/domain/asset';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { queueAssets, restoreAssets, setAssetsFavorite } from '@/services/assetDecisions';
+
+import { useAction } from './useAction';
+import { useRuntime } from './useRuntime';
+import { useToast } from './useToast';
+
+interface AssetActions {
+  /** Queues the assets and offers to undo it. */
+  queueWithUndo(assetIds: readonly string[], source: PendingSource): void;
+  /** Offers to undo a queueing that the caller has already made. */
+  showQueuedToast(queuedIds: readonly string[]): void;
+  queue(assetIds: readonly string[], source: PendingSource): void;
+  restore(assetIds: readonly string[]): void;
+  setFavorite(assetIds: readonly string[], isFavorite: boolean): void;
+}
+
+/** Each action reports its own failure in a toast. */
+export function useAssetActions(): AssetActions {
+  const runtime = useRuntime();
+  const { t } = useLocale();
+  const runAction = useAction();
+  const showToast = useToast();
+
+  return useMemo(() => {
+    function restore(assetIds: readonly string[]): void {
+      runAction(() => restoreAssets(runtime, assetIds));
+    }
+
+    function showQueuedToast(queuedIds: readonly string[]): void {
+      if (queuedIds.length === 0) return showToast(t('grid.nothingQueued'));
+      showToast(t('grid.queued', { count: queuedIds.length }), {
+        icon: 'trash-outline',
+        action: { title: t('common.undo'), onPress: () => restore(queuedIds) },
+      });
+    }
+
+    return {
+      restore,
+      showQueuedToast,
+      queue: (assetIds, source) => runAction(() => queueAssets(runtime, assetIds, source)),
+      queueWithUndo: (assetIds, source) =>
+        runAction(async () => showQueuedToast(await queueAssets(runtime, assetIds, source))),
+      setFavorite: (assetIds, isFavorite) =>
+        runAction(() => setAssetsFavorite(runtime, assetIds, isFavorite)),
+    };
+  }, [runAction, runtime, showToast, t]);
+}

@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** False in the background, and on iOS while a system dialog or the app switcher covers the app. */
+export function useIsAppActive(): boolean {
+  return useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== 'background' && AppState.currentState !== 'inactive',
+  );
+}
