@@ -10,7 +10,7 @@ import { canShareGroup, isSimilar } from './similarity';
 export const RETAKE_NEIGHBOR_COUNT = 4;
 
 const MAX_RETAKE_GROUP_SIZE = 20;
-const MIN_RETAKE_CORRELATION = 0.67;
+const MIN_RETAKE_CORRELATION = 0.63;
 
 /** Finds shots of one scene that `similarGroups` leave apart. `photos` are in capture order. */
 export function findRetakeGroups(
