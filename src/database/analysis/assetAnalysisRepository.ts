@@ -71,7 +71,7 @@ export async function getAssetAnalysis(
   };
 }
 
-/** Each of these deletes up to `limit` results, which queues their assets, and returns the count. */
+/** Deletes up to `limit` results, which queues their assets, and returns the count. */
 export type DeleteAnalyses = (executor: SqlExecutor, limit: number) => Promise<number>;
 
 export const deleteAllAnalyses: DeleteAnalyses = (executor, limit) =>

@@ -1,12 +1,14 @@
 /** Videos and screenshots are never grouped, so they bypass the hash pass. */
-const INITIAL_STATE = `iif(kind IN ('video', 'screenshot'), 'hashed', 'unhashed')`;
+function buildInitialState(kind: string): string {
+  return `iif(${kind} IN ('video', 'screenshot'), 'hashed', 'unhashed')`;
+}
 
 /** Recomputes one asset's backlog row. `assetId` is an SQL expression. */
 function buildBacklogRefresh(assetId: string): string {
   return `
     DELETE FROM analysis_backlog WHERE asset_row_id = (SELECT row_id FROM assets WHERE id = ${assetId});
     INSERT INTO analysis_backlog (asset_row_id, state, created_at)
-      SELECT row_id, ifnull(status, ${INITIAL_STATE}), created_at
+      SELECT row_id, ifnull(status, ${buildInitialState('kind')}), created_at
       FROM assets LEFT JOIN asset_analyses ON asset_id = id
       WHERE id = ${assetId} AND is_accessible AND status IS NOT 'done';
   `;
@@ -52,7 +54,7 @@ export const CREATE_ANALYSIS = `
 
   CREATE TRIGGER backlog_after_asset_insert AFTER INSERT ON assets WHEN NEW.is_accessible BEGIN
     INSERT INTO analysis_backlog (asset_row_id, state, created_at)
-      SELECT row_id, ${INITIAL_STATE}, created_at FROM assets WHERE row_id = NEW.row_id;
+      VALUES (NEW.row_id, ${buildInitialState('NEW.kind')}, NEW.created_at);
   END;
   -- A failure may have been caused by the loss of access, so a change of access clears it.
   CREATE TRIGGER backlog_after_access_change AFTER UPDATE OF is_accessible ON assets

@@ -1,6 +1,5 @@
 import type { PixelMetrics } from './assetAnalysis';
-import { scaleToUnit } from './scaleToUnit';
-import { computeStandardDeviation } from './scorePixels';
+import { computeStandardDeviation, scaleToUnit } from './statistics';
 
 /** The standard deviation of the signature at which contrast scores 1. */
 const FULL_CONTRAST = 60;

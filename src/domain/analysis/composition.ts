@@ -3,7 +3,7 @@ import { maxBy } from 'es-toolkit';
 import type { Rect } from '../geometry';
 
 import type { Observations } from './observations';
-import { scaleToUnit } from './scaleToUnit';
+import { scaleToUnit } from './statistics';
 
 /** A landscape or texture has no subject to place, which is neither a merit nor a fault. */
 const NO_SUBJECT_SCORE = 0.7;

@@ -1,6 +1,6 @@
 import type { PixelMetrics } from './assetAnalysis';
 import type { Histogram } from './histogram';
-import { scaleToUnit } from './scaleToUnit';
+import { scaleToUnit } from './statistics';
 
 const FAULT_THRESHOLD = 0.4;
 const MAX_UNCLIPPED_LEVEL = 249;

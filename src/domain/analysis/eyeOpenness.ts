@@ -1,6 +1,6 @@
 import type { Point } from '../geometry';
 
-import { scaleToUnit } from './scaleToUnit';
+import { scaleToUnit } from './statistics';
 
 /** Height-to-width ratios of a shut and of a fully open eye. */
 const CLOSED_ASPECT_RATIO = 0.08;

@@ -8,8 +8,10 @@ export interface LuminanceImage extends Size {
   pixels: Uint8Array;
 }
 
-/** Averages 2×2 blocks. An odd last row or column is dropped. */
-export function halveImage({ width, height, pixels }: LuminanceImage): LuminanceImage {
+/** Averages 2×2 blocks. An odd last row or column is dropped, unless it is the only one. */
+export function halveImage(image: LuminanceImage): LuminanceImage {
+  const { width, height, pixels } = image;
+  if (width < 2 || height < 2) return image;
   const halfWidth = width >> 1;
   const halfHeight = height >> 1;
   const halfPixels = new Uint8Array(halfWidth * halfHeight);

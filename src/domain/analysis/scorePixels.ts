@@ -1,20 +1,14 @@
-import { mean } from 'es-toolkit';
-
 import type { PixelMetrics } from './assetAnalysis';
 import { computeDHash } from './dHash';
 import { scoreExposure } from './exposure';
 import { computeHistogram } from './histogram';
 import { computeCellMeans, halveImage, type LuminanceImage } from './luminanceImage';
 import { scoreSharpness } from './sharpness';
+import { computeStandardDeviation } from './statistics';
 
 const SIGNATURE_GRID = { width: 16, height: 16 };
 /** Below this standard deviation of the signature, noise decides the bits of the dHash. */
 const UNIFORM_DEVIATION = 3;
-
-export function computeStandardDeviation(values: readonly number[]): number {
-  const average = mean(values);
-  return Math.sqrt(mean(values.map((value) => (value - average) ** 2)));
-}
 
 export function scorePixels(thumbnail: LuminanceImage): PixelMetrics {
   const halfImage = halveImage(thumbnail);

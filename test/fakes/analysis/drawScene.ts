@@ -27,7 +27,10 @@ const LAYERS = [
 ];
 
 function hashSeed(seed: string | number): number {
-  return [...String(seed)].reduce((hash, text) => Math.imul(hash ^ text.charCodeAt(0), 16777619), 1);
+  return [...String(seed)].reduce(
+    (hash, text) => Math.imul(hash ^ text.charCodeAt(0), 16777619),
+    1,
+  );
 }
 
 /** A deterministic value from −0.5 to 0.5. */
@@ -38,7 +41,7 @@ function getNoise(seed: number, x: number, y: number): number {
   return ((hash ^ (hash >>> 16)) >>> 0) / 2 ** 32 - 0.5;
 }
 
-function drawImage(
+export function drawImage(
   width: number,
   height: number,
   getLuminance: (x: number, y: number) => number,

@@ -1,0 +1,38 @@
+import type { Point } from '../../geometry';
+import { estimateEyeOpenProbability } from '../eyeOpenness';
+
+/** Six points, as Vision reports them: two corners, and two on each lid. */
+function buildContour(width: number, height: number): Point[] {
+  return [
+    { x: 0, y: 0 },
+    { x: width / 3, y: height / 2 },
+    { x: (2 * width) / 3, y: height / 2 },
+    { x: width, y: 0 },
+    { x: (2 * width) / 3, y: -height / 2 },
+    { x: width / 3, y: -height / 2 },
+  ];
+}
+
+describe('estimateEyeOpenProbability', () => {
+  it('is 1 for a wide open eye', () => {
+    expect(estimateEyeOpenProbability(buildContour(60, 20))).toBe(1);
+  });
+
+  it('is 0 for a shut eye', () => {
+    expect(estimateEyeOpenProbability(buildContour(60, 3))).toBe(0);
+  });
+
+  it('does not take a narrow, smiling eye for a closed one', () => {
+    expect(estimateEyeOpenProbability(buildContour(60, 10))).toBeGreaterThan(0.3);
+  });
+
+  it('is 0 for a shut eye on a tilted head', () => {
+    const tiltedContour = buildContour(60, 3).map(({ x, y }) => ({ x: x - y, y: x + y }));
+
+    expect(estimateEyeOpenProbability(tiltedContour)).toBe(0);
+  });
+
+  it('is null for an eye that is too small to judge', () => {
+    expect(estimateEyeOpenProbability(buildContour(8, 0))).toBeNull();
+  });
+});
