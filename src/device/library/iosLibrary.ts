@@ -4,8 +4,8 @@ import { MediaIndex } from '@modules/media-index';
 
 import type { PlatformLibrary } from './PlatformLibrary';
 
-/** Raw values of `PHAssetCollectionSubtype`. Shared albums are absent: they hold no library assets. */
-const USER_ALBUM_SUBTYPES = { regular: 2, syncedEvent: 3, syncedAlbum: 5, imported: 6 };
+// Raw values of `PHAssetCollectionSubtype`. Shared and synced albums hold no library assets.
+const USER_ALBUM_SUBTYPE = 2;
 
 /**
  * Omits Hidden, Recently Deleted and the albums that the app derives from its own index: Recents,
@@ -35,7 +35,7 @@ export const iosLibrary: PlatformLibrary = {
   getChanges: (token) => MediaIndex.getChanges(token),
 
   getAlbumOrigin({ subtype = 0, isEmpty }) {
-    if (Object.values(USER_ALBUM_SUBTYPES).includes(subtype)) return 'user';
+    if (subtype === USER_ALBUM_SUBTYPE) return 'user';
     return Object.values(SYSTEM_ALBUM_SUBTYPES).includes(subtype) && !isEmpty ? 'system' : null;
   },
 
