@@ -1,4 +1,4 @@
-import { parseEntityTerm, type IndexedEntity } from '@/domain/search/entity';
+import { getEntityTerm, parseEntityTerm, type IndexedEntity } from '@/domain/search/entity';
 import type { SearchFilter } from '@/domain/search/searchFilter';
 
 import type { SqlExecutor } from '../Database';
@@ -18,4 +18,20 @@ export async function getLibraryEntities(
 
 export async function hasMatches(executor: SqlExecutor, search: SearchFilter): Promise<boolean> {
   return (await executor.getFirst(sql`${buildMatchQuery(search, {})} LIMIT 1`)) !== null;
+}
+
+/** The entity's newest assets, the best-looking first, with pending items and screenshots last. */
+export async function getCoverCandidateIds(
+  executor: SqlExecutor,
+  entity: IndexedEntity,
+  limit: number,
+): Promise<string[]> {
+  const rows = await executor.getAll<{ id: string }>(sql`
+    SELECT assets.id FROM (
+      SELECT asset_row_id FROM search_postings WHERE term = ${getEntityTerm(entity)}
+      ORDER BY day DESC LIMIT ${limit}
+    ) CROSS JOIN assets ON row_id = asset_row_id
+    LEFT JOIN asset_analyses ON asset_id = assets.id
+    ORDER BY assets.id IN (SELECT asset_id FROM pending_items), is_screenshot, aesthetics DESC`);
+  return rows.map(({ id }) => id);
 }

@@ -6,8 +6,8 @@ import type { SearchFilter } from './searchFilter';
 import { areAdjacentCharacters, getCharacterPairs, type Token } from './tokens';
 import { getWordForms } from './wordForms';
 
-/** Below SQLite's limit of 500, which ligatures such as ㍿ can expand a query past. */
-const MAX_OPERAND_COUNT = 400;
+/** SQLite recurses once per operand of a compound query, so long lists become a balanced tree. */
+const MAX_OPERAND_COUNT = 6;
 const NO_ASSETS: SearchFilter = { type: 'indexTerms', terms: [] };
 
 /** Every term must match. Without terms nothing does. */
@@ -71,7 +71,7 @@ function isInCharacterPair(tokens: readonly Token[], index: number): boolean {
 function combineFilters(type: 'all' | 'any', operands: readonly SearchFilter[]): SearchFilter {
   if (operands.length > MAX_OPERAND_COUNT) {
     const groups = chunk(operands, MAX_OPERAND_COUNT).map((group) => combineFilters(type, group));
-    return { type, operands: groups };
+    return combineFilters(type, groups);
   }
   return operands.length > 1 ? { type, operands } : (operands[0] ?? NO_ASSETS);
 }

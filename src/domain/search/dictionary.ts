@@ -1,8 +1,8 @@
-import { memoize, once } from 'es-toolkit';
+import { groupBy, memoize, once } from 'es-toolkit';
 
 import type { Day } from '../day';
 import { MONTH_NAMES, parseDatePhrase } from './datePhrases';
-import type { Entity, EntityName, IndexedEntity } from './entity';
+import { getEntityTerm, type Entity, type EntityName } from './entity';
 import type { SearchKind } from './searchFilter';
 import { getConcepts } from './synonymMap';
 import { getNameKey } from './tokens';
@@ -24,6 +24,11 @@ const FILLER_WORDS = new Set(
   找一下 看看 显示 一起 正在 时候 照片 图片 相片`.split(/\s+/),
 );
 
+export const KIND_ENTITIES = Object.keys(KIND_NAMES).map((id): Entity => ({
+  type: 'kind',
+  id: id as SearchKind,
+}));
+
 export interface Dictionary {
   /** The entities that `phraseKey` names, in the singular or the plural. */
   findNames(phraseKey: string): EntityName[];
@@ -40,7 +45,7 @@ function buildNames(entity: Entity, names: readonly string[]): EntityName[] {
 }
 
 /** The names that do not depend on the library: subjects, kinds, months and countries. */
-export const getBuiltInNames = once((): readonly EntityName[] => {
+const getBuiltInNames = once((): readonly EntityName[] => {
   const countryFiles: CountryNameFile[] = [
     require('i18n-iso-countries/langs/en.json'),
     require('i18n-iso-countries/langs/zh.json'),
@@ -69,15 +74,19 @@ const getBuiltInNamesByKey = once(() => {
   return namesByKey;
 });
 
+const getBuiltInNamesByTerm = once(() =>
+  groupBy(getBuiltInNames(), ({ entity }) => getEntityTerm(entity)),
+);
+
 /** Geocoders return 北京市, and people type 北京. */
 const getCityNames = memoize((city: string) =>
   buildNames({ type: 'city', id: city }, [...new Set([city, city.replace(/(..)[市县区]$/, '$1')])]),
 );
 
-/** The names of a city or an album. Other entities have built-in names. */
-export function getLibraryNames(entity: IndexedEntity): EntityName[] {
+export function getEntityNames(entity: Entity): EntityName[] {
   if (entity.type === 'city') return getCityNames(entity.id);
-  return entity.type === 'album' ? buildNames(entity, [entity.id]) : [];
+  if (entity.type === 'album') return buildNames(entity, [entity.id]);
+  return getBuiltInNamesByTerm()[getEntityTerm(entity)] ?? [];
 }
 
 export function isFillerWord(phraseKey: string): boolean {

@@ -158,7 +158,7 @@ describe('recognised text', () => {
     );
   });
 
-  it.each(['🐱', '龘', '㍿'])('accepts %s repeated 200 times', async (character) => {
+  it.each(['🐱', '龘', '㍿', 'ﷺ'])('accepts %s repeated 200 times', async (character) => {
     await expect(library.search(character.repeat(200))).resolves.toBeInstanceOf(Array);
   });
 
