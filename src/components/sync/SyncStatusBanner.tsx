@@ -1,5 +1,34 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { Banner } from '@/components/ui';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { PAGE_SIZE } from '@/services/sync/syncRun';
 
 export function SyncStatusBanner(): ReactNode {
-  return null;
+  const { t } = useLocale();
+  const { librarySync } = useRuntime();
+  const { phase, indexedCount, totalCount, error } = useStore(librarySync.status);
+
+  if (error) {
+    return (
+      <Banner
+        icon="alert-circle-outline"
+        message={t('access.syncError')}
+        action={{ title: t('common.retry'), onPress: () => void librarySync.requestSync() }}
+        marginHorizontal="$lg"
+      />
+    );
+  }
+  // One page is done so soon that a banner would only make the timeline jump.
+  if (phase === 'idle' || totalCount <= PAGE_SIZE) return null;
+  return (
+    <Banner
+      icon="images-outline"
+      message={t(`access.progress.${phase}`, { done: indexedCount, total: totalCount })}
+      progress={indexedCount / totalCount}
+      marginHorizontal="$lg"
+    />
+  );
 }

@@ -13,8 +13,9 @@ export const access = {
   requestError: 'Your phone didn’t respond. Try again.',
   limitedMessage: 'Showing only the photos you selected',
   changeSelection: 'Change',
-  listing: 'Reading your library',
-  readingDetails: 'Adding sizes and places',
-  progress: '%{done} of %{total}',
+  progress: {
+    listing: 'Reading your library · %{done} of %{total}',
+    details: 'Adding sizes and places · %{done} of %{total}',
+  },
   syncError: 'Your library couldn’t be read in full.',
 };

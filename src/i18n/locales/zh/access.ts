@@ -14,8 +14,9 @@ export const access: typeof english = {
   requestError: '手机没有响应，请重试。',
   limitedMessage: '仅显示你选中的照片',
   changeSelection: '更改',
-  listing: '正在读取图库',
-  readingDetails: '正在补充大小和地点',
-  progress: '%{done} / %{total}',
+  progress: {
+    listing: '正在读取图库 · %{done} / %{total}',
+    details: '正在补充大小和地点 · %{done} / %{total}',
+  },
   syncError: '未能完整读取图库。',
 };
