@@ -20,7 +20,7 @@ export function SystemDialogHost(): ReactNode {
       className="system-dialog"
       data-testid="system-dialog"
       aria-label={dialog.title}
-      closedby="none"
+      onCancel={(event) => event.preventDefault()}
     >
       <form onSubmit={submitAnswer}>
         <h1>{dialog.title}</h1>

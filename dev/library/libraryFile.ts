@@ -8,16 +8,20 @@ export const LIBRARY_FILE_NAME = 'library.json';
 
 const fraction = z.number().min(0).max(1);
 const box = z.object({ x: fraction, y: fraction, width: fraction, height: fraction });
-
-const assetOverridesSchema = z.object({
-  file: z.string().min(1),
-  createdAt: z.iso
-    .datetime({
+const dateTime = z
+  .string()
+  .transform((text) => text.replace(' ', 'T'))
+  .pipe(
+    z.iso.datetime({
       offset: true,
       local: true,
       error: 'Expected an ISO 8601 date and time such as "2026-05-01T10:00:00Z"',
-    })
-    .nullish(),
+    }),
+  );
+
+const assetOverridesSchema = z.object({
+  file: z.string().min(1),
+  createdAt: dateTime.nullish(),
   lat: z.number().nullish(),
   lon: z.number().nullish(),
   isScreenshot: z.boolean().nullish(),

@@ -67,7 +67,7 @@ export async function startMediaServer(
     '/saved',
     express.raw({ type: () => true, limit: '50mb' }),
     async (request, response) => {
-      const file = `${randomUUID()}.jpg`;
+      const file = `IMG_${Date.now()}.JPG`;
       await writeFile(path.join(SAVED_DIRECTORY, file), request.body);
       const entry = await readLibraryEntry(SAVED_DIRECTORY, { file });
       entriesById.set(file, entry);
