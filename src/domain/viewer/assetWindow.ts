@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import type { AssetRef } from '../asset';
 
 /** The part of a list around one asset, the anchor. */
@@ -21,6 +23,14 @@ export function applyAssetWindow(
   if (!window) return removeOpenAsset(position);
   const isListEmpty = !window.isAnchorListed && window.assets.length === 1;
   return { assets: window.assets, openAssetId: isListEmpty ? null : position.openAssetId };
+}
+
+/** Stops at either end of the window. */
+export function movePosition(position: ViewerPosition, offset: number): ViewerPosition {
+  const { assets, openAssetId } = position;
+  const index = assets.findIndex(({ id }) => id === openAssetId);
+  const target = assets[clamp(index + offset, 0, assets.length - 1)];
+  return index === -1 || !target ? position : { assets, openAssetId: target.id };
 }
 
 function removeOpenAsset({ assets, openAssetId }: ViewerPosition): ViewerPosition {

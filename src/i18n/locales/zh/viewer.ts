@@ -1,6 +1,7 @@
 import type { viewer as english } from '../en/viewer';
 
 export const viewer: typeof english = {
+  placeName: '%{country} · %{city}',
   more: '更多',
   share: '分享',
   shareError: '无法分享，请重试。',
@@ -12,7 +13,7 @@ export const viewer: typeof english = {
   restore: '恢复',
   pendingMark: '待删除',
   addToAlbum: '添加到相册',
-  showDay: '查看当天的全部内容',
+  showDay: '查看这一天',
   zoomIn: '放大',
   zoomOut: '缩小',
   toggleControls: '显示或隐藏控件',
@@ -29,14 +30,9 @@ export const viewer: typeof english = {
   video: { play: '播放', pause: '暂停', mute: '静音', unmute: '取消静音', position: '播放进度' },
   details: {
     megapixels: '%{value} MP',
-    date: '日期',
-    estimatedDate: '文件日期',
-    dimensions: '尺寸',
-    duration: '时长',
-    size: '大小',
-    location: '位置',
+    estimatedDate: '没有拍摄日期，显示的是文件日期',
     noLocation: '无位置信息',
-    unknown: '未知',
+    unknown: '尺寸未知',
     albums: '相册',
     labels: '照片内容',
   },

@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'tamagui';
+
+import { EmptyState } from '@/components/ui';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+import { PageOverlay } from './PageOverlay';
+import { PhotoPage, type PhotoPageProps } from './PhotoPage';
+import { VideoPage } from './VideoPage';
+
+/** A photo or a video, or a placeholder with retry when it cannot be loaded. */
+export function AssetPage(props: Omit<PhotoPageProps, 'onError'>): ReactNode {
+  const { asset, stage, isOpen } = props;
+  const { t } = useLocale();
+  const [hasFailed, setHasFailed] = useState(false);
+  const reportError = (): void => setHasFailed(true);
+
+  if (hasFailed) {
+    return (
+      <>
+        <View
+          flex={1}
+          paddingTop={stage.chromeInsets.top}
+          paddingBottom={stage.chromeInsets.bottom}
+        >
+          <EmptyState
+            icon="image-outline"
+            title={t('viewer.loadErrorTitle')}
+            message={t('viewer.loadErrorMessage')}
+            action={{ title: t('common.retry'), onPress: () => setHasFailed(false) }}
+          />
+        </View>
+        <PageOverlay stage={stage} isPending={asset.isPending} />
+      </>
+    );
+  }
+  if (asset.mediaType === 'video') {
+    return <VideoPage asset={asset} stage={stage} isOpen={isOpen} onError={reportError} />;
+  }
+  return <PhotoPage {...props} onError={reportError} />;
+}

@@ -1,0 +1,147 @@
+import { useEffect, useState, type ReactNode, type RefObject } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { Badge, Touchable } from '@/components/ui';
+import type { AssetRef } from '@/domain/asset';
+import type { Point, Size } from '@/domain/geometry';
+import { findTextBlockAt, getImageFrame } from '@/domain/viewer/imageGeometry';
+import { useAssetRecognition } from '@/hooks/analysis/useAssetRecognition';
+import { useServices } from '@/hooks/useServices';
+import { useHoldGesture } from '@/hooks/viewer/useHoldGesture';
+import { useLivePlayback } from '@/hooks/viewer/useLivePlayback';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { MIN_TOUCH_SIZE } from '@/theme/metrics';
+
+import { FullImage } from './FullImage';
+import { MARK_STYLE, PageOverlay } from './PageOverlay';
+import { PictureAccessibility } from './PictureAccessibility';
+import type { PageMode, Stage } from './stage';
+import { TextButtons } from './TextButtons';
+import { TextHighlights } from './TextHighlights';
+import { ZoomableImage, type ZoomableImageHandle } from './ZoomableImage';
+
+export interface PhotoPageProps {
+  asset: AssetRef;
+  stage: Stage;
+  /** False for the neighbours that wait beside the open page. */
+  isOpen: boolean;
+  /** Given to the open page only. */
+  zoomRef?: RefObject<ZoomableImageHandle | null>;
+  onModeChange(mode: PageMode): void;
+  onError(): void;
+}
+
+export function PhotoPage({
+  asset,
+  stage,
+  isOpen,
+  zoomRef,
+  onModeChange,
+  onError,
+}: PhotoPageProps): ReactNode {
+  const { t } = useLocale();
+  const { photoLibrary, TextSelectionLayer, LivePhotoPlayer } = useServices();
+  const [loadedSize, setLoadedSize] = useState<Size | null>(null);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const [isTextShown, setIsTextShown] = useState(false);
+  const live = useLivePlayback(isOpen);
+  const textBlocks = useAssetRecognition(asset.id)?.textBlocks ?? [];
+  const hasText = textBlocks.length > 0;
+  const isLive = asset.mediaType === 'live';
+  const imageSize = asset.width > 0 && asset.height > 0 ? asset : (loadedSize ?? asset);
+  const mode = isZoomed ? 'zoomed' : isTextShown && hasText ? 'text' : 'normal';
+
+  useEffect(() => {
+    if (!isOpen) return;
+    onModeChange(mode);
+    return () => onModeChange('normal');
+  }, [isOpen, mode, onModeChange]);
+
+  function startHoldAction(point: Point): void {
+    const frame = zoomRef?.current?.getFrame();
+    if (frame && findTextBlockAt(point, frame, textBlocks)) setIsTextShown(true);
+    else if (isLive) live.playWhileHeld();
+  }
+
+  const hold = useHoldGesture({ onHold: startHoldAction, onRelease: live.release });
+
+  function handleTap(): void {
+    if (hold.wasHeld) return;
+    if (isTextShown) setIsTextShown(false);
+    else stage.toggleChrome();
+  }
+
+  return (
+    <>
+      <GestureDetector gesture={hold.gesture}>
+        <View collapsable={false}>
+          <ZoomableImage
+            ref={zoomRef}
+            imageSize={imageSize}
+            viewport={stage.viewport}
+            onTap={handleTap}
+            onZoomChange={setIsZoomed}
+          >
+            {(size) => (
+              <>
+                <FullImage
+                  asset={asset}
+                  onLoad={({ source }) => setLoadedSize(source)}
+                  onError={onError}
+                />
+                <PictureAccessibility asset={asset} onActivate={stage.toggleChrome} />
+                {isOpen && hasText && (
+                  <TextSelectionLayer
+                    imageUri={photoLibrary.getImageUri(asset.id, 'full')}
+                    size={size}
+                    textBlocks={textBlocks}
+                  />
+                )}
+                {isTextShown && <TextHighlights size={size} textBlocks={textBlocks} />}
+                {live.isPlaying && (
+                  <LivePhotoPlayer
+                    assetId={asset.id}
+                    onEnd={live.stop}
+                    onError={live.reportError}
+                  />
+                )}
+              </>
+            )}
+          </ZoomableImage>
+        </View>
+      </GestureDetector>
+      <PageOverlay
+        stage={stage}
+        imageFrame={isZoomed ? undefined : getImageFrame(imageSize, stage.viewport)}
+        isPending={asset.isPending}
+        topLeft={
+          isLive && (
+            <Touchable
+              label={t('viewer.live.play')}
+              minHeight={MIN_TOUCH_SIZE}
+              justifyContent="center"
+              onPress={live.playOnce}
+            >
+              <Badge
+                {...MARK_STYLE}
+                tone={live.isPlaying ? 'accent' : 'overlay'}
+                icon="radio-button-on"
+                title={t('viewer.live.badge')}
+              />
+            </Touchable>
+          )
+        }
+        bottom={
+          hasText && (
+            <TextButtons
+              textBlocks={textBlocks}
+              isTextShown={isTextShown}
+              onToggle={() => setIsTextShown(!isTextShown)}
+            />
+          )
+        }
+      />
+    </>
+  );
+}

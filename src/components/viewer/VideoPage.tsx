@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import type { AssetRef } from '@/domain/asset';
+import { useServices } from '@/hooks/useServices';
+import { useVideoPlayback } from '@/hooks/viewer/useVideoPlayback';
+
+import { FullImage } from './FullImage';
+import { PageOverlay } from './PageOverlay';
+import { PictureAccessibility } from './PictureAccessibility';
+import type { Stage } from './stage';
+import { VideoControls } from './VideoControls';
+
+interface VideoPageProps {
+  asset: AssetRef;
+  stage: Stage;
+  isOpen: boolean;
+  onError(): void;
+}
+
+/** Only the open page has a player, so a video stops as soon as it is swiped away. */
+export function VideoPage(props: VideoPageProps): ReactNode {
+  return (
+    <>
+      <FullImage asset={props.asset} />
+      {props.isOpen && <OpenVideo {...props} />}
+    </>
+  );
+}
+
+function OpenVideo({ asset, stage, onError }: VideoPageProps): ReactNode {
+  const { VideoSurface } = useServices();
+  const { surfaceProps, controls } = useVideoPlayback(asset.id, onError);
+  return (
+    <>
+      <GestureDetector gesture={Gesture.Tap().runOnJS(true).onStart(stage.toggleChrome)}>
+        <View collapsable={false} style={stage.viewport}>
+          {surfaceProps && <VideoSurface {...surfaceProps} />}
+          <PictureAccessibility asset={asset} onActivate={stage.toggleChrome} />
+        </View>
+      </GestureDetector>
+      <PageOverlay
+        stage={stage}
+        isPending={asset.isPending}
+        bottom={<VideoControls controls={controls} duration={asset.duration ?? 0} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { YStack } from 'tamagui';
+
+import { AddToAlbumSheet } from '@/components/albums/AddToAlbumSheet';
+import { Scrim } from '@/components/ui';
+import type { AssetRef } from '@/domain/asset';
+import type { Size } from '@/domain/geometry';
+import { useAnalyzeOnOpen } from '@/hooks/viewer/useAnalyzeOnOpen';
+import { useDismissGesture } from '@/hooks/viewer/useDismissGesture';
+import { useReviewAfterViewing } from '@/hooks/viewer/useReviewAfterViewing';
+import type { ViewerSequence } from '@/hooks/viewer/useViewerSequence';
+import { HEADER_HEIGHT, SPACE } from '@/theme/metrics';
+
+import { AssetPage } from './AssetPage';
+import { AssetPager } from './AssetPager';
+import { FadingLayer } from './FadingLayer';
+import { Filmstrip } from './Filmstrip';
+import { InfoSheet } from './InfoSheet';
+import { MoreMenu } from './MoreMenu';
+import { FILMSTRIP_HEIGHT, TOOLBAR_HEIGHT, type PageMode, type Stage } from './stage';
+import { ViewerHeader } from './ViewerHeader';
+import { ViewerToolbar } from './ViewerToolbar';
+import type { ZoomableImageHandle } from './ZoomableImage';
+
+const SCRIM_OVERHANG = 40;
+
+interface ViewerContentProps {
+  /** The open asset. */
+  asset: AssetRef;
+  sequence: ViewerSequence;
+  viewport: Size;
+  onClose(): void;
+}
+
+export function ViewerContent({
+  asset,
+  sequence,
+  viewport,
+  onClose,
+}: ViewerContentProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const zoomRef = useRef<ZoomableImageHandle>(null);
+  const [isChromeVisible, setIsChromeVisible] = useState(true);
+  const [mode, setMode] = useState<PageMode>('normal');
+  const [openPanel, setOpenPanel] = useState<'menu' | 'info' | 'albums' | null>(null);
+  const dismissal = useDismissGesture(mode === 'normal', onClose);
+  useReviewAfterViewing(asset.id);
+  useAnalyzeOnOpen(asset);
+
+  const bottomInset = Math.max(insets.bottom, SPACE.xs);
+  const chromeInsets = {
+    top: insets.top + HEADER_HEIGHT,
+    bottom: bottomInset + TOOLBAR_HEIGHT + FILMSTRIP_HEIGHT,
+  };
+  const stage: Stage = {
+    viewport,
+    chromeInsets,
+    isChromeVisible,
+    toggleChrome: () => setIsChromeVisible((isVisible) => !isVisible),
+  };
+  const closePanel = (): void => setOpenPanel(null);
+
+  return (
+    <>
+      <GestureDetector gesture={dismissal.gesture}>
+        <Animated.View style={[viewport, dismissal.contentStyle]}>
+          <AssetPager
+            assets={sequence.assets}
+            openIndex={sequence.openIndex}
+            viewport={viewport}
+            isEnabled={mode === 'normal'}
+            onOpen={sequence.openAsset}
+            renderPage={(pageAsset, isOpen) => (
+              <AssetPage
+                asset={pageAsset}
+                stage={stage}
+                isOpen={isOpen}
+                zoomRef={isOpen ? zoomRef : undefined}
+                onModeChange={setMode}
+              />
+            )}
+          />
+        </Animated.View>
+      </GestureDetector>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.chrome, dismissal.chromeStyle]}>
+        <FadingLayer isVisible={isChromeVisible}>
+          <YStack position="absolute" top={0} width="100%" paddingTop={insets.top}>
+            <Scrim edge="top" height={chromeInsets.top + SCRIM_OVERHANG} />
+            <ViewerHeader asset={asset} onBack={onClose} onMore={() => setOpenPanel('menu')} />
+          </YStack>
+          <YStack position="absolute" bottom={0} width="100%" paddingBottom={bottomInset}>
+            <Scrim edge="bottom" height={chromeInsets.bottom + SCRIM_OVERHANG} />
+            <Filmstrip sequence={sequence} width={viewport.width} />
+            <ViewerToolbar asset={asset} onInfo={() => setOpenPanel('info')} />
+          </YStack>
+        </FadingLayer>
+      </Animated.View>
+      {openPanel === 'menu' && (
+        <MoreMenu
+          asset={asset}
+          top={chromeInsets.top}
+          isZoomed={mode === 'zoomed'}
+          onToggleZoom={() => zoomRef.current?.toggleZoom()}
+          onAddToAlbum={() => setOpenPanel('albums')}
+          onClose={closePanel}
+        />
+      )}
+      <InfoSheet asset={asset} isOpen={openPanel === 'info'} onClose={closePanel} />
+      <AddToAlbumSheet assetIds={[asset.id]} isOpen={openPanel === 'albums'} onClose={closePanel} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chrome: { pointerEvents: 'box-none' },
+});
