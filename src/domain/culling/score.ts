@@ -1,3 +1,5 @@
+import { BLURRY_SHARPNESS } from '../analysis/sharpness';
+
 /** The five terms of the culling score, each 0–1. */
 export interface ScoreParts {
   sharpness: number;
@@ -7,8 +9,6 @@ export interface ScoreParts {
   /** 0 when any face has closed eyes, otherwise 1, also with no face. */
   eyesOpen: number;
 }
-
-const BLURRY_BELOW_SHARPNESS = 0.2;
 
 /** A whole number from 0 to 100, so that verdicts follow from the scores that the user sees. */
 export function computeScore(parts: ScoreParts): number {
@@ -22,5 +22,5 @@ export function computeScore(parts: ScoreParts): number {
 }
 
 export function isBlurry({ sharpness }: Pick<ScoreParts, 'sharpness'>): boolean {
-  return sharpness < BLURRY_BELOW_SHARPNESS;
+  return sharpness < BLURRY_SHARPNESS;
 }

@@ -68,7 +68,7 @@ export function useGroupSummary(collection: GroupCollection): UseQueryResult<Gro
   });
 }
 
-/** Exactly what `queueSuggestions` would queue for `scope`. */
+/** What `queueSuggestions` would queue. For a whole collection, `useGroupSummary` is much cheaper. */
 export function useSuggestionTotals(scope: SuggestionScope): UseQueryResult<SuggestionTotals> {
   return useDatabaseQuery({
     queryKey: ['suggestionTotals', scope],

@@ -16,6 +16,8 @@ const SOURCE_TOPICS: readonly ChangeTopic[] = [
 
 export interface GroupUpdater extends Workflow {
   state: BackgroundTask['state'];
+  /** Starts an update, such as a retry. A failure is reported through `state`. */
+  requestUpdate(): Promise<void>;
   /** Resolves when groups and verdicts reflect the stored analyses. Rejects if the update fails. */
   runUntilIdle(): Promise<void>;
 }
@@ -28,15 +30,18 @@ export function createGroupUpdater({
   let unsubscribe: (() => void) | undefined;
 
   const task = createBackgroundTask(async (signal) => {
-    while ((await getDirtyIds(database, 1)).length > 0) {
+    // Stops at the first partial batch: a running analysis would otherwise feed it one photo at a time.
+    let hasMore = (await getDirtyIds(database, 1)).length > 0;
+    while (hasMore) {
       await scheduler.waitForIdle(signal);
-      await database.runTransaction(regroupNextBatch);
+      hasMore = await database.runTransaction(regroupNextBatch);
       changes.publishThrottled('groups');
     }
   });
 
   return {
     state: task.state,
+    requestUpdate: task.requestRun,
     start() {
       unsubscribe = changes.subscribe((topics) => {
         if (topics.some((topic) => SOURCE_TOPICS.includes(topic))) void task.requestRun();

@@ -18,11 +18,11 @@ import type { GroupCandidate, JudgedGroup } from '@/domain/groups/photoGroup';
 
 const BATCH_SIZE = 100;
 
-/** Regroups the next dirty photos. Returns false when there were none. */
+/** Regroups the next dirty photos. Returns true when the batch was full, so more may be left. */
 export async function regroupNextBatch(transaction: SqlExecutor): Promise<boolean> {
   const dirtyIds = await getDirtyIds(transaction, BATCH_SIZE);
   if (dirtyIds.length > 0) await regroupPhotos(transaction, dirtyIds);
-  return dirtyIds.length > 0;
+  return dirtyIds.length === BATCH_SIZE;
 }
 
 /** A change to a photo can affect only its neighbours, its copies, and the groups that they are in. */

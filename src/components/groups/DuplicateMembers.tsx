@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { XStack, YStack } from 'tamagui';
+
+import { AssetThumbnail } from '@/components/assets/AssetThumbnail';
+import { Badge, Button, IconButton, Text } from '@/components/ui';
+import { useAssetNavigation } from '@/hooks/useAssetNavigation';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { RADIUS } from '@/theme/metrics';
+
+import { ReasonLabel } from './ReasonLabel';
+import type { MembersProps } from './SimilarMembers';
+
+const MAX_ROW_COUNT = 5;
+
+/** Copies look alike, so each row shows what tells them apart: the name and the date. */
+export function DuplicateMembers({ group, onOpen, onChoosePick }: MembersProps): ReactNode {
+  const { t, formatDate } = useLocale();
+  const { openAssetList } = useAssetNavigation();
+  const { members, best } = group;
+
+  function showAll(): void {
+    const ids = members.map(({ assetId }) => assetId);
+    openAssetList({ ids }, t('similar.groupTitle.duplicate', { count: ids.length }));
+  }
+
+  return (
+    <>
+      {members.slice(0, MAX_ROW_COUNT).map(({ asset, reasons }) => (
+        <XStack key={asset.id} gap="$md" alignItems="center">
+          <AssetThumbnail asset={asset} onPress={onOpen} style={styles.thumbnail} />
+          <YStack flex={1}>
+            <Text weight={500} numberOfLines={1} ellipsizeMode="middle">
+              {asset.filename}
+            </Text>
+            <Text variant="label" color="$textHint">
+              {formatDate(asset.day, 'shortDate')}
+            </Text>
+            <ReasonLabel reasons={reasons} />
+          </YStack>
+          {asset.id === best.assetId ? (
+            <Badge tone="pick" icon="checkmark" title={t('similar.keep')} alignSelf="center" />
+          ) : (
+            <IconButton
+              icon="ellipse-outline"
+              color="$textHint"
+              label={t('similar.keepCopy', { filename: asset.filename })}
+              onPress={() => onChoosePick(asset.id)}
+            />
+          )}
+        </XStack>
+      ))}
+      {members.length > MAX_ROW_COUNT && (
+        <Button
+          variant="link"
+          size="small"
+          title={t('grid.showAll', { count: members.length })}
+          onPress={showAll}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ thumbnail: { width: 72, height: 72, borderRadius: RADIUS.md } });

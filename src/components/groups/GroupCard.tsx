@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { XStack } from 'tamagui';
+
+import { Banner, Card, Skeleton } from '@/components/ui';
+import type { GroupCollection, PhotoGroup } from '@/domain/groups/photoGroup';
+import { useGroupActions } from '@/hooks/groups/useGroupActions';
+import { useGroup } from '@/hooks/groups/useGroups';
+import { useAssetNavigation } from '@/hooks/useAssetNavigation';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+import { DuplicateMembers } from './DuplicateMembers';
+import { GroupFooter } from './GroupFooter';
+import { GroupHeader } from './GroupHeader';
+import { GROUP_CARD_PADDING } from './MemberStrip';
+import { SimilarMembers } from './SimilarMembers';
+
+interface GroupCardProps {
+  groupId: string;
+  collection: GroupCollection;
+}
+
+/** Loads its own group, so that a list holds only ids. */
+export function GroupCard({ groupId, collection }: GroupCardProps): ReactNode {
+  const { t } = useLocale();
+  const { data: group, isError, refetch } = useGroup(groupId);
+  if (group) return <LoadedGroupCard group={group} />;
+  if (!isError) return <GroupCardSkeleton collection={collection} />;
+  return (
+    <Banner
+      icon="alert-circle-outline"
+      message={t('common.loadErrorTitle')}
+      action={{ title: t('common.retry'), onPress: () => void refetch() }}
+    />
+  );
+}
+
+function LoadedGroupCard({ group }: { group: PhotoGroup }): ReactNode {
+  const { t, formatRelativeDay, formatBytes } = useLocale();
+  const { openViewer } = useAssetNavigation();
+  const { choosePick } = useGroupActions();
+  const isDuplicate = group.kind === 'duplicate';
+  const Members = isDuplicate ? DuplicateMembers : SimilarMembers;
+  const subtitle = [
+    !isDuplicate && formatRelativeDay(group.day),
+    group.redundantByteCount > 0 &&
+      t('similar.freeable', { size: formatBytes(group.redundantByteCount) }),
+  ];
+  return (
+    <Card padding={GROUP_CARD_PADDING} paddingTop="$sm" gap="$sm" overflow="hidden">
+      <GroupHeader group={group} subtitle={subtitle.filter(Boolean).join(' · ')} />
+      <Members
+        group={group}
+        onOpen={({ id }) => openViewer({ ids: group.members.map(({ assetId }) => assetId) }, id)}
+        onChoosePick={(assetId) => choosePick(group.id, assetId)}
+      />
+      <GroupFooter group={group} />
+    </Card>
+  );
+}
+
+export function GroupCardSkeleton({ collection }: { collection: GroupCollection }): ReactNode {
+  return (
+    <Card padding={GROUP_CARD_PADDING} gap="$sm">
+      <Skeleton width="50%" height={20} marginVertical={10} />
+      {collection === 'duplicate' ? (
+        <>
+          <Skeleton height={72} />
+          <Skeleton height={72} />
+        </>
+      ) : (
+        <>
+          <Skeleton aspectRatio={5 / 3} />
+          <XStack gap="$sm" marginBottom={22}>
+            <Skeleton flex={1} aspectRatio={6 / 5} />
+            <Skeleton flex={1} aspectRatio={6 / 5} />
+            <Skeleton flex={1} aspectRatio={6 / 5} />
+          </XStack>
+        </>
+      )}
+      <Skeleton height={44} borderRadius="$full" />
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, useWindowDimensions } from 'react-native';
+import { View } from 'tamagui';
+
+import type { GroupMember } from '@/domain/groups/photoGroup';
+import { SCREEN_GUTTER, SPACE } from '@/theme/metrics';
+
+export const GROUP_CARD_PADDING = SPACE.md;
+
+const CARD_BORDER_WIDTH = 1;
+const TILE_GAP = SPACE.sm;
+
+interface MemberStripProps {
+  members: readonly GroupMember[];
+  renderMember(member: GroupMember): ReactElement;
+}
+
+/** A windowed row of tiles in a group card. With more than three, part of the next one shows. */
+export function MemberStrip({ members, renderMember }: MemberStripProps): ReactNode {
+  const contentWidth =
+    useWindowDimensions().width - 2 * (SCREEN_GUTTER + CARD_BORDER_WIDTH + GROUP_CARD_PADDING);
+  const visibleCount = members.length > 3 ? 3.2 : Math.max(2, members.length);
+  const tileWidth = (contentWidth + TILE_GAP) / visibleCount - TILE_GAP;
+  return (
+    <FlatList
+      horizontal
+      data={members}
+      keyExtractor={({ assetId }) => assetId}
+      renderItem={({ item }) => <View width={tileWidth}>{renderMember(item)}</View>}
+      initialNumToRender={4}
+      windowSize={3}
+      showsHorizontalScrollIndicator={false}
+      style={{ marginHorizontal: -GROUP_CARD_PADDING }}
+      contentContainerStyle={{ gap: TILE_GAP, paddingHorizontal: GROUP_CARD_PADDING }}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { View, YStack } from 'tamagui';
+
+import { AssetThumbnail } from '@/components/assets/AssetThumbnail';
+import { Icon, Touchable } from '@/components/ui';
+import type { AssetRef } from '@/domain/asset';
+import type { GroupMember, PhotoGroup } from '@/domain/groups/photoGroup';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/metrics';
+
+import { MemberStrip } from './MemberStrip';
+import { ReasonLabel } from './ReasonLabel';
+import { VerdictBadge } from './VerdictBadge';
+
+export interface MembersProps {
+  group: PhotoGroup;
+  onOpen(asset: AssetRef): void;
+  onChoosePick(assetId: string): void;
+}
+
+/** The best shot, large, above the others. */
+export function SimilarMembers({ group, onOpen, onChoosePick }: MembersProps): ReactNode {
+  const { t, formatTime } = useLocale();
+  const { best, members } = group;
+
+  function renderMember(member: GroupMember): ReactElement {
+    const { asset, score, reasons, isRedundant } = member;
+    const isKept = score !== null && !isRedundant && !asset.isPending;
+    // A close second is only a verdict's reason; its fault says more about why it lost.
+    const fault = reasons[0] === 'closeSecond' ? reasons[1] : undefined;
+    return (
+      <YStack gap="$xs">
+        <View>
+          <AssetThumbnail asset={asset} onPress={onOpen} style={styles.tile}>
+            {isKept && <VerdictBadge verdict="alternate" title={t('similar.keep')} />}
+          </AssetThumbnail>
+          <PickButton
+            label={t('similar.makePick', { time: formatTime(asset.createdAt) })}
+            onPress={() => onChoosePick(asset.id)}
+          />
+        </View>
+        <ReasonLabel
+          score={score}
+          reasons={fault ? [fault] : reasons.slice(0, 1)}
+          numberOfLines={2}
+        />
+      </YStack>
+    );
+  }
+
+  return (
+    <>
+      <AssetThumbnail asset={best.asset} size="full" onPress={onOpen} style={styles.hero}>
+        {(best.score !== null || best.reasons.includes('userPick')) && (
+          <VerdictBadge verdict="pick" title={t('similar.best')} score={best.score} />
+        )}
+      </AssetThumbnail>
+      <MemberStrip members={members.slice(1)} renderMember={renderMember} />
+    </>
+  );
+}
+
+function PickButton(props: { label: string; onPress(): void }): ReactNode {
+  return (
+    <Touchable
+      position="absolute"
+      right={0}
+      bottom={0}
+      width={MIN_TOUCH_SIZE}
+      height={MIN_TOUCH_SIZE}
+      padding={5}
+      alignItems="flex-end"
+      justifyContent="flex-end"
+      {...props}
+    >
+      <View padding={6} borderRadius="$full" backgroundColor="$overlay">
+        <Icon name="star-outline" size={15} color="$white" />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { aspectRatio: 5 / 3, borderRadius: RADIUS.md },
+  tile: { aspectRatio: 6 / 5, borderRadius: RADIUS.md },
+});

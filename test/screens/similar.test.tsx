@@ -1,0 +1,150 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildAsset, parseLocalTime } from '../builders';
+import { createTestServices, type TestServices } from '../createTestServices';
+import { drawScene, type SceneOptions } from '../fakes/analysis/drawScene';
+import { advanceTime, relaunchApp, renderApp } from '../renderApp';
+
+interface Shot extends SceneOptions {
+  id: string;
+  time: string;
+  fileSize?: number;
+  isFavorite?: boolean;
+}
+
+const SIMILAR_SHOTS: Shot[] = [
+  { id: 'sharp', time: '2026-05-01T10:00', seed: 1 },
+  { id: 'blurred', time: '2026-05-01T10:01', seed: 1, blur: 4 },
+  { id: 'dark', time: '2026-05-01T10:02', seed: 1, exposure: -5 },
+];
+
+function createServices(shots: Shot[]): TestServices {
+  const services = createTestServices({
+    assets: shots.map(({ id, time, fileSize, isFavorite = false }, index) =>
+      buildAsset({
+        id,
+        capturedAt: parseLocalTime(time),
+        fileSize: fileSize ?? 3_000_000 + index,
+        isFavorite,
+      }),
+    ),
+  });
+  for (const shot of shots) services.analyzer.setAsset(shot.id, { thumbnail: drawScene(shot) });
+  return services;
+}
+
+/** The list draws its rows only after a layout event. */
+async function showList(): Promise<void> {
+  await advanceTime(1500);
+  const layout = { x: 0, y: 0, width: 390, height: 2000 };
+  fireEvent(screen.getByTestId('group-list'), 'layout', { nativeEvent: { layout } });
+  await advanceTime(500);
+}
+
+async function openScreen(shots: Shot[], route = '/similar'): Promise<TestServices> {
+  const services = createServices(shots);
+  await renderApp(services, route);
+  await showList();
+  return services;
+}
+
+async function press(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(1500);
+}
+
+describe('Similar', () => {
+  it('marks the best shot and says why the others lost', async () => {
+    await openScreen(SIMILAR_SHOTS);
+
+    expect(screen.getByText(/^Best · \d+$/)).toBeOnTheScreen();
+    expect(screen.getByText(/\d+ Blurry/)).toBeOnTheScreen();
+  });
+
+  it('marks the rest of a group pending', async () => {
+    await openScreen(SIMILAR_SHOTS);
+
+    await press('Keep best, queue rest');
+
+    expect(screen.getByText('2 in Pending deletion')).toBeOnTheScreen();
+  });
+
+  it('offers the photos again after undoing the action for all groups', async () => {
+    await openScreen(SIMILAR_SHOTS);
+    await press('Keep best, queue 2 · 6.0 MB');
+
+    await press('Undo');
+
+    expect(screen.getByText('Keep best, queue 2 · 6.0 MB')).toBeOnTheScreen();
+  });
+
+  it('leaves a favourite out of the action for all groups', async () => {
+    await openScreen(SIMILAR_SHOTS.map((shot) => ({ ...shot, isFavorite: shot.id === 'blurred' })));
+
+    expect(screen.getByText('Keep best, queue 1 · 3.0 MB')).toBeOnTheScreen();
+  });
+
+  it('keeps a changed pick after a relaunch', async () => {
+    const services = await openScreen(SIMILAR_SHOTS);
+    await press(/^Make the photo from 10:01/);
+
+    await relaunchApp(services, '/similar');
+    await showList();
+
+    expect(screen.queryByRole('button', { name: /^Make the photo from 10:01/ })).toBeNull();
+    expect(screen.getByRole('button', { name: /^Make the photo from 10:00/ })).toBeOnTheScreen();
+  });
+
+  it('keeps a whole group after a relaunch', async () => {
+    const services = await openScreen(SIMILAR_SHOTS);
+    await press('Keep all');
+
+    await relaunchApp(services, '/similar');
+    await showList();
+
+    expect(screen.getByText('Keeping all')).toBeOnTheScreen();
+  });
+
+  it('offers retakes only group by group', async () => {
+    await openScreen([
+      ...SIMILAR_SHOTS,
+      { id: 'take', time: '2026-05-02T10:00', seed: 2 },
+      { id: 'retake', time: '2026-05-02T10:01', seed: 2, shiftX: 32 },
+    ]);
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Retakes' }));
+    await showList();
+
+    expect(screen.getByText(/^2 takes/)).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { name: /^Keep best/ })).toHaveLength(1);
+  });
+
+  it('says so when nothing is similar', async () => {
+    await renderApp(createServices(SIMILAR_SHOTS.slice(0, 1)), '/similar');
+
+    expect(await screen.findByText('No similar photos')).toBeOnTheScreen();
+  });
+});
+
+describe('Duplicates', () => {
+  const COPIES: Shot[] = [
+    { id: 'original', time: '2024-05-01T10:00', seed: 1, fileSize: 2_000_000 },
+    { id: 'copy', time: '2026-05-01T10:00', seed: 1, fileSize: 2_000_000 },
+  ];
+
+  it('queues the later copy', async () => {
+    await openScreen(COPIES, '/duplicates');
+
+    await press('Queue 1 copy · 2.0 MB');
+
+    expect(screen.getByRole('button', { name: /2026.*Pending deletion/ })).toBeOnTheScreen();
+  });
+
+  it('keeps the copy that the user chooses', async () => {
+    await openScreen(COPIES, '/duplicates');
+
+    await press('Keep copy.jpg instead');
+
+    expect(screen.getByRole('button', { name: 'Keep original.jpg instead' })).toBeOnTheScreen();
+  });
+});
