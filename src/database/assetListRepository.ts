@@ -6,6 +6,7 @@ import type { Day } from '@/domain/day';
 import { ASSET_COLUMNS, toAssetRef, type AssetRow } from './assetRow';
 import { buildAssetCondition } from './buildAssetCondition';
 import type { SqlExecutor } from './Database';
+import { buildSearchDayCountQuery } from './search/buildSearchCondition';
 import { sql, type SqlQuery } from './sql';
 
 export interface IndexRange {
@@ -31,8 +32,9 @@ export async function getAssetListOutline(
 }
 
 function buildDayCountQuery(filter: AssetFilter): SqlQuery {
-  const { fromDay = '', toDay = '9999-12-31', order: _order, ...otherCriteria } = filter;
+  const { fromDay = '', toDay = '9999-12-31', order: _order, search, ...otherCriteria } = filter;
   if (Object.values(otherCriteria).every((criterion) => criterion === undefined)) {
+    if (search) return buildSearchDayCountQuery(search, { fromDay, toDay });
     return sql`SELECT day, asset_count FROM day_counts
       WHERE day BETWEEN ${fromDay} AND ${toDay} AND asset_count > 0 ORDER BY day DESC`;
   }

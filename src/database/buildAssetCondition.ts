@@ -27,6 +27,6 @@ export function buildAssetCondition(filter: AssetFilter): SqlQuery {
   }
   if (filter.ids) conditions.push(sql`assets.id IN ${sqlList(filter.ids)}`);
   if (filter.place) conditions.push(buildPlaceCondition(filter.place));
-  if (filter.search) conditions.push(buildSearchCondition(filter.search));
+  if (filter.search) conditions.push(buildSearchCondition(filter.search, filter));
   return joinSql(conditions, ' AND ');
 }

@@ -1,0 +1,62 @@
+import type { Scene } from '../Scene';
+
+const MODES = ['year', 'month', 'day', 'journal', 'expanded'] as const;
+
+export const scenes: Scene[] = [
+  ...MODES.map((mode): Scene => ({
+    name: mode,
+    async prepare(page, t) {
+      await page
+        .getByTestId(/^tile-/)
+        .first()
+        .waitFor();
+      await page.getByRole('tab', { name: t(`home.modes.${mode}`), exact: true }).click();
+      await page.waitForTimeout(2000);
+    },
+  })),
+  {
+    name: 'selection',
+    async prepare(page) {
+      const tiles = page.getByTestId(/^tile-/);
+      await tiles.nth(1).click({ delay: 600 });
+      await tiles.nth(3).click();
+    },
+  },
+  {
+    name: 'queued',
+    async prepare(page, t) {
+      await page
+        .getByTestId(/^tile-/)
+        .nth(1)
+        .click({ delay: 600 });
+      await page.getByRole('button', { name: t('grid.queue') }).click();
+      await page.getByTestId('pending-badge').waitFor();
+    },
+  },
+  {
+    name: 'scrubber',
+    async prepare(page) {
+      await page
+        .getByTestId(/^tile-/)
+        .first()
+        .hover();
+      await page.mouse.wheel(0, 3000);
+    },
+  },
+  {
+    name: 'recent',
+    async prepare(page, t) {
+      await page.getByRole('button', { name: t('home.recent') }).click();
+      await page
+        .getByTestId(/^tile-/)
+        .filter({ visible: true })
+        .first()
+        .waitFor();
+    },
+  },
+  {
+    name: 'notFound',
+    path: '/missing',
+    prepare: (page, t) => page.getByText(t('common.notFoundTitle')).waitFor(),
+  },
+];
