@@ -1,3 +1,4 @@
+import { isExists } from 'date-fns/isExists';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import { subMonths } from 'date-fns/subMonths';
@@ -10,6 +11,9 @@ export const MONTH_NAMES =
     ' ',
   );
 const CHINESE_MONTH_NUMERALS = '一 二 三 四 五 六 七 八 九 十 十一 十二'.split(' ');
+
+/** Stands in for an unspecified year, so that 29 February is a date. */
+export const LEAP_YEAR = '2000';
 
 const YEAR = '(?<year>(?:19|20)\\d\\d)';
 const MONTH_NAME = '(?<month>[a-z]{3,9})';
@@ -43,9 +47,10 @@ export function parseDatePhrase(phraseKey: string, today: Day): string | null {
   }
   const parts = DATE_PATTERNS.map((pattern) => pattern.exec(phraseKey)?.groups).find(Boolean);
   if (!parts) return null;
-  const month = parts.month ? formatDatePart(parseMonthNumber(parts.month), 12) : '*';
-  const day = parts.day ? formatDatePart(Number(parts.day), 31) : '*';
-  return month && day ? `${parts.year ?? '*'}-${month}-${day}` : null;
+  const month = parts.month ? parseMonthNumber(parts.month) : undefined;
+  const day = parts.day ? Number(parts.day) : undefined;
+  if (!isExists(Number(parts.year ?? LEAP_YEAR), (month ?? 1) - 1, day ?? 1)) return null;
+  return `${parts.year ?? '*'}-${formatDatePart(month)}-${formatDatePart(day)}`;
 }
 
 /** 1–12, or 0 when `text` is no month. */
@@ -57,6 +62,6 @@ function parseMonthNumber(text: string): number {
   return Math.max(englishIndex, CHINESE_MONTH_NUMERALS.indexOf(text)) + 1;
 }
 
-function formatDatePart(value: number, maximum: number): string | null {
-  return value >= 1 && value <= maximum ? String(value).padStart(2, '0') : null;
+function formatDatePart(value: number | undefined): string {
+  return value === undefined ? '*' : String(value).padStart(2, '0');
 }

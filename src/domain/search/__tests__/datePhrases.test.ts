@@ -17,7 +17,7 @@ it.each([
   expect(parseDatePhrase(phrase, TODAY)).toBe(expectedGlob);
 });
 
-it.each(['1234', '13月', 'beach 2025', 'may 32', 'market 2025'])(
+it.each(['1234', '13月', 'beach 2025', 'may 32', '2025 02 29', 'market 2025'])(
   'reads %s as no date',
   (phrase) => {
     expect(parseDatePhrase(phrase, TODAY)).toBeNull();

@@ -1,1 +1,30 @@
-export const search = {};
+export const search = {
+  title: 'Search',
+  placeholder: 'Subjects, text, places, dates',
+  recentTitle: 'Recent searches',
+  clearRecent: 'Clear all',
+  subjectsTitle: 'In your photos',
+  placesTitle: 'Places',
+  examplesTitle: 'Try searching for',
+  examples: {
+    subject: { query: 'dog at the beach', hint: 'What’s in the picture, in English or Chinese' },
+    text: { query: 'invoice screenshots', hint: 'Any word on a sign, page or screen' },
+    date: { query: 'videos last year', hint: 'Dates, places and albums, in any mix' },
+  },
+  privacyNote: 'Photos are recognized on this phone. Nothing is uploaded.',
+  removeTerm: 'Remove %{term}',
+  searchFor: 'Search for %{query}',
+  repeatSearch: 'Search again for %{query}',
+  resultCount: { one: '%{count} result', other: '%{count} results' },
+  noMatchesTitle: 'No matches',
+  noMatchesMessage: 'Try another word, or fewer of them.',
+  nearQueriesMessage: 'Nothing fits that search, but these have results.',
+  clearSearch: 'Clear search',
+  tooLong: 'That search is too long. Use %{count} characters or fewer.',
+  coverage:
+    'Searching the content of %{doneCount} of %{totalCount} items. The rest are still being analyzed.',
+  coveragePaused:
+    'Searching the content of %{doneCount} of %{totalCount} items. Analysis is paused.',
+  resume: 'Resume',
+  favorites: 'Favorites',
+};

@@ -1,3 +1,30 @@
 import type { search as english } from '../en/search';
 
-export const search: typeof english = {};
+export const search: typeof english = {
+  title: '搜索',
+  placeholder: '内容、文字、地点、日期',
+  recentTitle: '最近搜索',
+  clearRecent: '全部清除',
+  subjectsTitle: '照片中的内容',
+  placesTitle: '地点',
+  examplesTitle: '试试这样搜',
+  examples: {
+    subject: { query: '海边的狗', hint: '画面里的内容，中英文都可以' },
+    text: { query: '发票 截图', hint: '招牌、纸张或屏幕上的任何文字' },
+    date: { query: '去年的视频', hint: '日期、地点和相册，可任意组合' },
+  },
+  privacyNote: '识别只在这部手机上进行，不会上传任何内容。',
+  removeTerm: '移除“%{term}”',
+  searchFor: '搜索“%{query}”',
+  repeatSearch: '再次搜索“%{query}”',
+  resultCount: { one: '%{count} 个结果', other: '%{count} 个结果' },
+  noMatchesTitle: '没有匹配结果',
+  noMatchesMessage: '换个词，或少用几个词试试。',
+  nearQueriesMessage: '没有找到，不过下面这些有结果。',
+  clearSearch: '清除搜索',
+  tooLong: '搜索内容太长，请控制在 %{count} 个字符以内。',
+  coverage: '目前可按内容搜索 %{totalCount} 项中的 %{doneCount} 项，其余仍在分析。',
+  coveragePaused: '目前可按内容搜索 %{totalCount} 项中的 %{doneCount} 项，分析已暂停。',
+  resume: '继续',
+  favorites: '收藏',
+};

@@ -1,0 +1,38 @@
+import { LEAP_YEAR } from '@/domain/search/datePhrases';
+import type { Entity } from '@/domain/search/entity';
+import type { QueryTerm } from '@/domain/search/queryTerms';
+import { getConceptName } from '@/domain/search/synonymMap';
+import { joinTokens } from '@/domain/search/tokens';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+/** Says how a term was read: "kitty" is labelled "Cat", and "last year" with the year. */
+export function useTermLabel(term: QueryTerm): { label: string; type: Entity['type'] | 'text' } {
+  const { t, language, formatDate } = useLocale();
+  const [entityName] = term.names;
+  if (!entityName || term.isPrefix) return { label: joinTokens(term.tokens), type: 'text' };
+
+  function formatDateGlob(glob: string): string {
+    const [year, month, day] = glob.split('-');
+    const hasYear = year !== '*';
+    const yearMonth = `${hasYear ? year : LEAP_YEAR}-${month}`;
+    if (month === '*') return `${year}`;
+    if (day === '*') return formatDate(yearMonth, hasYear ? 'longMonth' : 'monthName');
+    return formatDate(`${yearMonth}-${day}`, hasYear ? 'shortDate' : 'monthDay');
+  }
+
+  const { entity, name } = entityName;
+  const { type } = entity;
+  switch (entity.type) {
+    case 'subject':
+      return { type, label: getConceptName(entity.id, language) };
+    case 'kind':
+      return {
+        type,
+        label: t(entity.id === 'favorite' ? 'search.favorites' : `common.kinds.${entity.id}`),
+      };
+    case 'date':
+      return { type, label: formatDateGlob(entity.id) };
+    default:
+      return { type, label: name };
+  }
+}
