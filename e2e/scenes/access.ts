@@ -1,0 +1,56 @@
+import type { Scene } from '../Scene';
+
+export const scenes: Scene[] = [
+  {
+    name: 'request',
+    settings: { access: 'undetermined' },
+    prepare: (page, t) => page.getByText(t('access.title')).waitFor(),
+  },
+  {
+    name: 'denied',
+    settings: { access: 'denied' },
+    prepare: (page, t) => page.getByText(t('access.deniedTitle')).waitFor(),
+  },
+  {
+    name: 'limited',
+    settings: { access: 'limited' },
+    prepare: (page) =>
+      page
+        .getByTestId(/^tile-/)
+        .first()
+        .waitFor(),
+  },
+  {
+    name: 'syncError',
+    settings: { failures: ['libraryCalls'] },
+    prepare: (page, t) => page.getByText(t('access.syncError')).waitFor(),
+  },
+  {
+    name: 'syncProgress',
+    async prepare(page) {
+      await page
+        .getByTestId(/^tile-/)
+        .first()
+        .waitFor();
+      await page.evaluate(async () => {
+        const { photoLibrary } = window.devContext;
+        const [templateId = ''] = await photoLibrary.listAssetIds();
+        const template = photoLibrary.findAsset(templateId);
+        if (!template) throw new Error('The sample library is empty');
+        const readDetails = photoLibrary.getAssetDetails.bind(photoLibrary);
+        let callCount = 0;
+        // The third batch never arrives, which holds the progress still.
+        photoLibrary.getAssetDetails = (ids) =>
+          ++callCount < 3 ? readDetails(ids) : new Promise(() => undefined);
+        photoLibrary.putAssets(
+          Array.from({ length: 3000 }, (_, index) => ({
+            ...template,
+            id: `import-${index}`,
+            capturedAt: 1e12,
+          })),
+        );
+      });
+      await page.getByText(/1,100/).waitFor();
+    },
+  },
+];
