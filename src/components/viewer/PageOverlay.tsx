@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui';
 import type { Rect } from '@/domain/geometry';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { MIN_TOUCH_SIZE, SPACE } from '@/theme/metrics';
 
-import { FadingLayer } from './FadingLayer';
+import { FadingView } from './FadingView';
 import type { Stage } from './stage';
 
 /** Keeps the top and bottom rows apart on a panorama. */
@@ -20,7 +19,9 @@ interface PageOverlayProps {
   imageFrame?: Rect;
   isPending: boolean;
   topLeft?: ReactNode;
-  bottom?: ReactNode;
+  bottomRight?: ReactNode;
+  /** Spans the page's width. */
+  bottomBar?: ReactNode;
 }
 
 /** The marks and controls over one page. They hide with the chrome. */
@@ -29,46 +30,43 @@ export function PageOverlay({
   imageFrame,
   isPending,
   topLeft,
-  bottom,
+  bottomRight,
+  bottomBar,
 }: PageOverlayProps): ReactNode {
   const { t } = useLocale();
   const { viewport, chromeInsets } = stage;
   const letterboxHeight = Math.min(imageFrame?.y ?? 0, (viewport.height - MIN_OVERLAY_HEIGHT) / 2);
-  const bounds = {
-    top: Math.max(letterboxHeight, chromeInsets.top),
-    bottom: Math.max(letterboxHeight, chromeInsets.bottom),
-  };
-  return (
-    <FadingLayer isVisible={stage.isChromeVisible}>
-      <View style={[styles.area, bounds]}>
-        <View style={styles.row}>
-          <View style={styles.leading}>{topLeft}</View>
-          {isPending && (
-            <Badge {...MARK_STYLE} tone="danger" icon="trash" title={t('viewer.pendingMark')} />
-          )}
-        </View>
-        <View style={styles.row}>{bottom}</View>
-      </View>
-    </FadingLayer>
-  );
-}
-
-const styles = StyleSheet.create({
-  area: {
-    position: 'absolute',
-    left: SPACE.md,
-    right: SPACE.md,
-    paddingVertical: SPACE.xs,
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
-  row: {
+  const top = Math.max(letterboxHeight, chromeInsets.top) + SPACE.xs;
+  const bottom = Math.max(letterboxHeight, chromeInsets.bottom) + SPACE.sm;
+  const row = {
+    isVisible: stage.isChromeVisible,
     flexDirection: 'row',
-    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: SPACE.sm,
     minHeight: MIN_TOUCH_SIZE,
-    pointerEvents: 'box-none',
-  },
-  leading: { marginRight: 'auto' },
-});
+  } as const;
+  return (
+    <>
+      {topLeft && (
+        <FadingView {...row} top={top} left={SPACE.md}>
+          {topLeft}
+        </FadingView>
+      )}
+      {isPending && (
+        <FadingView {...row} top={top} right={SPACE.md}>
+          <Badge {...MARK_STYLE} tone="danger" icon="trash" title={t('viewer.pendingMark')} />
+        </FadingView>
+      )}
+      {bottomRight && (
+        <FadingView {...row} bottom={bottom} right={SPACE.md}>
+          {bottomRight}
+        </FadingView>
+      )}
+      {bottomBar && (
+        <FadingView {...row} bottom={bottom} left={SPACE.md} right={SPACE.md}>
+          {bottomBar}
+        </FadingView>
+      )}
+    </>
+  );
+}

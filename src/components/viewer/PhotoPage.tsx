@@ -64,7 +64,11 @@ export function PhotoPage({
     else if (isLive) live.playWhileHeld();
   }
 
-  const hold = useHoldGesture({ onHold: startHoldAction, onRelease: live.release });
+  const hold = useHoldGesture({
+    testId: `hold-${asset.id}`,
+    onHold: startHoldAction,
+    onRelease: live.release,
+  });
 
   function handleTap(): void {
     if (hold.wasHeld) return;
@@ -132,7 +136,7 @@ export function PhotoPage({
             </Touchable>
           )
         }
-        bottom={
+        bottomRight={
           hasText && (
             <TextButtons
               textBlocks={textBlocks}

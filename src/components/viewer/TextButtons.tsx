@@ -31,7 +31,6 @@ export function TextButtons({ textBlocks, isTextShown, onToggle }: TextButtonsPr
           size="small"
           icon="copy-outline"
           title={t('viewer.text.copyAll')}
-          marginBottom="$sm"
           onPress={() => runAction(copyAllText, t('viewer.text.copyError'))}
         />
       )}
@@ -41,7 +40,6 @@ export function TextButtons({ textBlocks, isTextShown, onToggle }: TextButtonsPr
         label={t(isTextShown ? 'viewer.text.hide' : 'viewer.text.show')}
         color={isTextShown ? '$onAccent' : '$white'}
         backgroundColor={isTextShown ? '$accent' : '$overlay'}
-        marginBottom="$sm"
         onPress={onToggle}
       />
     </>

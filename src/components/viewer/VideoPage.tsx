@@ -43,7 +43,7 @@ function OpenVideo({ asset, stage, onError }: VideoPageProps): ReactNode {
       <PageOverlay
         stage={stage}
         isPending={asset.isPending}
-        bottom={<VideoControls controls={controls} duration={asset.duration ?? 0} />}
+        bottomBar={<VideoControls controls={controls} duration={asset.duration ?? 0} />}
       />
     </>
   );

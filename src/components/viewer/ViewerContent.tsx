@@ -1,9 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 
 import { AddToAlbumSheet } from '@/components/albums/AddToAlbumSheet';
 import { Scrim } from '@/components/ui';
@@ -17,7 +15,7 @@ import { HEADER_HEIGHT, SPACE } from '@/theme/metrics';
 
 import { AssetPage } from './AssetPage';
 import { AssetPager } from './AssetPager';
-import { FadingLayer } from './FadingLayer';
+import { FadingView } from './FadingView';
 import { Filmstrip } from './Filmstrip';
 import { InfoSheet } from './InfoSheet';
 import { MoreMenu } from './MoreMenu';
@@ -59,7 +57,7 @@ export function ViewerContent({
   const stage: Stage = {
     viewport,
     chromeInsets,
-    isChromeVisible,
+    isChromeVisible: isChromeVisible && !dismissal.isDragging,
     toggleChrome: () => setIsChromeVisible((isVisible) => !isVisible),
   };
   const closePanel = (): void => setOpenPanel(null);
@@ -86,19 +84,20 @@ export function ViewerContent({
           />
         </Animated.View>
       </GestureDetector>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.chrome, dismissal.chromeStyle]}>
-        <FadingLayer isVisible={isChromeVisible}>
-          <YStack position="absolute" top={0} width="100%" paddingTop={insets.top}>
-            <Scrim edge="top" height={chromeInsets.top + SCRIM_OVERHANG} />
-            <ViewerHeader asset={asset} onBack={onClose} onMore={() => setOpenPanel('menu')} />
-          </YStack>
-          <YStack position="absolute" bottom={0} width="100%" paddingBottom={bottomInset}>
-            <Scrim edge="bottom" height={chromeInsets.bottom + SCRIM_OVERHANG} />
-            <Filmstrip sequence={sequence} width={viewport.width} />
-            <ViewerToolbar asset={asset} onInfo={() => setOpenPanel('info')} />
-          </YStack>
-        </FadingLayer>
-      </Animated.View>
+      <FadingView isVisible={stage.isChromeVisible} top={0} width="100%" paddingTop={insets.top}>
+        <Scrim edge="top" height={chromeInsets.top + SCRIM_OVERHANG} />
+        <ViewerHeader asset={asset} onBack={onClose} onMore={() => setOpenPanel('menu')} />
+      </FadingView>
+      <FadingView
+        isVisible={stage.isChromeVisible}
+        bottom={0}
+        width="100%"
+        paddingBottom={bottomInset}
+      >
+        <Scrim edge="bottom" height={chromeInsets.bottom + SCRIM_OVERHANG} />
+        <Filmstrip sequence={sequence} width={viewport.width} />
+        <ViewerToolbar asset={asset} onInfo={() => setOpenPanel('info')} />
+      </FadingView>
       {openPanel === 'menu' && (
         <MoreMenu
           asset={asset}
@@ -114,7 +113,3 @@ export function ViewerContent({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chrome: { pointerEvents: 'box-none' },
-});

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
@@ -17,11 +18,12 @@ const SHRINK_PER_POINT = 0.0006;
 interface DismissGesture {
   gesture: PanGesture;
   contentStyle: AnimatedStyle<ViewStyle>;
-  chromeStyle: AnimatedStyle<ViewStyle>;
+  isDragging: boolean;
 }
 
-/** Swipe down to close: the content follows the finger and shrinks while the chrome fades. */
+/** Swipe down to close: the content follows the finger and shrinks. */
 export function useDismissGesture(isEnabled: boolean, onDismiss: () => void): DismissGesture {
+  const [isDragging, setIsDragging] = useState(false);
   const offsetY = useSharedValue(0);
 
   const gesture = Gesture.Pan()
@@ -30,19 +32,21 @@ export function useDismissGesture(isEnabled: boolean, onDismiss: () => void): Di
     .maxPointers(1)
     .activeOffsetY(ACTIVATION_DISTANCE)
     .failOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsDragging, true))
     .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }, isCompleted) => {
       const projectedY = translationY + velocityY * FLICK_PROJECTION_SECONDS;
-      if (isCompleted && projectedY > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
-      else offsetY.set(withTiming(0));
+      if (isCompleted && projectedY > DISMISS_DISTANCE) {
+        scheduleOnRN(onDismiss);
+      } else {
+        offsetY.set(withTiming(0));
+        scheduleOnRN(setIsDragging, false);
+      }
     });
 
   const contentStyle = useAnimatedStyle<ViewStyle>(() => ({
     transform: [{ translateY: offsetY.get() }, { scale: 1 - offsetY.get() * SHRINK_PER_POINT }],
   }));
-  const chromeStyle = useAnimatedStyle<ViewStyle>(() => ({
-    opacity: Math.max(0, 1 - offsetY.get() / DISMISS_DISTANCE),
-  }));
 
-  return { gesture, contentStyle, chromeStyle };
+  return { gesture, contentStyle, isDragging };
 }

@@ -8,7 +8,8 @@ const HOLD_DURATION_MS = 350;
 const MAX_HOLD_DISTANCE = 12;
 const UNREACHED_DURATION_MS = 3_600_000;
 
-interface HoldHandlers {
+interface HoldOptions {
+  testId: string;
   onHold(point: Point): void;
   /** Also called when a touch ends or moves away before it becomes a hold. */
   onRelease(): void;
@@ -24,7 +25,7 @@ interface HoldGesture {
  * Observes a resting finger without ever activating. An active gesture would cancel the system's
  * text selection and block paging and zooming for the rest of the touch.
  */
-export function useHoldGesture({ onHold, onRelease }: HoldHandlers): HoldGesture {
+export function useHoldGesture({ testId, onHold, onRelease }: HoldOptions): HoldGesture {
   const [touchPoint, setTouchPoint] = useState<Point | null>(null);
   const [wasHeld, setWasHeld] = useState(false);
   const reportHold = useEffectEvent((point: Point) => {
@@ -39,7 +40,7 @@ export function useHoldGesture({ onHold, onRelease }: HoldHandlers): HoldGesture
   }, [touchPoint]);
 
   const gesture = Gesture.LongPress()
-    .withTestId('viewer-hold')
+    .withTestId(testId)
     .runOnJS(true)
     .minDuration(UNREACHED_DURATION_MS)
     .maxDistance(MAX_HOLD_DISTANCE)

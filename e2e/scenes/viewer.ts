@@ -1,0 +1,61 @@
+import type { Page } from 'playwright-core';
+
+import type { Scene } from '../Scene';
+import { openSample, VIEWER_SAMPLES } from '../viewerActions';
+
+function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export const scenes: Scene[] = [
+  { name: 'photo', prepare: (page) => openSample(page, VIEWER_SAMPLES.photo) },
+  {
+    name: 'pending',
+    async prepare(page, t) {
+      await openSample(page, VIEWER_SAMPLES.live);
+      await pressButton(page, t('viewer.queueLabel'));
+      await page.getByText(t('viewer.pendingMark')).waitFor();
+    },
+  },
+  {
+    name: 'video',
+    async prepare(page, t) {
+      await openSample(page, VIEWER_SAMPLES.video);
+      await page.getByText('0:02').waitFor();
+      await pressButton(page, t('viewer.video.pause'));
+    },
+  },
+  {
+    name: 'text',
+    async prepare(page, t) {
+      await openSample(page, VIEWER_SAMPLES.receipt);
+      await pressButton(page, t('viewer.text.show'));
+    },
+  },
+  {
+    name: 'info',
+    async prepare(page, t) {
+      await openSample(page, VIEWER_SAMPLES.olderPhoto);
+      await pressButton(page, t('viewer.info'));
+      await page.getByText(t('viewer.details.labels')).waitFor();
+    },
+  },
+  {
+    name: 'menu',
+    async prepare(page, t) {
+      await openSample(page, VIEWER_SAMPLES.photo);
+      await pressButton(page, t('viewer.more'));
+    },
+  },
+  {
+    name: 'missingFile',
+    async prepare(page, t) {
+      await page.route(
+        ({ pathname }) => pathname.includes(VIEWER_SAMPLES.photo),
+        (route) => route.fulfill({ body: 'not an image' }),
+      );
+      await openSample(page, VIEWER_SAMPLES.photo);
+      await page.getByText(t('viewer.loadErrorTitle')).waitFor();
+    },
+  },
+];

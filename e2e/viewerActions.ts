@@ -1,0 +1,56 @@
+import type { Page } from 'playwright-core';
+
+import type { Point } from '@/domain/geometry';
+
+export const VIEWER_SAMPLES = {
+  photo: 'IMG_2243.JPG',
+  olderPhoto: 'IMG_2242.JPG',
+  live: 'IMG_2222.JPG',
+  video: 'IMG_2236.JPG',
+  receipt: 'IMG_2213.JPG',
+};
+
+const DRAG_STEP_COUNT = 12;
+
+/** Opens Detail by link, over the whole library, once the first page has been indexed. */
+export async function openSample(page: Page, assetId: string): Promise<void> {
+  await page
+    .getByTestId(/^tile-/)
+    .first()
+    .waitFor();
+  await page.goto(`/viewer?assetId=${assetId}`);
+  await page.getByTestId(`filmstrip-${assetId}`).waitFor();
+}
+
+export interface Touch {
+  /** Moves each finger to its point in `targets`, in small steps. */
+  moveTo(...targets: Point[]): Promise<void>;
+  release(): Promise<void>;
+}
+
+/** Puts one finger down at each point. Playwright's own touchscreen can only tap. */
+export async function startTouch(page: Page, ...points: Point[]): Promise<Touch> {
+  const protocol = await page.context().newCDPSession(page);
+  await protocol.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: points });
+  return {
+    async moveTo(...targets) {
+      for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+        const touchPoints = points.map((start, index) => {
+          const { x, y } = targets[index] ?? start;
+          const fraction = step / DRAG_STEP_COUNT;
+          return { x: start.x + (x - start.x) * fraction, y: start.y + (y - start.y) * fraction };
+        });
+        await protocol.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+      }
+    },
+    async release() {
+      await protocol.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    },
+  };
+}
+
+export async function swipe(page: Page, from: Point, to: Point): Promise<void> {
+  const touch = await startTouch(page, from);
+  await touch.moveTo(to);
+  await touch.release();
+}
