@@ -71,7 +71,7 @@
   left: 0;
   z-index: 1000000;
   border-radius: 0 8px 8px 0;
-  opacity: 0.5;
+  opacity: 0.8;
 }
 .dev-control summary {
   padding: 8px 1px;

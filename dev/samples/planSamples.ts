@@ -24,8 +24,10 @@ export interface PlannedSample {
 export function planSamples(day: SampleDay): PlannedSample[] {
   const placeDays = SAMPLE_DAYS.filter(({ place }) => place === day.place);
   const dayIndex = placeDays.indexOf(day);
-  const uprightPhotos = placeDays.at(dayIndex - 1)?.photos ?? [];
-  const closePhotos = placeDays.length > 2 ? (placeDays.at(dayIndex - 2)?.photos ?? []) : [];
+  const stride = Math.ceil(placeDays.length / 3);
+  const uprightPhotos = placeDays.at(dayIndex - stride)?.photos ?? [];
+  const closePhotos =
+    placeDays.length > 2 ? (placeDays.at(dayIndex - 2 * stride)?.photos ?? []) : [];
   const largePhotos = difference(closePhotos, LOW_RESOLUTION_PHOTOS);
   return [
     ...(day.pages ?? []).map(planPage),

@@ -8,7 +8,7 @@ export interface SampleDay {
   /** Defaults to home. */
   place?: keyof typeof SAMPLE_PLACES;
   album?: string;
-  /** Wide shots. Crops of them fill the neighbouring days in the same place. */
+  /** Wide shots. Crops of them fill other days in the same place. */
   photos: PhotoName[];
   /** Six frames, half a second apart: some blurred, overexposed or with closed eyes. */
   burst?: PhotoName;

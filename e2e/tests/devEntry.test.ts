@@ -3,6 +3,8 @@ import { describe, it } from 'node:test';
 
 import type { Page } from 'playwright-core';
 
+import { createTranslator } from '@/i18n/translator';
+
 import { answerSystemDialog, changeDevSettings } from '../browser';
 import { setUpBrowser } from '../setUpBrowser';
 
@@ -60,6 +62,18 @@ void describe('the photo library stand-in', () => {
     await relaunchApp(page);
 
     assert.equal(await hasSample(page), true);
+  });
+
+  void it('erases the database that indexed another library', async () => {
+    const { page } = await launchApp();
+    await page.getByText('Today').waitFor();
+    await changeDevSettings(page, { failures: ['libraryCalls'] });
+
+    await page.evaluate(() => localStorage.setItem('dev.libraryId', 'another'));
+    await relaunchApp(page);
+    await page.getByText(createTranslator('en')('access.syncError')).waitFor();
+
+    assert.equal(await page.getByText('Today').count(), 0);
   });
 
   void it('exposes only the selected assets under limited access', async () => {
