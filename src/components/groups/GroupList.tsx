@@ -14,7 +14,7 @@ import { GroupCard, GroupCardSkeleton } from './GroupCard';
 import { NoGroupsState } from './NoGroupsState';
 
 const PAGE_SIZE = 100;
-const ESTIMATED_CARD_HEIGHTS = { similar: 440, retake: 470, duplicate: 290 };
+const ESTIMATED_CARD_HEIGHTS = { similar: 380, retake: 380, duplicate: 250 };
 
 /** `groupId` is null for the title above the resolved groups. */
 interface Row {

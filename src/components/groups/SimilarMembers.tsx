@@ -27,7 +27,7 @@ export function SimilarMembers({ group, onOpen, onChoosePick }: MembersProps): R
   function renderMember(member: GroupMember): ReactElement {
     const { asset, score, reasons, isRedundant } = member;
     const isKept = score !== null && !isRedundant && !asset.isPending;
-    // A close second is only a verdict's reason; its fault says more about why it lost.
+    // A fault, such as closed eyes, explains the lower rank better than "close second" does.
     const fault = reasons[0] === 'closeSecond' ? reasons[1] : undefined;
     return (
       <YStack gap="$xs">
@@ -35,10 +35,12 @@ export function SimilarMembers({ group, onOpen, onChoosePick }: MembersProps): R
           <AssetThumbnail asset={asset} onPress={onOpen} style={styles.tile}>
             {isKept && <VerdictBadge verdict="alternate" title={t('similar.keep')} />}
           </AssetThumbnail>
-          <PickButton
-            label={t('similar.makePick', { time: formatTime(asset.createdAt) })}
-            onPress={() => onChoosePick(asset.id)}
-          />
+          {!asset.isPending && (
+            <PickButton
+              label={t('similar.makePick', { time: formatTime(asset.createdAt) })}
+              onPress={() => onChoosePick(asset.id)}
+            />
+          )}
         </View>
         <ReasonLabel
           score={score}
@@ -66,12 +68,11 @@ function PickButton(props: { label: string; onPress(): void }): ReactNode {
     <Touchable
       position="absolute"
       right={0}
-      bottom={0}
+      top={0}
       width={MIN_TOUCH_SIZE}
       height={MIN_TOUCH_SIZE}
-      padding={5}
+      padding={4}
       alignItems="flex-end"
-      justifyContent="flex-end"
       {...props}
     >
       <View padding={6} borderRadius="$full" backgroundColor="$overlay">
