@@ -19,7 +19,7 @@ export default function PendingScreen(): ReactNode {
   const isSelecting = useSelectionStore((selection) => selection.isActive);
   const hasItems = totals !== undefined && totals.assetCount > 0;
   return (
-    <Screen>
+    <Screen gap="$xs">
       <ScreenHeader
         title={t('pending.title')}
         subtitle={

@@ -38,10 +38,12 @@ export const scenes: Scene[] = [
         const template = photoLibrary.findAsset(templateId);
         if (!template) throw new Error('The sample library is empty');
         const readDetails = photoLibrary.getAssetDetails.bind(photoLibrary);
-        let callCount = 0;
-        // The third batch never arrives, which holds the progress still.
-        photoLibrary.getAssetDetails = (ids) =>
-          ++callCount < 3 ? readDetails(ids) : new Promise(() => undefined);
+        let readCount = 0;
+        // Later batches never arrive, which holds the progress still.
+        photoLibrary.getAssetDetails = (ids) => {
+          readCount += ids.length;
+          return readCount < 2000 ? readDetails(ids) : new Promise(() => undefined);
+        };
         photoLibrary.putAssets(
           Array.from({ length: 3000 }, (_, index) => ({
             ...template,
@@ -50,7 +52,7 @@ export const scenes: Scene[] = [
           })),
         );
       });
-      await page.getByText(/1,100/).waitFor();
+      await page.getByRole('progressbar', { name: /· [1-9]/ }).waitFor();
     },
   },
 ];

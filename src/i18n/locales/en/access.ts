@@ -1,5 +1,5 @@
 export const access = {
-  title: 'Keep the photos worth keeping',
+  title: 'Keep the photos worth\u00A0keeping',
   browseTitle: 'Browse every year',
   browseMessage: 'Keeplight needs your library to show it by date and place.',
   privacyTitle: 'Stays on your phone',
@@ -8,10 +8,9 @@ export const access = {
   controlMessage: 'Nothing is deleted until you confirm twice.',
   allow: 'Allow',
   deniedTitle: 'Keeplight can’t see your photos',
-  deniedMessage:
-    'Allow access to photos in Settings, then come back. You can share your whole library or only a few.',
+  deniedMessage: 'Allow photo access in Settings, for your whole library or just a few photos.',
   requestError: 'Your phone didn’t respond. Try again.',
-  limitedMessage: 'Showing only the photos you selected',
+  limitedMessage: 'Showing selected photos only',
   changeSelection: 'Change',
   progress: {
     listing: 'Reading your library · %{done} of %{total}',
