@@ -9,6 +9,7 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const ACTION_TIMEOUT = 90_000;
 /** The first page load waits for Metro to transform the whole app. */
 const LOAD_TIMEOUT = 600_000;
+const IMAGE_SETTLE_DELAY = 1500;
 
 const SMALL_PHONE = { height: 568, insets: { top: 20, bottom: 0 } };
 const LARGE_PHONE = { aspectRatio: 844 / 390, insets: { top: 47, bottom: 34 } };
@@ -87,17 +88,23 @@ export function answerSystemDialog(page: Page, buttonLabel: string): Promise<voi
   return dialog.getByRole('button', { name: buttonLabel, exact: true }).click();
 }
 
-/** Waits for fonts and for the images in the viewport, then for their fade-in. */
+/** Waits until the visible images have loaded and no more appear. A list mounts them after its query. */
 export async function waitForImages(page: Page): Promise<void> {
-  await page.waitForFunction(
-    () =>
-      document.fonts.status === 'loaded' &&
-      [...document.images].every((image) => {
-        const { top, bottom } = image.getBoundingClientRect();
-        return image.complete || bottom <= 0 || top >= innerHeight;
-      }),
-  );
-  await page.waitForTimeout(600);
+  let previousCount: number;
+  let imageCount = await page.locator('img').count();
+  do {
+    await page.waitForFunction(
+      () =>
+        document.fonts.status === 'loaded' &&
+        [...document.images].every((image) => {
+          const { top, bottom } = image.getBoundingClientRect();
+          return image.complete || bottom <= 0 || top >= innerHeight;
+        }),
+    );
+    await page.waitForTimeout(IMAGE_SETTLE_DELAY);
+    previousCount = imageCount;
+    imageCount = await page.locator('img').count();
+  } while (imageCount > previousCount);
 }
 
 function collectWarnings(page: Page): string[] {
