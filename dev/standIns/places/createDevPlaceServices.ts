@@ -1,13 +1,12 @@
-import { delay } from 'es-toolkit';
 import { getLocales } from 'expo-localization';
 
+import { plainMapProvider } from '@/components/places/PlainMap';
 import type { LookupPermission, PlaceLookup, PlaceServices } from '@/platform/PlaceServices';
 import { findNearbyPlace } from '@test/fakes/places/knownCities';
 
 import type { DevContext } from '../../DevContext';
 import { SAMPLE_PLACES } from '../../samples/samplePlaces';
 
-const LOOKUP_LATENCY_MS = 10;
 const PERMISSION_STORAGE_KEY = 'dev.locationPermission';
 
 export function createDevPlaceServices(context: DevContext): PlaceServices {
@@ -18,7 +17,7 @@ export function createDevPlaceServices(context: DevContext): PlaceServices {
       isOnline: () => !settings.getState().isOffline,
       subscribe: (listener) => settings.subscribe(listener),
     },
-    mapProvider: null,
+    mapProvider: plainMapProvider,
   };
 }
 
@@ -30,7 +29,6 @@ function createDevPlaceLookup({ settings, showSystemDialog }: DevContext): Place
   return {
     minIntervalMs: 0,
     async lookup(lat, lon) {
-      await delay(LOOKUP_LATENCY_MS);
       const { isOffline, failures } = settings.getState();
       if (isOffline || failures.includes('geocoder')) return null;
       return findNearbyPlace(cities, { lat, lon });

@@ -9,7 +9,7 @@ export function buildPlaceCondition(place: PlaceFilter): SqlQuery {
   return sql`assets.geo_key IN (${buildGeoKeyQuery(place)})`;
 }
 
-function buildGeoKeyQuery(place: PlaceFilter): SqlQuery {
+export function buildGeoKeyQuery(place: PlaceFilter): SqlQuery {
   switch (place.kind) {
     case 'country':
       return sql`SELECT geo_key FROM place_cache WHERE country_code = ${place.countryCode}`;

@@ -6,23 +6,27 @@ import type { PlaceFilter } from '@/domain/places/placeFilter';
 import { ASSET_COLUMNS, toAssetRef, type AssetRow } from '../assetRow';
 import { buildAssetCondition } from '../buildAssetCondition';
 import type { SqlExecutor } from '../Database';
-import { sql } from '../sql';
+import { sql, type SqlQuery } from '../sql';
 
 export type PlaceLevel = 'country' | 'city';
 
 const COVER_CANDIDATE_COUNT = 50;
 
-/** One entry per `geoKey`, of the whole library or of the days in `range`. */
-export async function getGeoTotals(executor: SqlExecutor, range?: DayRange): Promise<GeoTotal[]> {
-  const counts = range
+/** Selects `geo_key` and `count`, of the whole library or of the days in `range`. */
+export function buildGeoCountQuery(range?: DayRange): SqlQuery {
+  return range
     ? sql`SELECT geo_key, sum(asset_count) AS count FROM geo_day_totals
         WHERE day BETWEEN ${range.fromDay} AND ${range.toDay} GROUP BY geo_key`
     : sql`SELECT geo_key, asset_count AS count FROM geo_totals`;
+}
+
+/** One entry per `geoKey`, of the whole library or of the days in `range`. */
+export async function getGeoTotals(executor: SqlExecutor, range?: DayRange): Promise<GeoTotal[]> {
   // One JSON value crosses the native boundary much faster than thousands of rows.
   const row = await executor.getFirst<{ json: string }>(
     sql`SELECT json_group_array(json_object('geoKey', geo_key, 'count', count,
         'lat', round(lat_sum / asset_count, 5), 'lon', round(lon_sum / asset_count, 5))) AS json
-      FROM (${counts}) JOIN geo_totals USING (geo_key)`,
+      FROM (${buildGeoCountQuery(range)}) JOIN geo_totals USING (geo_key)`,
   );
   return JSON.parse(row?.json ?? '[]') as GeoTotal[];
 }

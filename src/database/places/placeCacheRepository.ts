@@ -1,10 +1,13 @@
 import type { AssetFilter } from '@/domain/assetFilter';
-import type { Day } from '@/domain/day';
-import type { Place } from '@/domain/places/place';
+import type { Day, DayRange } from '@/domain/day';
+import { getTitleNames, type Place } from '@/domain/places/place';
+import type { PlaceFilter } from '@/domain/places/placeFilter';
 
 import { buildAssetCondition } from '../buildAssetCondition';
 import type { SqlExecutor } from '../Database';
 import { sql, sqlList } from '../sql';
+import { buildGeoKeyQuery } from './buildPlaceCondition';
+import { buildGeoCountQuery } from './geoTotalsRepository';
 
 export function getCachedPlace(executor: SqlExecutor, geoKey: string): Promise<Place | null> {
   return executor.getFirst<Place>(
@@ -49,4 +52,19 @@ export async function getDayCity(
       GROUP BY country_code, city ORDER BY count(*) DESC, max(created_at) DESC LIMIT 1`,
   );
   return row?.city ?? null;
+}
+
+/** The countries that `filter` selects, or its cities when there is one country; largest first. */
+export async function getPlaceNames(
+  executor: SqlExecutor,
+  filter: PlaceFilter,
+  range?: DayRange,
+): Promise<string[]> {
+  const cities = await executor.getAll<Place>(
+    sql`SELECT city, country, country_code AS countryCode
+      FROM (${buildGeoCountQuery(range)}) JOIN place_cache USING (geo_key)
+      WHERE geo_key IN (${buildGeoKeyQuery(filter)})
+      GROUP BY country_code, city ORDER BY sum(count) DESC`,
+  );
+  return getTitleNames(cities);
 }

@@ -1,3 +1,5 @@
+import { uniq, uniqBy } from 'es-toolkit';
+
 import type { Coordinates } from './geoKey';
 import type { PlaceFilter } from './placeFilter';
 
@@ -44,4 +46,12 @@ export function toPlace(address: GeocodedAddress): Place | null {
   const country = address.country || countryCode;
   const city = address.city || address.subregion || address.region || country;
   return { city, country, countryCode };
+}
+
+/** The distinct countries of `places`, or their distinct cities when there is one country. */
+export function getTitleNames(places: readonly Place[]): string[] {
+  const countries = uniqBy(places, ({ countryCode }) => countryCode);
+  return countries.length > 1
+    ? countries.map(({ country }) => country)
+    : uniq(places.map(({ city }) => city));
 }

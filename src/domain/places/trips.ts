@@ -2,7 +2,7 @@ import { groupBy, maxBy, sumBy } from 'es-toolkit';
 
 import { getMonth, type Day, type DayRange } from '../day';
 import type { Coordinates } from './geoKey';
-import type { GeoTotal, Place } from './place';
+import { getTitleNames, type GeoTotal, type Place } from './place';
 import { findUsualPlaces } from './usualPlaces';
 
 /** The `geoKey` with the most assets on one day. */
@@ -55,29 +55,25 @@ export function findTrips(days: readonly DayLocation[]): Trip[] {
 export function summarizeTrip(days: readonly DayLocation[]): Trip | null {
   const [first, last, largest] = [days[0], days.at(-1), maxBy(days, ({ count }) => count)];
   if (!first || !last || !largest) return null;
-  const countries = rankNames(days, 'countryCode', 'country');
   return {
     fromDay: first.day,
     toDay: last.day,
     dayCount: getDayOffset(first.day, last.day) + 1,
     coverGeoKey: largest.geoKey,
-    placeNames: countries.length > 1 ? countries : rankNames(days, 'city', 'city'),
+    placeNames: getTitleNames(rankCities(days)),
   };
 }
 
-function rankNames(
-  days: readonly DayLocation[],
-  identityField: keyof Place,
-  nameField: keyof Place,
-): string[] {
+/** Most days first, then most assets. */
+function rankCities(days: readonly DayLocation[]): Place[] {
   const visits = days.flatMap(({ place, count }) => (place ? [{ ...place, count }] : []));
-  return Object.values(groupBy(visits, (visit) => visit[identityField]))
+  return Object.values(groupBy(visits, ({ countryCode, city }) => `${countryCode} ${city}`))
     .sort(
       (first, second) =>
         second.length - first.length ||
         sumBy(second, ({ count }) => count) - sumBy(first, ({ count }) => count),
     )
-    .flatMap(([visit]) => visit?.[nameField] ?? []);
+    .flatMap((cityVisits) => cityVisits.slice(0, 1));
 }
 
 /** A date without a time parses as UTC, where every day has the same length. */

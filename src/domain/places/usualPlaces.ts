@@ -1,4 +1,4 @@
-import { groupBy, maxBy, meanBy } from 'es-toolkit';
+import { groupBy, maxBy, meanBy, sumBy } from 'es-toolkit';
 
 import { getMonth, type Day, type Month } from '../day';
 import type { Coordinates } from './geoKey';
@@ -67,7 +67,7 @@ function findHome(stays: readonly Stay[], minMonthCount: number): Stay | undefin
 }
 
 function countDays(stays: readonly Stay[]): number {
-  return stays.reduce((sum, { dayCount }) => sum + dayCount, 0);
+  return sumBy(stays, ({ dayCount }) => dayCount);
 }
 
 function getMonthIndex(month: Month): number {

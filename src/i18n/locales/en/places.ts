@@ -1,1 +1,42 @@
-export const places = {};
+export const places = {
+  tabs: { country: 'Countries', city: 'Cities', trip: 'Trips' },
+  countryCount: { one: '%{count} country', other: '%{count} countries' },
+  cityCount: { one: '%{count} city', other: '%{count} cities' },
+  dayCount: { one: '%{count} day', other: '%{count} days' },
+  twoNames: '%{first} & %{second}',
+  moreNames: '%{first}, %{second} & more',
+  unknownPlace: 'Unknown place',
+  unknownReason: {
+    naming: 'Looking up names…',
+    offline: 'Names need a connection',
+    permission: 'Names need permission',
+    failed: 'We’ll try again next launch',
+  },
+  offline: 'No network. Showing a simple map.',
+  expandList: 'Expand list',
+  collapseList: 'Collapse list',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  showAll: 'Show all places',
+  pinLabel: { one: 'Map pin, %{count} item', other: 'Map pin, %{count} items' },
+  emptyTitle: 'No places yet',
+  emptyMessage: 'Photos taken with location turned on in your camera appear on this map.',
+  emptyAction: 'Browse photos',
+  scanningTitle: 'Finding your places',
+  scanningMessage: 'Pins appear as Keeplight reads your library.',
+  permission: {
+    title: 'Name your places',
+    message:
+      'Android looks up city names only for apps with approximate location access. Keeplight never reads where you are.',
+    allow: 'Allow',
+  },
+  trip: {
+    title: 'Trip',
+    unnamed: 'Trip in %{month}',
+    dates: '%{from} – %{to}',
+    emptyTitle: 'No trips yet',
+    emptyMessage: 'Two or more days of photos away from home become a trip.',
+    goneTitle: 'This trip has no photos left',
+    goneMessage: 'Its photos were deleted or are no longer shared with Keeplight.',
+  },
+};

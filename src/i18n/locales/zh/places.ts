@@ -1,3 +1,43 @@
 import type { places as english } from '../en/places';
 
-export const places: typeof english = {};
+export const places: typeof english = {
+  tabs: { country: '国家/地区', city: '城市', trip: '旅程' },
+  countryCount: { one: '%{count} 个国家/地区', other: '%{count} 个国家/地区' },
+  cityCount: { one: '%{count} 座城市', other: '%{count} 座城市' },
+  dayCount: { one: '%{count} 天', other: '%{count} 天' },
+  twoNames: '%{first}和%{second}',
+  moreNames: '%{first}、%{second}等地',
+  unknownPlace: '未知地点',
+  unknownReason: {
+    naming: '正在查询地名…',
+    offline: '联网后查询地名',
+    permission: '授权后查询地名',
+    failed: '下次启动时重试',
+  },
+  offline: '无网络连接，已显示简易地图。',
+  expandList: '展开列表',
+  collapseList: '收起列表',
+  zoomIn: '放大',
+  zoomOut: '缩小',
+  showAll: '显示全部地点',
+  pinLabel: { one: '地图标记，%{count} 项', other: '地图标记，%{count} 项' },
+  emptyTitle: '还没有足迹',
+  emptyMessage: '在相机中开启位置信息后，拍下的照片会出现在这张地图上。',
+  emptyAction: '浏览照片',
+  scanningTitle: '正在查找足迹',
+  scanningMessage: '留光读取图库时，地点会陆续出现。',
+  permission: {
+    title: '显示地名',
+    message: 'Android 只为获得大致位置权限的应用查询城市名称。留光从不读取你所在的位置。',
+    allow: '允许',
+  },
+  trip: {
+    title: '旅程',
+    unnamed: '%{month}的旅程',
+    dates: '%{from} – %{to}',
+    emptyTitle: '还没有旅程',
+    emptyMessage: '在常住地以外连续拍摄两天或更久，就会成为一段旅程。',
+    goneTitle: '这段旅程已没有照片',
+    goneMessage: '其中的照片已被删除，或不再允许留光访问。',
+  },
+};

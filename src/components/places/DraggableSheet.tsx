@@ -1,0 +1,84 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { findRestingStop, type SheetStop, type SheetTops } from '@/domain/places/sheetStops';
+import { RADIUS, SPACE } from '@/theme/metrics';
+import { useColors } from '@/theme/useColors';
+
+interface DraggableSheetProps {
+  tops: SheetTops;
+  stop: SheetStop;
+  onStopChange(stop: SheetStop): void;
+  /** The part that can be dragged. */
+  header: ReactNode;
+  /** As tall as at the `full` stop, so its bottom is off the screen at the others. */
+  children: ReactNode;
+}
+
+const SETTLE_ANIMATION = { duration: 280, easing: Easing.out(Easing.cubic) };
+const DRAG_THRESHOLD = 6;
+
+/** A sheet that is always present and leaves the content behind it usable. */
+export function DraggableSheet({
+  tops,
+  stop,
+  onStopChange,
+  header,
+  children,
+}: DraggableSheetProps): ReactNode {
+  const { surface, fill } = useColors();
+  const restingTop = tops[stop];
+  const top = useSharedValue(restingTop);
+  useEffect(() => top.set(withTiming(restingTop, SETTLE_ANIMATION)), [top, restingTop]);
+
+  const drag = Gesture.Pan()
+    .withTestId('sheetDrag')
+    .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onChange(({ changeY }) => top.set(clamp(top.get() + changeY, tops.full, tops.collapsed)))
+    .onEnd(({ velocityY }) => {
+      const nextStop = findRestingStop(tops, top.get(), velocityY);
+      top.set(withTiming(tops[nextStop], SETTLE_ANIMATION));
+      scheduleOnRN(onStopChange, nextStop);
+    });
+  const position = useAnimatedStyle(() => ({ transform: [{ translateY: top.get() - tops.full }] }));
+
+  return (
+    <Animated.View style={[styles.sheet, { top: tops.full, backgroundColor: surface }, position]}>
+      <GestureDetector gesture={drag}>
+        <View collapsable={false}>
+          <View style={[styles.grabber, { backgroundColor: fill }]} />
+          {header}
+        </View>
+      </GestureDetector>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopLeftRadius: RADIUS.hero,
+    borderTopRightRadius: RADIUS.hero,
+    boxShadow: '0 -4px 20px rgba(0,0,0,0.1)',
+  },
+  grabber: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginTop: SPACE.sm,
+    borderRadius: RADIUS.full,
+  },
+});

@@ -1,0 +1,50 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { YStack } from 'tamagui';
+
+import { Icon, Skeleton, Text, Touchable } from '@/components/ui';
+import { useTrips } from '@/hooks/places/usePlaceQueries';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+import { SheetList } from './SheetList';
+import { TripCover } from './TripCover';
+
+const CARD_HEIGHT = 156;
+
+export function TripList({ bottomPadding }: { bottomPadding: number }): ReactNode {
+  const { t } = useLocale();
+  const router = useRouter();
+  return (
+    <SheetList
+      query={useTrips()}
+      bottomPadding={bottomPadding}
+      skeleton={<Skeleton height={CARD_HEIGHT} marginTop="$md" borderRadius="$hero" />}
+      empty={
+        <YStack padding="$lg" gap="$xs" alignItems="center">
+          <Icon name="airplane-outline" size={32} color="$accentText" />
+          <Text role="heading" variant="heading" textAlign="center">
+            {t('places.trip.emptyTitle')}
+          </Text>
+          <Text color="$textHint" textAlign="center">
+            {t('places.trip.emptyMessage')}
+          </Text>
+        </YStack>
+      }
+      getKey={({ fromDay }) => fromDay}
+      renderItem={(trip) => (
+        <Touchable
+          testID="trip-card"
+          marginTop="$md"
+          onPress={() =>
+            router.navigate({
+              pathname: '/trip',
+              params: { fromDay: trip.fromDay, toDay: trip.toDay },
+            })
+          }
+        >
+          <TripCover trip={trip} minHeight={CARD_HEIGHT} />
+        </Touchable>
+      )}
+    />
+  );
+}

@@ -1,0 +1,126 @@
+import { throttle } from 'es-toolkit';
+import { useEffect, useMemo, useState } from 'react';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  clamp,
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  withDecay,
+  withTiming,
+  type DerivedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import {
+  getWorldPoint,
+  type MapCamera,
+  type MapFrame,
+  type ZoomLimits,
+} from '@/domain/places/mapCamera';
+import { getWorldSize } from '@/domain/places/mercator';
+import type { MapViewProps } from '@/platform/PlaceServices';
+
+export interface MapViewport {
+  camera: MapCamera;
+  frame: MapFrame;
+}
+
+interface PlainMapCamera {
+  /** Changes on the UI thread, every frame of a gesture or an animation. */
+  viewport: DerivedValue<MapViewport>;
+  /** Follows `viewport` at most once per `REPORT_INTERVAL_MS`. */
+  reportedCamera: MapCamera;
+  gesture: ComposedGesture;
+}
+
+/** How often React hears of a moving camera, to exchange tiles and pins. */
+const REPORT_INTERVAL_MS = 120;
+const FLING_DECELERATION = 0.995;
+
+export function usePlainMapCamera(
+  { frame, targetCamera, onCameraChange, isMovable }: MapViewProps,
+  { minZoom, maxZoom }: ZoomLimits,
+): PlainMapCamera {
+  const x = useSharedValue(targetCamera.x);
+  const y = useSharedValue(targetCamera.y);
+  const zoom = useSharedValue(targetCamera.zoom);
+  /** Points travelled since a pan was released. withDecay stops too early in world units. */
+  const flingX = useSharedValue(0);
+  const flingY = useSharedValue(0);
+  const bottomInset = useDerivedValue(() => withTiming(frame.bottomInset));
+  const viewport = useDerivedValue(() => ({
+    camera: { x: x.get(), y: y.get(), zoom: zoom.get() },
+    frame: { ...frame, bottomInset: bottomInset.get() },
+  }));
+
+  useEffect(() => {
+    cancelAnimation(flingX);
+    cancelAnimation(flingY);
+    // Takes the short way round, as the world repeats.
+    x.set(withTiming(targetCamera.x + Math.round(x.get() - targetCamera.x)));
+    y.set(withTiming(targetCamera.y));
+    zoom.set(withTiming(targetCamera.zoom));
+  }, [targetCamera, x, y, zoom, flingX, flingY]);
+
+  const [reportedCamera, setReportedCamera] = useState(targetCamera);
+  const reportCamera = useMemo(
+    () =>
+      throttle((camera: MapCamera) => {
+        setReportedCamera(camera);
+        onCameraChange(camera);
+      }, REPORT_INTERVAL_MS),
+    [onCameraChange],
+  );
+  useEffect(() => reportCamera.cancel, [reportCamera]);
+  useAnimatedReaction(
+    () => viewport.get().camera,
+    (current) => scheduleOnRN(reportCamera, current),
+  );
+
+  function panBy(changeX: number, changeY: number): void {
+    'worklet';
+    const worldSize = getWorldSize(zoom.get());
+    x.set(x.get() - changeX / worldSize);
+    y.set(clamp(y.get() - changeY / worldSize, 0, 1));
+  }
+
+  useAnimatedReaction(
+    () => ({ x: flingX.get(), y: flingY.get() }),
+    (current, previous) => {
+      const hasMoved = previous && (current.x !== previous.x || current.y !== previous.y);
+      if (hasMoved) panBy(current.x - previous.x, current.y - previous.y);
+    },
+  );
+
+  const pan = Gesture.Pan()
+    .withTestId('mapPan')
+    .enabled(isMovable)
+    .averageTouches(true)
+    .onBegin(() => {
+      cancelAnimation(flingX);
+      cancelAnimation(flingY);
+    })
+    .onChange(({ changeX, changeY }) => panBy(changeX, changeY))
+    .onEnd(({ velocityX, velocityY }) => {
+      flingX.set(withDecay({ velocity: velocityX, deceleration: FLING_DECELERATION }));
+      flingY.set(withDecay({ velocity: velocityY, deceleration: FLING_DECELERATION }));
+    });
+
+  const pinch = Gesture.Pinch()
+    .withTestId('mapPinch')
+    .enabled(isMovable)
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const before = { x: x.get(), y: y.get(), zoom: zoom.get() };
+      const nextZoom = clamp(before.zoom + Math.log2(scaleChange), minZoom, maxZoom);
+      // The point between the fingers stays between them.
+      const focus = getWorldPoint({ x: focalX, y: focalY }, before, frame);
+      const ratio = 2 ** (before.zoom - nextZoom);
+      x.set(focus.x + (before.x - focus.x) * ratio);
+      y.set(clamp(focus.y + (before.y - focus.y) * ratio, 0, 1));
+      zoom.set(nextZoom);
+    });
+
+  return { viewport, reportedCamera, gesture: Gesture.Simultaneous(pan, pinch) };
+}
