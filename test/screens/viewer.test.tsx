@@ -61,9 +61,11 @@ describe('the list', () => {
   it('keeps the open asset when a sync inserts a newer one', async () => {
     await openViewer('newest');
 
-    services.photoLibrary.putAssets([
-      buildAsset({ id: 'new', capturedAt: parseLocalTime('2026-06-01T10:00') }),
-    ]);
+    act(() =>
+      services.photoLibrary.putAssets([
+        buildAsset({ id: 'new', capturedAt: parseLocalTime('2026-06-01T10:00') }),
+      ]),
+    );
     await advanceTime(SYNC_DURATION_MS);
 
     expect(screen.getByTestId('filmstrip-new')).toBeOnTheScreen();
@@ -82,7 +84,7 @@ describe('the list', () => {
   it('opens the next asset when another app deletes the open one', async () => {
     await openViewer('newest');
 
-    services.photoLibrary.removeAssets(['newest']);
+    act(() => services.photoLibrary.removeAssets(['newest']));
     await advanceTime(SYNC_DURATION_MS);
 
     expectOpenAsset('middle');

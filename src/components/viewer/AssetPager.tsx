@@ -1,20 +1,16 @@
-import { Fragment, useCallback, useRef, useState, type ReactNode } from 'react';
+import { Fragment, useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
-import {
-  Carousel,
-  type CarouselPanGesture,
-  type CarouselRef,
-} from 'react-native-reanimated-carousel';
+import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 
 import type { AssetRef } from '@/domain/asset';
 import type { Size } from '@/domain/geometry';
+import { getRestingPage, resistOverscroll } from '@/domain/viewer/paging';
 
 const SLOTS = [0, 1, 2];
 const PAGE_GAP = 20;
-const PAGE_ANIMATION = { type: 'timing', duration: 280, easing: Easing.out(Easing.cubic) } as const;
+const PAGE_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
 const ACTIVATION_DISTANCE = 10;
-const UNREACHABLE_DISTANCE = 100_000;
 
 interface AssetPagerProps {
   assets: readonly AssetRef[];
@@ -37,49 +33,51 @@ export function AssetPager({
   onOpen,
   renderPage,
 }: AssetPagerProps): ReactNode {
-  const carouselRef = useRef<CarouselRef>(null);
+  const scrollOffset = useSharedValue(0);
   // The carousel's unbounded page number at which the open asset is shown.
   const [openPage, setOpenPage] = useState(0);
-  const hasPrevious = openIndex > 0;
-  const hasNext = openIndex < assets.length - 1;
+  const pageWidth = viewport.width + PAGE_GAP;
+  const first = openPage - openIndex;
+  const last = first + assets.length - 1;
 
+  // A looping carousel has no ends, and it turns back a long drag that ends without velocity.
   const configurePanGesture = useCallback(
     (gesture: CarouselPanGesture) => {
       gesture
         .maxPointers(1)
-        .activeOffsetX([
-          hasNext ? -ACTIVATION_DISTANCE : -UNREACHABLE_DISTANCE,
-          hasPrevious ? ACTIVATION_DISTANCE : UNREACHABLE_DISTANCE,
-        ]);
+        .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .onUpdate(() => {
+          'worklet';
+          const position = resistOverscroll(-scrollOffset.get() / pageWidth, { first, last });
+          scrollOffset.set(-position * pageWidth);
+        })
+        .onEnd(({ velocityX }) => {
+          'worklet';
+          const position = -scrollOffset.get() / pageWidth;
+          const page = getRestingPage(position, -velocityX / pageWidth, { first, last });
+          scrollOffset.set(withTiming(-page * pageWidth, PAGE_TIMING));
+        });
     },
-    [hasPrevious, hasNext],
+    [scrollOffset, pageWidth, first, last],
   );
 
   function openNearestPage(progress: number): void {
     const page = Math.round(progress);
-    const asset = assets[openIndex + page - openPage];
+    const asset = assets[page - first];
     if (page === openPage || !asset) return;
     setOpenPage(page);
     onOpen(asset.id);
   }
 
-  /** A drag that reverses at an end of the list can come to rest on an empty slot. */
-  function leaveEmptySlot(slot: number): void {
-    if (assets[openIndex + getSlotOffset(slot, openPage)]) return;
-    carouselRef.current?.scrollTo({ index: getSlot(openPage) });
-  }
-
   return (
     <Carousel
-      ref={carouselRef}
       loop
       data={SLOTS}
-      style={{ width: viewport.width + PAGE_GAP, height: viewport.height }}
-      animation={PAGE_ANIMATION}
+      style={{ width: pageWidth, height: viewport.height }}
+      scrollOffsetValue={scrollOffset}
       scrollEnabled={isEnabled}
       onConfigurePanGesture={configurePanGesture}
       onProgressChange={openNearestPage}
-      onSnapToItem={leaveEmptySlot}
       renderItem={({ item: slot }) => {
         const offset = getSlotOffset(slot, openPage);
         const asset = assets[openIndex + offset];
@@ -93,11 +91,8 @@ export function AssetPager({
   );
 }
 
-function getSlot(page: number): number {
-  return ((page % SLOTS.length) + SLOTS.length) % SLOTS.length;
-}
-
 /** -1, 0 or 1: the position of `slot` relative to the open page. */
 function getSlotOffset(slot: number, openPage: number): number {
-  return getSlot(slot - openPage + 1) - 1;
+  const slotCount = SLOTS.length;
+  return ((((slot - openPage + 1) % slotCount) + slotCount) % slotCount) - 1;
 }

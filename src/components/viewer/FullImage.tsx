@@ -1,34 +1,43 @@
-import { Image, type ImageProps } from 'expo-image';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import type { AssetRef } from '@/domain/asset';
+import type { Size } from '@/domain/geometry';
 import { useServices } from '@/hooks/useServices';
 
-interface FullImageProps extends Pick<ImageProps, 'onLoad' | 'onError'> {
-  asset: AssetRef;
+interface FullImageProps {
+  assetId: string;
+  onLoad?(size: Size): void;
+  onError?(): void;
 }
 
-/** Fills its parent with a photo or a poster frame, uncropped. The thumbnail shows while it loads. */
-export function FullImage({ asset, ...handlers }: FullImageProps): ReactNode {
+/**
+ * Fills its parent with a photo or a poster frame, uncropped. It has no `placeholder`, because on
+ * iOS expo-image loads a library placeholder at full size and copies it to its disk cache.
+ */
+export function FullImage({ assetId, onLoad, onError }: FullImageProps): ReactNode {
   const { photoLibrary } = useServices();
+  const [isLoading, setIsLoading] = useState(true);
   return (
-    <Image
-      source={{ uri: photoLibrary.getImageUri(asset.id, 'full') }}
-      placeholder={{ uri: photoLibrary.getImageUri(asset.id, 'thumbnail') }}
-      contentFit="contain"
-      placeholderContentFit="contain"
-      cachePolicy="memory"
-      priority="high"
-      accessible={false}
-      alt=""
-      testID={`full-image-${asset.id}`}
-      style={styles.image}
-      {...handlers}
-    />
+    <>
+      {isLoading && <ActivityIndicator color="white" style={styles.layer} />}
+      <Image
+        source={{ uri: photoLibrary.getImageUri(assetId, 'full') }}
+        contentFit="contain"
+        cachePolicy="memory"
+        priority="high"
+        accessible={false}
+        alt=""
+        testID={`full-image-${assetId}`}
+        style={styles.layer}
+        onLoad={({ source }) => onLoad?.(source)}
+        onLoadEnd={() => setIsLoading(false)}
+        onError={onError}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  image: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

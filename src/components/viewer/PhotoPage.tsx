@@ -89,11 +89,7 @@ export function PhotoPage({
           >
             {(size) => (
               <>
-                <FullImage
-                  asset={asset}
-                  onLoad={({ source }) => setLoadedSize(source)}
-                  onError={onError}
-                />
+                <FullImage assetId={asset.id} onLoad={setLoadedSize} onError={onError} />
                 <PictureAccessibility asset={asset} onActivate={stage.toggleChrome} />
                 {isOpen && hasText && (
                   <TextSelectionLayer

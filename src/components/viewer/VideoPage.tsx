@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { AssetRef } from '@/domain/asset';
@@ -23,7 +23,7 @@ interface VideoPageProps {
 export function VideoPage(props: VideoPageProps): ReactNode {
   return (
     <>
-      <FullImage asset={props.asset} />
+      <FullImage assetId={props.asset.id} />
       {props.isOpen && <OpenVideo {...props} />}
     </>
   );
@@ -31,11 +31,11 @@ export function VideoPage(props: VideoPageProps): ReactNode {
 
 function OpenVideo({ asset, stage, onError }: VideoPageProps): ReactNode {
   const { VideoSurface } = useServices();
-  const { surfaceProps, controls } = useVideoPlayback(asset.id, onError);
+  const { surfaceProps, controls, hasStarted } = useVideoPlayback(asset.id, onError);
   return (
     <>
       <GestureDetector gesture={Gesture.Tap().runOnJS(true).onStart(stage.toggleChrome)}>
-        <View collapsable={false} style={stage.viewport}>
+        <View collapsable={false} style={[stage.viewport, hasStarted && styles.posterCover]}>
           {surfaceProps && <VideoSurface {...surfaceProps} />}
           <PictureAccessibility asset={asset} onActivate={stage.toggleChrome} />
         </View>
@@ -48,3 +48,7 @@ function OpenVideo({ asset, stage, onError }: VideoPageProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  posterCover: { backgroundColor: 'black' },
+});

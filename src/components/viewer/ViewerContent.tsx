@@ -4,7 +4,6 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AddToAlbumSheet } from '@/components/albums/AddToAlbumSheet';
-import { Scrim } from '@/components/ui';
 import type { AssetRef } from '@/domain/asset';
 import type { Size } from '@/domain/geometry';
 import { useAnalyzeOnOpen } from '@/hooks/viewer/useAnalyzeOnOpen';
@@ -24,7 +23,8 @@ import { ViewerHeader } from './ViewerHeader';
 import { ViewerToolbar } from './ViewerToolbar';
 import type { ZoomableImageHandle } from './ZoomableImage';
 
-const SCRIM_OVERHANG = 40;
+/** Dark enough for the coral labels to read over a white screenshot. */
+const BAR_STYLE = { width: '100%', backgroundColor: 'rgba(0,0,0,0.8)' } as const;
 
 interface ViewerContentProps {
   /** The open asset. */
@@ -84,17 +84,15 @@ export function ViewerContent({
           />
         </Animated.View>
       </GestureDetector>
-      <FadingView isVisible={stage.isChromeVisible} top={0} width="100%" paddingTop={insets.top}>
-        <Scrim edge="top" height={chromeInsets.top + SCRIM_OVERHANG} />
+      <FadingView isVisible={stage.isChromeVisible} top={0} {...BAR_STYLE} paddingTop={insets.top}>
         <ViewerHeader asset={asset} onBack={onClose} onMore={() => setOpenPanel('menu')} />
       </FadingView>
       <FadingView
         isVisible={stage.isChromeVisible}
         bottom={0}
-        width="100%"
+        {...BAR_STYLE}
         paddingBottom={bottomInset}
       >
-        <Scrim edge="bottom" height={chromeInsets.bottom + SCRIM_OVERHANG} />
         <Filmstrip sequence={sequence} width={viewport.width} />
         <ViewerToolbar asset={asset} onInfo={() => setOpenPanel('info')} />
       </FadingView>

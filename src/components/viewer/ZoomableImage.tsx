@@ -48,6 +48,8 @@ export function ZoomableImage({
   };
   // Panning is limited by this area. At the viewport's height, a wide image could leave the screen.
   const zoomArea = { width: viewport.width, height: Math.max(frame.height, viewport.height / 2) };
+  // Applied as a transform, because `Zoomable` adds its layout position to every focal point.
+  const zoomAreaTop = (viewport.height - zoomArea.height) / 2;
 
   function reportZoomChange(isZoomed: boolean): void {
     if (isZoomed) setResolutionFactor(ZOOMED_RESOLUTION_FACTOR);
@@ -75,11 +77,11 @@ export function ZoomableImage({
   }));
 
   return (
-    <View style={[viewport, styles.centered]}>
+    <View style={viewport}>
       <GestureDetector gesture={Gesture.Tap().runOnJS(true).onStart(onTap)}>
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>
-      <View collapsable={false} style={zoomArea}>
+      <View collapsable={false} style={[zoomArea, { transform: [{ translateY: zoomAreaTop }] }]}>
         <Zoomable
           ref={zoomableRef}
           scale={scale}

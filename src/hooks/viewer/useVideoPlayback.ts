@@ -19,6 +19,8 @@ interface VideoPlayback {
   /** Null until the video's source is known. */
   surfaceProps: VideoSurfaceProps | null;
   controls: PlaybackControls;
+  /** False while the surface may still be empty, so that the poster frame has to show. */
+  hasStarted: boolean;
 }
 
 /** A video starts muted, and pauses while the app is in the background or the screen is covered. */
@@ -29,6 +31,8 @@ export function useVideoPlayback(assetId: string, onError: () => void): VideoPla
   const [isPlaying, setIsPlaying] = useState(false);
   const [isMuted, setIsMuted] = useState(true);
   const [currentTime, setCurrentTime] = useState(0);
+  const [hasStarted, setHasStarted] = useState(false);
+  if (currentTime > 0 && !hasStarted) setHasStarted(true);
 
   useEffect(() => {
     if (uri && !isViewing) surfaceRef.current?.pause();
@@ -56,6 +60,7 @@ export function useVideoPlayback(assetId: string, onError: () => void): VideoPla
           onError,
         }
       : null,
+    hasStarted,
     controls: {
       isPlaying,
       isMuted,
