@@ -6,7 +6,12 @@ import { getStoredValue, setStoredValue } from '../storedValueRepository';
 
 const PAUSED_KEY = 'analysisPaused';
 
-export type WaitingState = 'unhashed' | 'hashed';
+type WaitingState = 'unhashed' | 'hashed';
+
+interface BacklogSection {
+  state: WaitingState;
+  isPrioritized: boolean;
+}
 
 /** The revision of an asset that an analysis result belongs to. */
 export interface AssetRevision {
@@ -14,16 +19,17 @@ export interface AssetRevision {
   modifiedAt: number;
 }
 
-/** Prioritised assets first, then the newest. */
-export async function listNextAssetIds(
+/** The newest assets of one section of the backlog. */
+export function listNextAssets(
   executor: SqlExecutor,
-  state: WaitingState,
+  { state, isPrioritized }: BacklogSection,
   limit: number,
-): Promise<string[]> {
-  const rows = await executor.getAll<{ id: string }>(sql`
-    SELECT id FROM analysis_backlog AS backlog JOIN assets ON row_id = asset_row_id
-    WHERE state = ${state} ORDER BY is_prioritized DESC, backlog.created_at DESC LIMIT ${limit}`);
-  return rows.map(({ id }) => id);
+): Promise<AssetRevision[]> {
+  return executor.getAll(sql`
+    SELECT id, modified_at AS modifiedAt
+    FROM analysis_backlog AS backlog JOIN assets ON row_id = asset_row_id
+    WHERE state = ${state} AND is_prioritized = ${isPrioritized}
+    ORDER BY backlog.created_at DESC LIMIT ${limit}`);
 }
 
 /** The members of `assetIds` that are neither done, skipped nor inaccessible, in the given order. */
@@ -39,14 +45,16 @@ export function listWaitingAssets(
     WHERE state IN ('unhashed', 'hashed') ORDER BY requested.key`);
 }
 
-/** Puts hashed assets, such as the members of a group, at the head of the recognition pass. */
+/** Puts hashed assets, such as the members of a group, ahead of both passes. */
 export async function prioritizeRecognition(
   executor: SqlExecutor,
   assetIds: readonly string[],
 ): Promise<void> {
+  // The unary plus keeps SQLite from walking every hashed asset through the state index.
   await executor.run(sql`
     UPDATE analysis_backlog SET is_prioritized = 1
-    WHERE asset_row_id IN (SELECT row_id FROM assets WHERE id IN ${sqlList(assetIds)})`);
+    WHERE asset_row_id IN (SELECT row_id FROM assets WHERE id IN ${sqlList(assetIds)})
+      AND +state = 'hashed'`);
 }
 
 export async function isAnalysisPaused(executor: SqlExecutor): Promise<boolean> {

@@ -3,7 +3,7 @@ import type { Histogram } from './histogram';
 import { scaleToUnit } from './statistics';
 
 const FAULT_THRESHOLD = 0.4;
-const MAX_UNCLIPPED_LEVEL = 249;
+const MAX_UNCLIPPED_LEVEL = 244;
 /** The most that dark midtones cost. They are no fault, since a night scene has them too. */
 const DARK_MIDTONE_PENALTY = 0.3;
 
@@ -15,7 +15,7 @@ function scoreHighlights(histogram: Histogram): number {
 /** Overexposure either clips large areas or leaves no shadow. */
 function scoreHeadroom(histogram: Histogram): number {
   return Math.min(
-    scaleToUnit(histogram.getFractionAbove(MAX_UNCLIPPED_LEVEL), 0.55, 0.05),
+    scaleToUnit(histogram.getFractionAbove(MAX_UNCLIPPED_LEVEL), 0.45, 0.08),
     scaleToUnit(histogram.getPercentile(0.02), 230, 110),
   );
 }

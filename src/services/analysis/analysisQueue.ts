@@ -1,9 +1,8 @@
-import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand/vanilla';
 
 import {
   isAnalysisPaused,
-  listNextAssetIds,
+  listNextAssets,
   listWaitingAssets,
   setAnalysisPaused,
 } from '@/database/analysis/analysisBacklogRepository';
@@ -11,18 +10,23 @@ import {
   deleteAllAnalyses,
   deleteOutdatedAnalyses,
   deleteSkippedAnalyses,
-  saveAnalysisResult,
-  type AnalysisResult,
   type DeleteAnalyses,
 } from '@/database/analysis/assetAnalysisRepository';
 
 import { createBackgroundTask, type TaskState } from '../backgroundTask';
 import type { Workflow, WorkflowContext } from '../workflow';
 
-import { runHashPass, runRecognitionPass, type AnalysisPass } from './analysisPasses';
+import { runHashPass, runRecognitionPass } from './analysisPasses';
+import { BATCH_SIZE, createBatchRunner, type Batch } from './batchRunner';
 
-const BATCH_SIZE = 50;
 const DELETION_BATCH_SIZE = 500;
+
+/** Group members come first, so that the newest groups get verdicts while hashing goes on. */
+const SECTIONS_IN_ORDER = [
+  { state: 'hashed', isPrioritized: true, runPass: runRecognitionPass },
+  { state: 'unhashed', isPrioritized: false, runPass: runHashPass },
+  { state: 'hashed', isPrioritized: false, runPass: runRecognitionPass },
+] as const;
 
 export interface AnalysisQueue extends Workflow {
   state: StoreApi<TaskState>;
@@ -46,25 +50,12 @@ export interface AnalysisQueue extends Workflow {
 }
 
 export function createAnalysisQueue(context: WorkflowContext<'analyzer'>): AnalysisQueue {
-  const { services, database, changes, scheduler } = context;
-  const analyzerMutex = new Mutex();
+  const { database, changes } = context;
+  const { runBatch, interruptBatch } = createBatchRunner(context);
   /** The running `analyzeFirst` calls. The background passes wait for all of them. */
   const priorityRequests = new Map<AbortController, Promise<void>>();
   const task = createBackgroundTask(processBacklog);
   let unsubscribe: (() => void) | undefined;
-
-  function processAsset(assetId: string, runPass: AnalysisPass): Promise<void> {
-    return analyzerMutex.runExclusive(async () => {
-      // Another request may have finished the asset since it was listed.
-      const [asset] = await listWaitingAssets(database, [assetId]);
-      if (!asset) return;
-      const result = await runPass(services.analyzer, assetId).catch((): AnalysisResult => ({
-        status: 'failed',
-      }));
-      await saveAnalysisResult(database, asset, result);
-      changes.publishThrottled('analysis');
-    });
-  }
 
   async function deleteInBatches(deleteAnalyses: DeleteAnalyses): Promise<void> {
     let deletedCount: number;
@@ -74,37 +65,35 @@ export function createAnalysisQueue(context: WorkflowContext<'analyzer'>): Analy
     } while (deletedCount === DELETION_BATCH_SIZE);
   }
 
-  async function getNextBatch(): Promise<{ assetIds: string[]; runPass: AnalysisPass }> {
-    const unhashedIds = await listNextAssetIds(database, 'unhashed', BATCH_SIZE);
-    if (unhashedIds.length > 0) return { assetIds: unhashedIds, runPass: runHashPass };
-    const hashedIds = await listNextAssetIds(database, 'hashed', BATCH_SIZE);
-    return { assetIds: hashedIds, runPass: runRecognitionPass };
+  async function loadBacklogBatch(): Promise<Batch> {
+    for (const section of SECTIONS_IN_ORDER) {
+      const assets = await listNextAssets(database, section, BATCH_SIZE);
+      if (assets.length > 0) return { assets, runPass: section.runPass };
+    }
+    return { assets: [], runPass: runRecognitionPass };
   }
 
   async function processBacklog(signal: AbortSignal): Promise<void> {
     await deleteInBatches(deleteOutdatedAnalyses);
-    while (!(await isAnalysisPaused(database))) {
-      const { assetIds, runPass } = await getNextBatch();
-      if (assetIds.length === 0) return;
-      for (const assetId of assetIds) {
-        await Promise.allSettled(priorityRequests.values());
-        await scheduler.waitForIdle(signal);
-        await processAsset(assetId, runPass);
-      }
+    let hasWork = true;
+    while (hasWork && !(await isAnalysisPaused(database))) {
+      while (priorityRequests.size > 0) await Promise.allSettled(priorityRequests.values());
+      hasWork = await runBatch(loadBacklogBatch, signal);
     }
   }
 
   const processRequest: AnalysisQueue['analyzeFirst'] = async (assetIds, signal, onProgress) => {
-    const waitingAssets = await listWaitingAssets(database, assetIds);
-    if (waitingAssets.length === 0) return;
-    let finishedCount = assetIds.length - waitingAssets.length;
-    for (const { id } of waitingAssets) {
-      await scheduler.waitForIdle(signal);
-      await processAsset(id, runRecognitionPass);
-      finishedCount += 1;
-      onProgress?.(finishedCount);
+    async function loadBatch(): Promise<Batch> {
+      const assets = await listWaitingAssets(database, assetIds);
+      return {
+        assets,
+        runPass: runRecognitionPass,
+        onProgress: (count) => onProgress?.(assetIds.length - assets.length + count),
+      };
     }
-    changes.publish('analysis');
+
+    interruptBatch();
+    while (await runBatch(loadBatch, signal)) changes.publish('analysis');
   };
 
   async function setPaused(isPaused: boolean): Promise<void> {

@@ -13,7 +13,7 @@ export const analysis: typeof english = {
   resume: '继续分析',
   skippedCount: { one: '已跳过 %{count} 项', other: '已跳过 %{count} 项' },
   skippedTitle: '已跳过的项目',
-  skippedMessage: '这些项目无法分析，因此不会被建议删除。',
+  skippedMessage: '这些项目无法分析，不会被建议删除。',
   cloudOnlyCount: { one: '%{count} 项仅存于 iCloud', other: '%{count} 项仅存于 iCloud' },
   cloudOnlyHint: 'Keeplight 不会下载照片。请先在“照片”中打开它们，然后重试。',
   failedCount: { one: '%{count} 项无法读取', other: '%{count} 项无法读取' },

@@ -3,6 +3,8 @@ import { delay, range } from 'es-toolkit';
 import { prioritizeRecognition } from '@/database/analysis/analysisBacklogRepository';
 import { getAssetAnalysis } from '@/database/analysis/assetAnalysisRepository';
 import { buildAsset } from '@test/builders';
+import { drawNoise } from '@test/fakes/analysis/drawScene';
+import { buildObservations } from '@test/fakes/analysis/FakeAnalyzer';
 
 import { createAnalysisQueue } from '../analysisQueue';
 
@@ -30,16 +32,19 @@ describe('order', () => {
     expect(analyzer.analyzedIds).toEqual(['a', 'b', 'c']);
   });
 
-  it('recognises prioritised photos first', async () => {
-    const { queue, analyzer, database } = await openQueue(PHOTOS);
-    runDuringNextAnalysis(analyzer, () => queue.setPaused(true));
+  it('recognises prioritised photos before it hashes more', async () => {
+    const { queue, analyzer, database, changes } = await openQueue(
+      buildPhotos(range(60).map(String)),
+    );
+    jest.spyOn(Date, 'now').mockReturnValue(0);
+    changes.subscribe(() => void prioritizeRecognition(database, ['7']));
+    let hashedCount = 0;
+    runDuringNextAnalysis(analyzer, () => (hashedCount = analyzer.hashedIds.length));
+    jest.spyOn(changes, 'publishThrottled').mockImplementation(changes.publish);
+
     await queue.runUntilIdle();
 
-    await prioritizeRecognition(database, ['c']);
-    await queue.setPaused(false);
-    await queue.runUntilIdle();
-
-    expect(analyzer.analyzedIds).toEqual(['a', 'c', 'b']);
+    expect([analyzer.analyzedIds[0], hashedCount]).toEqual(['7', 50]);
   });
 
   it('recognises videos and screenshots without a hash pass', async () => {
@@ -52,6 +57,34 @@ describe('order', () => {
 
     expect(analyzer.hashedIds).toEqual([]);
     expect(analyzer.analyzedIds.sort()).toEqual(['screenshot', 'video']);
+  });
+});
+
+describe('batches', () => {
+  it('are saved after 50 assets', async () => {
+    const { queue, analyzer, getProgress } = await openQueue(buildPhotos(range(60).map(String)));
+    jest.spyOn(Date, 'now').mockReturnValue(0);
+    const doneCounts = new Set<number>();
+    jest.spyOn(analyzer, 'analyze').mockImplementation(async (assetId) => {
+      doneCounts.add((await getProgress()).doneCount);
+      return buildObservations(drawNoise(assetId), {});
+    });
+
+    await queue.runUntilIdle();
+
+    expect([...doneCounts]).toEqual([0, 50]);
+  });
+
+  it('are saved early when the analyser is slow', async () => {
+    const { queue, analyzer, getProgress } = await openQueue(PHOTOS);
+    const getTime = jest.spyOn(Date, 'now').mockReturnValue(0);
+    let doneCount = 0;
+    runDuringNextAnalysis(analyzer, () => getTime.mockReturnValue(2000));
+    runDuringNextAnalysis(analyzer, async () => ({ doneCount } = await getProgress()));
+
+    await queue.runUntilIdle();
+
+    expect(doneCount).toBe(1);
   });
 });
 

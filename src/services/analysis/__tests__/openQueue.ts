@@ -1,7 +1,7 @@
 import { getAnalysisProgress } from '@/database/analysis/analysisBacklogRepository';
 import type { AnalysisProgress } from '@/domain/analysis/analysisProgress';
 import { buildAsset } from '@test/builders';
-import type { FakeAnalyzer } from '@test/fakes/analysis/FakeAnalyzer';
+import { FakeAnalyzer } from '@test/fakes/analysis/FakeAnalyzer';
 import type { FakeAsset } from '@test/fakes/FakePhotoLibrary';
 import { openSyncedContext, type SyncedContext } from '@test/openSyncedContext';
 
@@ -16,6 +16,7 @@ interface QueueFixture extends SyncedContext {
 const fixtures: QueueFixture[] = [];
 
 afterEach(async () => {
+  jest.restoreAllMocks();
   for (const { queue, changes } of fixtures.splice(0)) {
     await queue.stop();
     changes.dispose();
@@ -41,7 +42,7 @@ export async function openQueue(assets: readonly FakeAsset[]): Promise<QueueFixt
 
 /** Runs `action` once, while `analyzer` is recognising its next asset. */
 export function runDuringNextAnalysis(analyzer: FakeAnalyzer, action: () => unknown): void {
-  const analyze = analyzer.analyze.bind(analyzer);
+  const analyze = FakeAnalyzer.prototype.analyze.bind(analyzer);
   jest.spyOn(analyzer, 'analyze').mockImplementationOnce(async (assetId) => {
     await action();
     return analyze(assetId);
