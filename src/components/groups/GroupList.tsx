@@ -1,5 +1,5 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useState, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import { View, YStack } from 'tamagui';
 
 import { AnalysisProgressCard } from '@/components/analysis/AnalysisProgressCard';
@@ -14,21 +14,12 @@ import { GroupCard, GroupCardSkeleton } from './GroupCard';
 import { NoGroupsState } from './NoGroupsState';
 
 const PAGE_SIZE = 100;
-const ESTIMATED_CARD_HEIGHTS = { similar: 380, retake: 380, duplicate: 250 };
 
-/** `groupId` is null for the title above the resolved groups. */
-interface Row {
-  key: string;
-  groupId: string | null;
-}
+/** A row is a group id, or this marker for the title above the resolved groups. */
+const RESOLVED_TITLE_ROW = 'resolvedTitle';
 
-/** A group gets a new key once it is resolved, so that the list does not scroll along with it. */
-function buildRows({ openIds, resolvedIds }: GroupListPage): Row[] {
-  return [
-    ...openIds.map((groupId) => ({ key: `open ${groupId}`, groupId })),
-    ...(resolvedIds.length > 0 ? [{ key: 'resolvedTitle', groupId: null }] : []),
-    ...resolvedIds.map((groupId) => ({ key: `resolved ${groupId}`, groupId })),
-  ];
+function buildRows({ openIds, resolvedIds }: GroupListPage): string[] {
+  return resolvedIds.length === 0 ? openIds : [...openIds, RESOLVED_TITLE_ROW, ...resolvedIds];
 }
 
 export function GroupList({ collection }: { collection: GroupCollection }): ReactNode {
@@ -57,13 +48,12 @@ export function GroupList({ collection }: { collection: GroupCollection }): Reac
   }
 
   return (
-    <LegendList
-      testID="group-list"
+    <FlatList
       data={rows}
-      keyExtractor={({ key }) => key}
-      estimatedItemSize={ESTIMATED_CARD_HEIGHTS[collection]}
-      recycleItems={false}
-      maintainVisibleContentPosition
+      keyExtractor={(row) => row}
+      initialNumToRender={3}
+      maxToRenderPerBatch={3}
+      windowSize={5}
       onEndReached={() => setLimit(rows.length + PAGE_SIZE)}
       onEndReachedThreshold={3}
       style={{ flex: 1 }}
@@ -80,12 +70,12 @@ export function GroupList({ collection }: { collection: GroupCollection }): Reac
           )}
         </YStack>
       }
-      renderItem={({ item: { groupId } }) => (
+      renderItem={({ item: row }) => (
         <View paddingHorizontal={SCREEN_GUTTER} paddingBottom="$md">
-          {groupId === null ? (
+          {row === RESOLVED_TITLE_ROW ? (
             <SectionTitle title={t('similar.resolvedSection')} />
           ) : (
-            <GroupCard groupId={groupId} collection={collection} />
+            <GroupCard groupId={row} collection={collection} />
           )}
         </View>
       )}

@@ -16,7 +16,7 @@ import { findRetakeGroups, RETAKE_NEIGHBOR_COUNT } from '@/domain/groups/findRet
 import { findSimilarGroups, SIMILAR_NEIGHBOR_COUNT } from '@/domain/groups/findSimilarGroups';
 import type { GroupCandidate, JudgedGroup } from '@/domain/groups/photoGroup';
 
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 50;
 
 /** Regroups the next dirty photos. Returns true when the batch was full, so more may be left. */
 export async function regroupNextBatch(transaction: SqlExecutor): Promise<boolean> {

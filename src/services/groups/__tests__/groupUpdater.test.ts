@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import fc from 'fast-check';
 
 import { listNextAssets } from '@/database/analysis/analysisBacklogRepository';
 import { deleteAllAnalyses } from '@/database/analysis/assetAnalysisRepository';
@@ -133,6 +134,31 @@ describe('groupUpdater', () => {
     const groups = await library.listGroups();
 
     expect(groups.map(({ members }) => members.length)).toEqual([150]);
+  });
+
+  it('gives the same groups whether analyses arrive one by one or together', async () => {
+    const photoArbitrary = fc.record({
+      seconds: fc.oneof(fc.nat(3), fc.nat(2400)),
+      score: fc.integer({ min: 40, max: 100 }),
+      analysis: fc.record({
+        dHash: fc.constantFrom('0000000000000000', '00000000000000ff', '000000000000ffff'),
+      }),
+    });
+    const property = fc.asyncProperty(fc.array(photoArbitrary), async (specs) => {
+      const photos = specs.map((spec, index) => ({ id: `photo-${index}`, ...spec }));
+      const library = await openGroupedLibrary(photos);
+      const expectedGroups = await library.listGroups();
+
+      await deleteAllAnalyses(library.database, photos.length);
+      for (const photo of photos) {
+        await library.saveAnalysis(photo);
+        await library.groupUpdater.runUntilIdle();
+      }
+
+      expect(await library.listGroups()).toEqual(expectedGroups);
+    });
+
+    await fc.assert(property, { seed: 20260501, numRuns: 40 });
   });
 
   it('finds a copy that was saved a year later', async () => {
