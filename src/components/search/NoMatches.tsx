@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { EmptyState } from '@/components/ui';
+import { EmptyState, Text } from '@/components/ui';
 import type { QueryTerm } from '@/domain/search/queryTerms';
 import { useNearQueries } from '@/hooks/search/useSearchQueries';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -19,23 +19,28 @@ export function NoMatches({ terms, onSearch, onClear }: NoMatchesProps): ReactNo
   const { data: nearQueries = [], isPending } = useNearQueries(terms);
   if (isPending) return null;
 
-  const hasNearQueries = nearQueries.length > 0;
+  // Both forms start at the top, because the keyboard covers most of the remaining space.
+  if (nearQueries.length === 0) {
+    return (
+      <YStack>
+        <EmptyState
+          icon="search-outline"
+          title={t('search.noMatchesTitle')}
+          message={t('search.noMatchesMessage')}
+          action={{ title: t('search.clearSearch'), onPress: onClear }}
+        />
+      </YStack>
+    );
+  }
   return (
-    // Not centred in the remaining space, most of which the keyboard covers.
-    <YStack>
-      <EmptyState
-        icon="search-outline"
-        title={t('search.noMatchesTitle')}
-        message={t(hasNearQueries ? 'search.nearQueriesMessage' : 'search.noMatchesMessage')}
-        action={hasNearQueries ? undefined : { title: t('search.clearSearch'), onPress: onClear }}
-      />
-      <XStack
-        marginTop={-32}
-        paddingHorizontal="$lg"
-        columnGap="$sm"
-        flexWrap="wrap"
-        justifyContent="center"
-      >
+    <YStack padding="$lg" gap="$sm" alignItems="center">
+      <Text role="heading" variant="subtitle" textAlign="center">
+        {t('search.noMatchesTitle')}
+      </Text>
+      <Text color="$textHint" textAlign="center">
+        {t('search.nearQueriesMessage')}
+      </Text>
+      <XStack columnGap="$sm" flexWrap="wrap" justifyContent="center">
         {nearQueries.map((suggestion) => (
           <SuggestionChip
             key={suggestion.query}

@@ -1,6 +1,8 @@
+import type { AssetRef } from '@/domain/asset';
 import { getEntityTerm, parseEntityTerm, type IndexedEntity } from '@/domain/search/entity';
 import type { SearchFilter } from '@/domain/search/searchFilter';
 
+import { ASSET_COLUMNS, toAssetRef, type AssetRow } from '../assetRow';
 import type { SqlExecutor } from '../Database';
 import { sql } from '../sql';
 import { buildMatchQuery } from './buildSearchCondition';
@@ -21,17 +23,17 @@ export async function hasMatches(executor: SqlExecutor, search: SearchFilter): P
 }
 
 /** The entity's newest assets, the best-looking first, with pending items and screenshots last. */
-export async function getCoverCandidateIds(
+export async function getCoverCandidates(
   executor: SqlExecutor,
   entity: IndexedEntity,
   limit: number,
-): Promise<string[]> {
-  const rows = await executor.getAll<{ id: string }>(sql`
-    SELECT assets.id FROM (
+): Promise<AssetRef[]> {
+  const rows = await executor.getAll<AssetRow>(sql`
+    SELECT ${ASSET_COLUMNS} FROM (
       SELECT asset_row_id FROM search_postings WHERE term = ${getEntityTerm(entity)}
       ORDER BY day DESC LIMIT ${limit}
     ) CROSS JOIN assets ON row_id = asset_row_id
     LEFT JOIN asset_analyses ON asset_id = assets.id
-    ORDER BY assets.id IN (SELECT asset_id FROM pending_items), is_screenshot, aesthetics DESC`);
-  return rows.map(({ id }) => id);
+    ORDER BY isPending, isScreenshot, aesthetics DESC`);
+  return rows.map(toAssetRef);
 }

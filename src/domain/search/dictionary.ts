@@ -21,7 +21,7 @@ const FILLER_WORDS = new Set(
   `a an and at from in my of on our the with taken photo photos picture pictures pic pics image images
   的 了 和 与 及 跟 在 里 有 是 我 找 搜 看 拍 们 我们 我的 我家 上的 中的 里的 下的 里面 上面 带有 还有 以及
   一只 一条 一个 一张 一朵 一些 这个 那个 那些 那张 所有 全部 关于 有关 包含 拍的 拍摄 搜索 查找 帮我 给我
-  找一下 看看 显示 一起 正在 时候 照片 图片 相片`.split(/\s+/),
+  旁边 附近 找一下 看看 显示 一起 正在 时候 照片 图片 相片`.split(/\s+/),
 );
 
 export const KIND_ENTITIES = Object.keys(KIND_NAMES).map((id): Entity => ({

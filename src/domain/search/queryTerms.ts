@@ -27,7 +27,7 @@ export function parseQueryTerms(
   isLastWordIndexed: boolean,
 ): QueryTerm[] {
   const phrases = completeLastPhrase(
-    splitIntoPhrases(tokens, dictionary),
+    dropPostpositions(splitIntoPhrases(tokens, dictionary)),
     dictionary,
     isLastWordIndexed,
   );
@@ -56,6 +56,16 @@ function findLongestPhrase(tokens: readonly Token[], dictionary: Dictionary): Qu
   return tokens.length === 1 || !isUnknown(phrase)
     ? phrase
     : findLongestPhrase(tokens.slice(0, -1), dictionary);
+}
+
+/** Drops the 上 of 沙发上 (on the sofa). It is no filler word, because it also begins 上海. */
+function dropPostpositions(phrases: readonly QueryTerm[]): QueryTerm[] {
+  return phrases.filter((phrase, index) => {
+    const isPostposition = /^[上下中边旁]$/.test(getPhraseKey(phrase.tokens));
+    const followsName = (phrases[index - 1]?.names.length ?? 0) > 0;
+    const endsWord = !phrases[index + 1]?.tokens[0]?.isAttached;
+    return !(isPostposition && followsName && endsWord);
+  });
 }
 
 /** Reads an unknown ending as a prefix, with the phrases before it if they begin a name ("ice cr"). */

@@ -59,10 +59,14 @@ export function getNearQueries(
       buildSuggestion(terms, term, name.entity, formatName(name, language)),
     ),
   );
-  const shorterQueries = terms.map((term): Suggestion => {
-    const query = replaceTerm(terms, term);
-    return { label: query, query, type: 'text' };
-  });
+  const queryWithoutSymbols = terms
+    .map(({ tokens }) => joinTokens(tokens.filter(({ type }) => type !== 'symbol')))
+    .join(' ')
+    .trim();
+  const shorterQueries = [
+    queryWithoutSymbols,
+    ...terms.map((term) => replaceTerm(terms, term)),
+  ].map((query): Suggestion => ({ label: query, query, type: 'text' }));
   const broaderQueries = terms.flatMap((term) =>
     term.names
       .flatMap(({ entity }) =>

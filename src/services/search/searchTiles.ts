@@ -1,6 +1,5 @@
-import { getFirstAssets } from '@/database/assetListRepository';
 import type { SqlExecutor } from '@/database/Database';
-import { getCoverCandidateIds, getLibraryEntities } from '@/database/search/searchRepository';
+import { getCoverCandidates, getLibraryEntities } from '@/database/search/searchRepository';
 import type { AssetRef } from '@/domain/asset';
 import type { IndexedEntity } from '@/domain/search/entity';
 import { getConceptName, isGenericConcept, type NameLanguage } from '@/domain/search/synonymMap';
@@ -20,21 +19,20 @@ export interface SearchTiles {
   places: SearchTile[];
 }
 
-/** The library's most common subjects and cities. A cover repeats only when there is no other. */
+/** The library's most common subjects and cities. */
 export async function getSearchTiles(
   executor: SqlExecutor,
   language: NameLanguage,
 ): Promise<SearchTiles> {
-  const usedCoverIds = new Set<string>();
+  const usedCovers: AssetRef[] = [];
 
   async function buildTiles(entities: readonly IndexedEntity[]): Promise<SearchTile[]> {
     const tiles: SearchTile[] = [];
     for (const entity of entities) {
-      const candidateIds = await getCoverCandidateIds(executor, entity, COVER_CANDIDATE_COUNT);
-      const ids = [...candidateIds.filter((id) => !usedCoverIds.has(id)), ...candidateIds];
-      const [cover] = await getFirstAssets(executor, { ids: ids.slice(0, 1) }, 1);
+      const candidates = await getCoverCandidates(executor, entity, COVER_CANDIDATE_COUNT);
+      const cover = chooseCover(candidates, usedCovers);
       if (!cover) continue;
-      usedCoverIds.add(cover.id);
+      usedCovers.push(cover);
       const name = entity.type === 'subject' ? getConceptName(entity.id, language) : entity.id;
       tiles.push({ name, cover });
     }
@@ -49,4 +47,16 @@ export async function getSearchTiles(
     ),
     places: await buildTiles(cities.slice(0, PLACE_TILE_COUNT)),
   };
+}
+
+/** Photos of one day often look alike, so a day that no other tile shows is preferred. */
+function chooseCover(
+  candidates: readonly AssetRef[],
+  usedCovers: readonly AssetRef[],
+): AssetRef | undefined {
+  return (
+    candidates.find(({ day }) => usedCovers.every((cover) => cover.day !== day)) ??
+    candidates.find(({ id }) => usedCovers.every((cover) => cover.id !== id)) ??
+    candidates[0]
+  );
 }

@@ -18,13 +18,13 @@ export const search = {
   resultCount: { one: '%{count} result', other: '%{count} results' },
   noMatchesTitle: 'No matches',
   noMatchesMessage: 'Try another word, or fewer of them.',
-  nearQueriesMessage: 'Nothing fits that search, but these have results.',
+  nearQueriesMessage: 'Try one of these instead.',
   clearSearch: 'Clear search',
   tooLong: 'That search is too long. Use %{count} characters or fewer.',
   coverage:
-    'Searching the content of %{doneCount} of %{totalCount} items. The rest are still being analyzed.',
+    'Searching the content of %{doneCount} of %{totalCount} photos. The rest are still being analyzed.',
   coveragePaused:
-    'Searching the content of %{doneCount} of %{totalCount} items. Analysis is paused.',
+    'Searching the content of %{doneCount} of %{totalCount} photos. Analysis is paused.',
   resume: 'Resume',
   favorites: 'Favorites',
 };

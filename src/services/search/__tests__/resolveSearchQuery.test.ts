@@ -50,6 +50,7 @@ describe('subjects', () => {
     'beaches puppies',
     '海边的狗',
     '海边狗',
+    '狗在沙滩上',
     '海邊的狗',
     'photos of my dog at the beach',
     '帮我找一下在海边拍的小狗照片',

@@ -59,6 +59,10 @@ describe('suggestNearQueries', () => {
     expect(await getQueries(suggestNearQueries, 'cat 1999')).toEqual(['cat']);
   });
 
+  it('offers the query without its quotes', async () => {
+    expect(await getQueries(suggestNearQueries, '"cat"')).toEqual(['cat']);
+  });
+
   it('offers broader subjects', async () => {
     expect(await getQueries(suggestNearQueries, 'corgi')).toEqual(['Dog', 'Pet', 'Animal']);
   });
