@@ -5,12 +5,13 @@ import type { Point } from '@/domain/geometry';
 export const VIEWER_SAMPLES = {
   photo: 'IMG_2243.JPG',
   olderPhoto: 'IMG_2242.JPG',
-  live: 'IMG_2222.JPG',
-  video: 'IMG_2236.JPG',
-  receipt: 'IMG_2213.JPG',
+  live: 'IMG_2240.JPG',
+  video: 'IMG_2234.JPG',
+  receipt: 'IMG_2210.JPG',
 };
 
 const DRAG_STEP_COUNT = 12;
+const LONG_PRESS_DURATION_MS = 2500;
 
 /** Opens Detail by link, over the whole library, once the first page has been indexed. */
 export async function openSample(page: Page, assetId: string): Promise<void> {
@@ -53,4 +54,17 @@ export async function swipe(page: Page, from: Point, to: Point): Promise<void> {
   const touch = await startTouch(page, from);
   await touch.moveTo(to);
   await touch.release();
+}
+
+/** Headless Chromium recognises a long-press, and so selects text, only through its touch emulator. */
+export async function longPress(page: Page, { x, y }: Point): Promise<void> {
+  const protocol = await page.context().newCDPSession(page);
+  const event = { x: Math.round(x), y: Math.round(y), button: 'left', clickCount: 1 } as const;
+  await protocol.send('Emulation.setEmitTouchEventsForMouse', {
+    enabled: true,
+    configuration: 'mobile',
+  });
+  await protocol.send('Input.emulateTouchFromMouseEvent', { type: 'mousePressed', ...event });
+  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
+  await protocol.send('Input.emulateTouchFromMouseEvent', { type: 'mouseReleased', ...event });
 }

@@ -21,7 +21,7 @@ export const scenes: Scene[] = [
     name: 'video',
     async prepare(page, t) {
       await openSample(page, VIEWER_SAMPLES.video);
-      await page.getByText('0:02').waitFor();
+      await page.waitForFunction(() => (document.querySelector('video')?.currentTime ?? 0) > 1);
       await pressButton(page, t('viewer.video.pause'));
     },
   },

@@ -6,7 +6,7 @@ import type { Locator, Page } from 'playwright-core';
 import type { Point } from '@/domain/geometry';
 
 import { setUpBrowser } from '../setUpBrowser';
-import { openSample, startTouch, swipe, VIEWER_SAMPLES } from '../viewerActions';
+import { longPress, openSample, startTouch, swipe, VIEWER_SAMPLES } from '../viewerActions';
 
 const ANIMATION_DURATION_MS = 800;
 
@@ -46,14 +46,8 @@ void describe('Detail', () => {
   void it('copies the word that a long-press selects', async () => {
     const page = await openViewer(VIEWER_SAMPLES.receipt);
     const { x, y } = await getCenter(page.getByText('Croissant 2.80'));
-    const protocol = await page.context().newCDPSession(page);
 
-    await protocol.send('Input.synthesizeTapGesture', {
-      x: x - 20,
-      y,
-      duration: 1500,
-      gestureSourceType: 'touch',
-    });
+    await longPress(page, { x: x - 20, y });
     await page.keyboard.press('Control+c');
 
     assert.equal(await readClipboard(page), 'Croissant');

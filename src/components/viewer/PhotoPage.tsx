@@ -112,7 +112,7 @@ export function PhotoPage({
         </View>
       </GestureDetector>
       <PageOverlay
-        stage={stage}
+        stage={isTextShown ? { ...stage, isChromeVisible: true } : stage}
         imageFrame={isZoomed ? undefined : getImageFrame(imageSize, stage.viewport)}
         isPending={asset.isPending}
         topLeft={
