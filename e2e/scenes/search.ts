@@ -5,7 +5,7 @@ import type { Translate } from '@/i18n/translator';
 import type { Scene } from '../Scene';
 
 /** Waits until the sample library is analysed, which the absence of the coverage bar shows. */
-export async function waitForSearchIndex(page: Page, t: Translate): Promise<void> {
+async function waitForSearchIndex(page: Page, t: Translate): Promise<void> {
   await page.getByText(t('search.subjectsTitle')).waitFor();
   await page.getByRole('progressbar').waitFor({ state: 'detached', timeout: 300_000 });
 }

@@ -90,7 +90,7 @@ it('says how much is searchable while analysis is incomplete', async () => {
     .mockImplementation((id) => (id === 'beach' ? new Promise(() => undefined) : analyze(id)));
   await openSearch(services);
   await typeQuery('beach');
-  expect(screen.getByText(/^Searching the content of 1 of 2 photos/)).toBeVisible();
+  expect(screen.getByText(/^Searching the content of 1 of 2 items/)).toBeVisible();
 });
 
 describe('recent searches', () => {

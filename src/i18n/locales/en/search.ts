@@ -22,9 +22,9 @@ export const search = {
   clearSearch: 'Clear search',
   tooLong: 'That search is too long. Use %{count} characters or fewer.',
   coverage:
-    'Searching the content of %{doneCount} of %{totalCount} photos. The rest are still being analyzed.',
+    'Searching the content of %{doneCount} of %{totalCount} items. The rest are still being analyzed.',
   coveragePaused:
-    'Searching the content of %{doneCount} of %{totalCount} photos. Analysis is paused.',
+    'Searching the content of %{doneCount} of %{totalCount} items. Analysis is paused.',
   resume: 'Resume',
   favorites: 'Favorites',
 };

@@ -23,8 +23,8 @@ export const search: typeof english = {
   nearQueriesMessage: '试试这些搜索：',
   clearSearch: '清除搜索',
   tooLong: '搜索内容太长，请控制在 %{count} 个字符以内。',
-  coverage: '目前可按内容搜索 %{totalCount} 张照片中的 %{doneCount} 张，其余仍在分析。',
-  coveragePaused: '目前可按内容搜索 %{totalCount} 张照片中的 %{doneCount} 张，分析已暂停。',
+  coverage: '目前可按内容搜索 %{totalCount} 项中的 %{doneCount} 项，其余仍在分析。',
+  coveragePaused: '目前可按内容搜索 %{totalCount} 项中的 %{doneCount} 项，分析已暂停。',
   resume: '继续',
   favorites: '收藏',
 };

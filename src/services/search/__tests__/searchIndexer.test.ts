@@ -21,7 +21,6 @@ it('announces new terms after a source topic is published', async () => {
     library.changes.publish('albums');
   });
   await library.searchIndexer.stop();
-  library.changes.dispose();
   expect(await getLibraryEntities(library.database, 'album')).toEqual([
     { type: 'album', id: 'Holidays' },
   ]);
