@@ -10,7 +10,7 @@ export const access: typeof english = {
   controlMessage: '两次确认之前，不会删除任何内容。',
   allow: '允许访问',
   deniedTitle: '留光看不到你的照片',
-  deniedMessage: '请在“设置”中允许访问照片，然后回到这里。可以开放整个图库，也可以只选几张。',
+  deniedMessage: '请在“设置”中允许访问照片。可以开放整个图库，也可以只选几张。',
   requestError: '手机没有响应，请重试。',
   limitedMessage: '仅显示你选中的照片',
   changeSelection: '更改',

@@ -6,7 +6,7 @@ export const pending: typeof english = {
   restoreAll: '全部恢复',
   deleteAll: '全部删除',
   emptyTitle: '没有待删除的内容',
-  emptyMessage: '标记删除的内容会先留在这里，等你确认。',
+  emptyMessage: '标记删除的内容会在这里等你确认。',
   emptyAction: '浏览照片',
   confirmTitle: { one: '删除 %{count} 项？', other: '删除 %{count} 项？' },
   effect: {
@@ -23,7 +23,7 @@ export const pending: typeof english = {
   photosAndVideos: '%{photos}，%{videos}',
   favoriteCount: { one: '包含 %{count} 个收藏', other: '包含 %{count} 个收藏' },
   deleted: { one: '已删除 %{count} 项', other: '已删除 %{count} 项' },
-  notDeleted: '没有删除任何内容，它们仍在待删除中。',
+  notDeleted: '未删除，内容仍在待删除中。',
   partlyDeleted: {
     one: '已删除 %{count} 项，其余仍在待删除中。',
     other: '已删除 %{count} 项，其余仍在待删除中。',
