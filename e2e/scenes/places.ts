@@ -4,6 +4,7 @@ import type { Translate } from '@/i18n/translator';
 
 import { changeDevSettings } from '../browser';
 import type { Scene } from '../Scene';
+import { startTouch } from '../viewerActions';
 
 async function waitForNames(page: Page, t: Translate): Promise<void> {
   await page.getByText(/Berlin|柏林/).waitFor();
@@ -16,6 +17,20 @@ function pressButton(page: Page, name: string): Promise<void> {
 
 async function showTab(page: Page, t: Translate, tab: 'country' | 'trip'): Promise<void> {
   await page.getByRole('tab', { name: t(`places.tabs.${tab}`) }).click();
+}
+
+/** Drags the only pin with more than 100 assets to the middle of the map. */
+async function centerOnEurope(page: Page): Promise<void> {
+  const pin = page.getByTestId('plain-map').getByRole('button').filter({ hasText: /\d{3}/ });
+  const box = await pin.boundingBox();
+  const viewport = page.viewportSize();
+  if (!box || !viewport) throw new Error('The pin of Europe is not visible');
+  const y = box.y + box.height / 2;
+  const touch = await startTouch(page, { x: box.x + box.width / 2, y });
+  await touch.moveTo({ x: viewport.width / 2 - 15, y: y + 10 });
+  // Holding still prevents a fling.
+  await page.waitForTimeout(500);
+  await touch.release();
 }
 
 const FOOTPRINTS_SCENES: Scene[] = [
@@ -32,11 +47,8 @@ const FOOTPRINTS_SCENES: Scene[] = [
     name: 'footprintsZoomed',
     async prepare(page, t) {
       await waitForNames(page, t);
-      const labels = ['expandList', 'collapseList', 'zoomIn', 'zoomIn'] as const;
-      for (const label of labels) {
-        await pressButton(page, t(`places.${label}`));
-        await page.waitForTimeout(800);
-      }
+      await centerOnEurope(page);
+      for (let count = 0; count < 3; count++) await pressButton(page, t('places.zoomIn'));
     },
   },
   {

@@ -29,6 +29,7 @@ export interface MapViewProps {
   colorScheme: 'light' | 'dark';
   /** The map starts here, and moves whenever it is given another object. */
   targetCamera: MapCamera;
+  /** Reports the user's moves. A move to `targetCamera` need not be reported. */
   onCameraChange(camera: MapCamera): void;
   pins: readonly MapPin[];
   /** `onChange` reports new pixels, for maps that draw a pin from a snapshot of the view. */

@@ -41,7 +41,6 @@ export function DraggableSheet({
   useEffect(() => top.set(withTiming(restingTop, SETTLE_ANIMATION)), [top, restingTop]);
 
   const drag = Gesture.Pan()
-    .withTestId('sheetDrag')
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onChange(({ changeY }) => top.set(clamp(top.get() + changeY, tops.full, tops.collapsed)))
     .onEnd(({ velocityY }) => {
@@ -52,7 +51,13 @@ export function DraggableSheet({
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: top.get() - tops.full }] }));
 
   return (
-    <Animated.View style={[styles.sheet, { top: tops.full, backgroundColor: surface }, position]}>
+    <Animated.View
+      style={[
+        styles.sheet,
+        { top: tops.full, backgroundColor: surface, borderColor: fill },
+        position,
+      ]}
+    >
       <GestureDetector gesture={drag}>
         <View collapsable={false}>
           <View style={[styles.grabber, { backgroundColor: fill }]} />
@@ -70,6 +75,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
+    borderWidth: StyleSheet.hairlineWidth,
     borderTopLeftRadius: RADIUS.hero,
     borderTopRightRadius: RADIUS.hero,
     boxShadow: '0 -4px 20px rgba(0,0,0,0.1)',

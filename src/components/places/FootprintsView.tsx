@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View } from 'tamagui';
 
 import type { GeoTotal } from '@/domain/places/place';
@@ -13,7 +14,7 @@ import { PhotoMap } from './PhotoMap';
 
 /** The map under its sheet. `totals` is undefined while it loads. */
 export function FootprintsView({ totals }: { totals: readonly GeoTotal[] | undefined }): ReactNode {
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const topClearance = useSafeAreaInsets().top + SPACE.sm;
   const tops = getSheetTops(height, topClearance, useBottomClearance());
   const [stop, setStop] = useState<SheetStop>('half');

@@ -24,15 +24,15 @@ export function PermissionNotice({ isBlocked, onAllow }: PermissionNoticeProps):
         <Text role="heading" weight={600} flex={1}>
           {t('places.permission.title')}
         </Text>
-        <Button
-          size="small"
-          title={t(isBlocked ? 'common.openSettings' : 'places.permission.allow')}
-          onPress={() => runAction(isBlocked ? openSystemSettings : onAllow)}
-        />
       </XStack>
       <Text variant="label" color="$textSecondary">
         {t('places.permission.message')}
       </Text>
+      <Button
+        size="small"
+        title={t(isBlocked ? 'common.openSettings' : 'places.permission.allow')}
+        onPress={() => runAction(isBlocked ? openSystemSettings : onAllow)}
+      />
     </Card>
   );
 }

@@ -16,6 +16,7 @@ import { useIsOnline } from '@/hooks/places/useIsOnline';
 import { useOpenPin } from '@/hooks/places/useOpenPin';
 import { useServices } from '@/hooks/useServices';
 import { useLocale } from '@/i18n/LocaleProvider';
+import type { MapProvider } from '@/platform/PlaceServices';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 
 import { MapControls } from './MapControls';
@@ -34,16 +35,22 @@ interface PhotoMapProps {
 }
 
 /** Photo pins on the system map, or on the plain map when that is unavailable. */
-export function PhotoMap({
-  totals,
-  focus = totals,
-  range,
-  frame,
-  isMovable,
-}: PhotoMapProps): ReactNode {
-  const { t } = useLocale();
+export function PhotoMap(props: PhotoMapProps): ReactNode {
   const { mapProvider } = useServices();
   const provider = (useIsOnline() && mapProvider) || plainMapProvider;
+  // Each provider has its own zoom limits, so a change of provider starts from a new fit.
+  return (
+    <ProviderMap
+      key={provider === plainMapProvider ? 'plain' : 'system'}
+      {...props}
+      provider={provider}
+    />
+  );
+}
+
+function ProviderMap(props: PhotoMapProps & { provider: MapProvider }): ReactNode {
+  const { provider, totals, focus = totals, range, frame, isMovable } = props;
+  const { t } = useLocale();
   const colorScheme = useThemeName() === 'dark' ? 'dark' : 'light';
 
   const fittedCamera = useMemo(() => fitCamera(focus, frame, provider), [focus, frame, provider]);
@@ -51,6 +58,11 @@ export function PhotoMap({
   const [chosenCamera, setChosenCamera] = useState<MapCamera | null>(null);
   const targetCamera = chosenCamera ?? fittedCamera;
   const [camera, setCamera] = useState(targetCamera);
+  const [appliedTarget, setAppliedTarget] = useState(targetCamera);
+  if (appliedTarget !== targetCamera) {
+    setAppliedTarget(targetCamera);
+    setCamera(targetCamera);
+  }
 
   const pinIndex = useMemo(() => createPinIndex(totals), [totals]);
   const pins = pinIndex.getPins(getVisibleBounds(camera, frame, PIN_FRAME_SIZE), camera.zoom);

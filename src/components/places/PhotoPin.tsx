@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md + BORDER_WIDTH,
     boxShadow: '0 2px 6px rgba(0,0,0,0.28)',
   },
-  photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: RADIUS.md },
+  photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: RADIUS.md, pointerEvents: 'none' },
   count: {
     position: 'absolute',
     top: 0,

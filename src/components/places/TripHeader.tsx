@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 import { View, YStack } from 'tamagui';
 
 import { Skeleton } from '@/components/ui';
@@ -23,7 +23,7 @@ export function TripHeader({
   range: DayRange;
 }): ReactNode {
   const { data: totals } = useGeoTotals(range);
-  const width = useSafeAreaFrame().width - 2 * SCREEN_GUTTER;
+  const width = useWindowDimensions().width - 2 * SCREEN_GUTTER;
   const frame = useMemo(
     () => ({ width, height: MAP_HEIGHT, topInset: 0, bottomInset: 0 }),
     [width],

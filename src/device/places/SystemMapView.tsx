@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, type MapMarker } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -22,8 +22,6 @@ export function SystemMapView(props: MapViewProps): ReactNode {
   function moveCamera(camera: MapCamera, duration: number): void {
     if (!isReadyRef.current) return;
     mapRef.current?.animateToRegion(toRegion(camera, frame), duration);
-    // Apple Maps suppresses region events during an animation.
-    onCameraChange(camera);
   }
 
   const animateCamera = useEffectEvent((camera: MapCamera) =>
@@ -69,16 +67,16 @@ function PinMarker({
   getPinLabel,
   onPinPress,
 }: MapViewProps & { pin: MapPin }): ReactNode {
-  const markerRef = useRef<MapMarker>(null);
+  const [marker, setMarker] = useState<MapMarker | null>(null);
 
   // Google Maps draws a bitmap of the view; Apple Maps shows the view itself.
   function redrawMarker(): void {
-    if (Platform.OS === 'android') markerRef.current?.redraw();
+    if (Platform.OS === 'android') marker?.redraw();
   }
 
   return (
     <Marker
-      ref={markerRef}
+      ref={setMarker}
       coordinate={{ latitude: pin.lat, longitude: pin.lon }}
       anchor={CENTER_ANCHOR}
       accessibilityRole="button"

@@ -22,8 +22,7 @@ export interface PinIndex {
 
 interface PinProperties {
   count: number;
-  coverGeoKey: string;
-  coverCount: number;
+  cover: GeoTotal;
 }
 
 /** In points. A little more than a pin's width. */
@@ -42,32 +41,36 @@ export function createPinIndex(totals: readonly GeoTotal[]): PinIndex {
     maxZoom: MAX_CLUSTER_ZOOM,
     reduce: mergeProperties,
   }).load(
-    totals.map(({ geoKey, count, lat, lon }) => ({
-      type: 'Feature',
-      properties: { count, coverGeoKey: geoKey, coverCount: count },
-      geometry: { type: 'Point', coordinates: [wrapLongitude(lon - centerLon), lat] },
-    })),
+    // Clusters grow around the points that come first.
+    [...totals]
+      .sort((first, second) => second.count - first.count)
+      .map((total) => ({
+        type: 'Feature',
+        properties: { count: total.count, cover: total },
+        geometry: { type: 'Point', coordinates: [wrapLongitude(total.lon - centerLon), total.lat] },
+      })),
   );
 
   function getGeoKeys({ clusterId, coverGeoKey }: MapPin): string[] {
     if (clusterId === null) return [coverGeoKey];
-    return clusters.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.coverGeoKey);
+    return clusters.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.cover.geoKey);
   }
 
   return {
     getPins: (bounds, zoom) =>
       clusters
-        .getClusters([bounds[0] - centerLon, bounds[1], bounds[2] - centerLon, bounds[3]], zoom)
-        .map(({ properties, geometry }) => {
-          const [lon = 0, lat = 0] = geometry.coordinates;
-          return {
-            lat,
-            lon: wrapLongitude(lon + centerLon),
-            coverGeoKey: properties.coverGeoKey,
-            count: properties.count,
-            clusterId: 'cluster_id' in properties ? properties.cluster_id : null,
-          };
-        }),
+        .getClusters(
+          [bounds[0] - centerLon, bounds[1], bounds[2] - centerLon, bounds[3]],
+          Math.round(zoom),
+        )
+        .map(({ properties }) => ({
+          // A centroid can lie at sea, so the pin stands where its cover was captured.
+          lat: properties.cover.lat,
+          lon: properties.cover.lon,
+          coverGeoKey: properties.cover.geoKey,
+          count: properties.count,
+          clusterId: 'cluster_id' in properties ? properties.cluster_id : null,
+        })),
 
     getPinFilter(pin) {
       const geoKeys = new Set(getGeoKeys(pin));
@@ -83,8 +86,5 @@ export function createPinIndex(totals: readonly GeoTotal[]): PinIndex {
 
 function mergeProperties(cluster: PinProperties, member: PinProperties): void {
   cluster.count += member.count;
-  if (member.coverCount > cluster.coverCount) {
-    cluster.coverGeoKey = member.coverGeoKey;
-    cluster.coverCount = member.coverCount;
-  }
+  if (member.cover.count > cluster.cover.count) cluster.cover = member.cover;
 }

@@ -55,6 +55,7 @@ export function useCoverAsset(geoKey: string, range?: DayRange): AssetRef | null
     queryKey: ['coverAsset', geoKey, range],
     topics: [...LOCATION_TOPICS, 'favorites', 'pending'],
     load: (database) => getCoverAsset(database, geoKey, range),
+    keepsPreviousData: true,
   });
   return data ?? null;
 }

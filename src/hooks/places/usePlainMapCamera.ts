@@ -49,6 +49,7 @@ export function usePlainMapCamera(
   /** Points travelled since a pan was released. withDecay stops too early in world units. */
   const flingX = useSharedValue(0);
   const flingY = useSharedValue(0);
+  const isUserMove = useSharedValue(false);
   const bottomInset = useDerivedValue(() => withTiming(frame.bottomInset));
   const viewport = useDerivedValue(() => ({
     camera: { x: x.get(), y: y.get(), zoom: zoom.get() },
@@ -56,22 +57,23 @@ export function usePlainMapCamera(
   }));
 
   useEffect(() => {
+    isUserMove.set(false);
     cancelAnimation(flingX);
     cancelAnimation(flingY);
     // Takes the short way round, as the world repeats.
     x.set(withTiming(targetCamera.x + Math.round(x.get() - targetCamera.x)));
     y.set(withTiming(targetCamera.y));
     zoom.set(withTiming(targetCamera.zoom));
-  }, [targetCamera, x, y, zoom, flingX, flingY]);
+  }, [targetCamera, x, y, zoom, flingX, flingY, isUserMove]);
 
   const [reportedCamera, setReportedCamera] = useState(targetCamera);
   const reportCamera = useMemo(
     () =>
       throttle((camera: MapCamera) => {
         setReportedCamera(camera);
-        onCameraChange(camera);
+        if (isUserMove.get()) onCameraChange(camera);
       }, REPORT_INTERVAL_MS),
-    [onCameraChange],
+    [onCameraChange, isUserMove],
   );
   useEffect(() => reportCamera.cancel, [reportCamera]);
   useAnimatedReaction(
@@ -81,6 +83,7 @@ export function usePlainMapCamera(
 
   function panBy(changeX: number, changeY: number): void {
     'worklet';
+    isUserMove.set(true);
     const worldSize = getWorldSize(zoom.get());
     x.set(x.get() - changeX / worldSize);
     y.set(clamp(y.get() - changeY / worldSize, 0, 1));
@@ -95,7 +98,6 @@ export function usePlainMapCamera(
   );
 
   const pan = Gesture.Pan()
-    .withTestId('mapPan')
     .enabled(isMovable)
     .averageTouches(true)
     .onBegin(() => {
@@ -109,7 +111,6 @@ export function usePlainMapCamera(
     });
 
   const pinch = Gesture.Pinch()
-    .withTestId('mapPinch')
     .enabled(isMovable)
     .onChange(({ scaleChange, focalX, focalY }) => {
       const before = { x: x.get(), y: y.get(), zoom: zoom.get() };
@@ -120,6 +121,7 @@ export function usePlainMapCamera(
       x.set(focus.x + (before.x - focus.x) * ratio);
       y.set(clamp(focus.y + (before.y - focus.y) * ratio, 0, 1));
       zoom.set(nextZoom);
+      isUserMove.set(true);
     });
 
   return { viewport, reportedCamera, gesture: Gesture.Simultaneous(pan, pinch) };

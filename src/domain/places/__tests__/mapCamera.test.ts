@@ -67,8 +67,8 @@ it('maps the middle of the uncovered area to the camera', () => {
   });
 });
 
-it('covers a cluster with its largest key', () => {
+it('takes a cluster’s cover and position from its largest key', () => {
   const pins = createPinIndex([ROME, PARIS]).getPins([-180, -85, 180, 85], 1);
 
-  expect(pins).toMatchObject([{ coverGeoKey: '48.86,2.35', count: 6 }]);
+  expect(pins).toMatchObject([{ coverGeoKey: '48.86,2.35', lat: 48.86, lon: 2.35, count: 6 }]);
 });
