@@ -101,6 +101,17 @@ void describe('Detail', () => {
     assert.equal(await getOpenAssetId(page), VIEWER_SAMPLES.photo);
   });
 
+  void it('seeks a video by dragging its slider', async () => {
+    const page = await openViewer(VIEWER_SAMPLES.video);
+    await page.getByRole('button', { name: 'Pause' }).click();
+    const center = await getCenter(page.getByRole('slider'));
+
+    await swipe(page, { x: center.x - 80, y: center.y }, center);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+
+    assert.equal(await page.getByRole('slider').getAttribute('aria-valuetext'), '0:18');
+  });
+
   void it('closes on a swipe down', async () => {
     const page = await openViewer(VIEWER_SAMPLES.photo);
 

@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import { ExpoVideoSurface } from '@/components/viewer/ExpoVideoSurface';
 import { SelectableTextLayer } from '@/components/viewer/SelectableTextLayer';
 import type { ViewerServices } from '@/platform/ViewerServices';
@@ -11,7 +13,20 @@ export function createDevViewerServices({ getLiveVideoUri }: DevContext): Viewer
     VideoSurface: ExpoVideoSurface,
     LivePhotoPlayer({ assetId, onEnd, onError }) {
       const uri = getLiveVideoUri(assetId);
-      return uri && <ExpoVideoSurface uri={uri} isMuted onEnd={onEnd} onError={onError} />;
+      if (!uri) return null;
+      return (
+        <View style={styles.crop}>
+          <View style={styles.video}>
+            <ExpoVideoSurface uri={uri} isMuted onEnd={onEnd} onError={onError} />
+          </View>
+        </View>
+      );
     },
   };
 }
+
+/** The sample video is wider than the photos, so it is cropped to cover them. */
+const styles = StyleSheet.create({
+  crop: { position: 'absolute', inset: 0, alignItems: 'center', overflow: 'hidden' },
+  video: { height: '100%', aspectRatio: 16 / 9 },
+});

@@ -23,7 +23,7 @@ export function ExpoVideoSurface({
   useImperativeHandle(ref, () => ({
     play: () => player.play(),
     pause: () => player.pause(),
-    seekTo: (seconds) => player.seekBy(seconds - player.currentTime),
+    seekTo: (seconds) => setCurrentTime(player, seconds),
   }));
   useEventListener(player, 'playingChange', ({ isPlaying }) => onPlayingChange?.(isPlaying));
   useEventListener(player, 'timeUpdate', ({ currentTime }) => onTimeChange?.(currentTime));
@@ -45,6 +45,10 @@ export function ExpoVideoSurface({
       surfaceType="textureView"
     />
   );
+}
+
+function setCurrentTime(player: VideoPlayer, seconds: number): void {
+  player.currentTime = seconds;
 }
 
 function setMuted(player: VideoPlayer, isMuted: boolean): void {

@@ -7,6 +7,8 @@ import { View } from 'tamagui';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { MIN_TOUCH_SIZE, SPACE } from '@/theme/metrics';
 
+/** Shorter than the pager's, so that a drag seeks instead of paging. */
+const ACTIVATION_DISTANCE = 2;
 const THUMB_SIZE = 14;
 const ACCESSIBILITY_STEP_COUNT = 10;
 
@@ -23,10 +25,9 @@ export function SeekBar({ currentTime, duration, onSeek }: SeekBarProps): ReactN
   const fraction = duration > 0 ? clamp(currentTime / duration, 0, 1) : 0;
   const seekToFraction = (target: number): void => onSeek(clamp(target, 0, 1) * duration);
 
-  // With no minimum distance it activates before the pager's pan can.
   const gesture = Gesture.Pan()
     .runOnJS(true)
-    .minDistance(0)
+    .minDistance(ACTIVATION_DISTANCE)
     .onBegin(({ x }) => seekToFraction(x / width))
     .onUpdate(({ x }) => seekToFraction(x / width));
 

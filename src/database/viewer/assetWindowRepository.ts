@@ -1,5 +1,6 @@
 import type { AssetRef } from '@/domain/asset';
 import type { AssetFilter } from '@/domain/assetFilter';
+import type { Day } from '@/domain/day';
 import type { AssetWindow } from '@/domain/viewer/assetWindow';
 
 import { getFirstAssets } from '../assetListRepository';
@@ -29,6 +30,7 @@ export async function getAssetWindow(
   const anchorKey = sql`(SELECT ${sortKey} FROM assets WHERE id = ${anchorId})`;
 
   async function getSide(
+    sideFilter: AssetFilter,
     operator: SqlQuery,
     direction: SqlQuery,
     limit: number,
@@ -39,18 +41,29 @@ export async function getAssetWindow(
     );
     const rows = await executor.getAll<AssetRow>(sql`
       SELECT ${ASSET_COLUMNS} FROM assets
-      WHERE ${buildAssetCondition(filter)} AND (${sortKey}) ${operator} ${anchorKey}
+      WHERE ${buildAssetCondition(sideFilter)} AND (${sortKey}) ${operator} ${anchorKey}
       ORDER BY ${order} LIMIT ${limit}`);
     return rows.map(toAssetRef);
   }
 
   const [anchor] = await getFirstAssets(executor, { ids: [anchorId] }, 1);
   if (!anchor) return null;
-  const preceding = await getSide(sql`>`, sql`ASC`, radius);
-  const fromAnchor = await getSide(sql`<=`, sql`DESC`, radius + 1);
+  const { newer, older } = splitDayRange(filter, anchor.day);
+  const preceding = await getSide(newer, sql`>`, sql`ASC`, radius);
+  const fromAnchor = await getSide(older, sql`<=`, sql`DESC`, radius + 1);
   const following = fromAnchor.filter(({ id }) => id !== anchorId).slice(0, radius);
   return {
     assets: [...preceding.reverse(), anchor, ...following],
     isAnchorListed: fromAnchor[0]?.id === anchorId,
+  };
+}
+
+/** SQLite seeks by a filter's day bounds rather than by the sort key, so they have to start at `day`. */
+function splitDayRange(filter: AssetFilter, day: Day): { newer: AssetFilter; older: AssetFilter } {
+  if (filter.order === 'largest') return { newer: filter, older: filter };
+  const { fromDay, toDay } = filter;
+  return {
+    newer: fromDay && fromDay < day ? { ...filter, fromDay: day } : filter,
+    older: toDay && toDay > day ? { ...filter, toDay: day } : filter,
   };
 }

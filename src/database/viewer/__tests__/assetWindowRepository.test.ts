@@ -1,4 +1,4 @@
-import { buildAsset } from '@test/builders';
+import { buildAsset, parseLocalTime } from '@test/builders';
 import { openSyncedContext } from '@test/openSyncedContext';
 
 import type { AssetFilter } from '@/domain/assetFilter';
@@ -11,7 +11,7 @@ const DAY_MS = 86_400_000;
 const ASSETS = ['a', 'b', 'c', 'd', 'e', 'f', 'g'].map((id, index) =>
   buildAsset({
     id,
-    capturedAt: Date.UTC(2026, 4, 20) - index * DAY_MS,
+    capturedAt: parseLocalTime('2026-05-20T12:00') - index * DAY_MS,
     fileSize: 1000 * (index + 1),
     isFavorite: index % 2 === 0,
   }),
@@ -30,6 +30,12 @@ describe('getAssetWindow', () => {
 
   it('stops at the start of the list', async () => {
     expect(await readWindow({}, 'a')).toEqual({ ids: ['a', 'b', 'c'], isListed: true });
+  });
+
+  it('stays within the days of the filter', async () => {
+    const filter = { fromDay: '2026-05-16', toDay: '2026-05-18' };
+
+    expect(await readWindow(filter, 'd')).toEqual({ ids: ['c', 'd', 'e'], isListed: true });
   });
 
   it('follows file size in a list ordered by size', async () => {
