@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { PermissionGate } from '@/components/access/PermissionGate';
+import { WhatsNewPopup } from '@/components/discover/WhatsNewPopup';
 import { AppearanceProvider } from '@/components/shell/AppearanceProvider';
 import { FailureScreen } from '@/components/shell/FailureScreen';
 import { QueryProvider } from '@/components/shell/QueryProvider';
@@ -27,6 +28,7 @@ export default function RootLayout(): ReactNode {
               <PermissionGate>
                 <QueryProvider>
                   <RootStack />
+                  <WhatsNewPopup />
                 </QueryProvider>
               </PermissionGate>
             </WorkflowHost>

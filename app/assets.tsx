@@ -20,7 +20,7 @@ export default function AssetListScreen(): ReactNode {
       <ScreenHeader
         title={title}
         subtitle={count === undefined ? undefined : t('common.itemCount', { count })}
-        actions={count ? <SelectButton /> : undefined}
+        actions={count ? <SelectButton filter={filter} /> : undefined}
       />
       <AssetGrid filter={filter} mode={mode} onModeChange={setMode} />
     </Screen>

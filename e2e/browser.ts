@@ -97,8 +97,10 @@ export async function waitForImages(page: Page): Promise<void> {
       () =>
         document.fonts.status === 'loaded' &&
         [...document.images].every((image) => {
-          const { top, bottom } = image.getBoundingClientRect();
-          return image.complete || bottom <= 0 || top >= innerHeight;
+          const { top, bottom, left, right } = image.getBoundingClientRect();
+          return (
+            image.complete || bottom <= 0 || top >= innerHeight || right <= 0 || left >= innerWidth
+          );
         }),
     );
     await page.waitForTimeout(IMAGE_SETTLE_DELAY);

@@ -1,15 +1,9 @@
-import { sumTotals, type AssetKind, type AssetTotals } from '@/domain/asset';
+import { sumTotals, type AssetTotals, type MonthTotals } from '@/domain/asset';
 import type { AssetFilter } from '@/domain/assetFilter';
-import type { Month } from '@/domain/day';
 
 import { buildAssetCondition } from './buildAssetCondition';
 import type { SqlExecutor } from './Database';
 import { sql } from './sql';
-
-export interface MonthTotals extends AssetTotals {
-  month: Month;
-  kind: AssetKind;
-}
 
 /** One row per month and kind that has assets, newest month first. */
 export function getMonthTotals(executor: SqlExecutor): Promise<MonthTotals[]> {

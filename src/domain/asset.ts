@@ -1,4 +1,4 @@
-import type { Day } from './day';
+import type { Day, Month } from './day';
 
 export type MediaType = 'photo' | 'video' | 'live';
 
@@ -41,6 +41,11 @@ export interface AssetTotals {
   /** Assets whose file size is unknown and so missing from `byteCount`. */
   unsizedCount: number;
   reviewedCount: number;
+}
+
+export interface MonthTotals extends AssetTotals {
+  month: Month;
+  kind: AssetKind;
 }
 
 export function sumTotals(parts: readonly AssetTotals[]): AssetTotals {

@@ -1,12 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import {
-  getAssetTotals,
-  getLibraryTotals,
-  getMonthTotals,
-  type MonthTotals,
-} from '@/database/assetTotalsRepository';
-import type { AssetTotals } from '@/domain/asset';
+import { getAssetTotals, getLibraryTotals, getMonthTotals } from '@/database/assetTotalsRepository';
+import type { AssetTotals, MonthTotals } from '@/domain/asset';
 import type { AssetFilter } from '@/domain/assetFilter';
 import type { ChangeTopic } from '@/services/changeBus';
 

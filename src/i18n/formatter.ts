@@ -41,12 +41,16 @@ const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
 
 export type DateStyle = keyof (typeof DATE_PATTERNS)['en'];
 
+type SizeTotals = Pick<AssetTotals, 'byteCount' | 'unsizedCount'>;
+
 export interface Formatter {
   formatCount(count: number): string;
   /** Decimal units, as both phones' storage settings use. Null reads as unknown. */
   formatBytes(byteCount: number | null): string;
   /** A sum of sizes, which says so while some are missing. */
-  formatTotalSize(totals: Pick<AssetTotals, 'byteCount' | 'unsizedCount'>): string;
+  formatTotalSize(totals: SizeTotals): string;
+  /** Such as "12 items · 184 MB". */
+  formatItemsAndSize(totals: Omit<AssetTotals, 'reviewedCount'>): string;
   formatDuration(seconds: number): string;
   formatDate(dayOrMonth: Day | Month, style: DateStyle): string;
   /** "Today", "Yesterday", or the date, with its year unless that is the current one. */
@@ -66,16 +70,20 @@ export function createFormatter(
     return format(parseISO(dayOrMonth), patterns[style], options);
   }
 
+  function formatTotalSize({ byteCount, unsizedCount }: SizeTotals): string {
+    const size = formatBytes(byteCount);
+    return unsizedCount > 0 ? t('common.sizeStillCounting', { size }) : size;
+  }
+
   return {
     formatCount,
     formatDuration,
     formatDate,
     formatBytes: (byteCount) =>
       byteCount === null ? t('common.sizeUnknown') : formatBytes(byteCount),
-    formatTotalSize({ byteCount, unsizedCount }) {
-      const size = formatBytes(byteCount);
-      return unsizedCount > 0 ? t('common.sizeStillCounting', { size }) : size;
-    },
+    formatTotalSize,
+    formatItemsAndSize: (totals) =>
+      `${t('common.itemCount', { count: totals.assetCount })} · ${formatTotalSize(totals)}`,
     formatRelativeDay(day) {
       const today = getDay(Date.now());
       if (day === today) return t('common.today');

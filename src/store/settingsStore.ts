@@ -7,11 +7,13 @@ import type { Language } from '@/i18n/translator';
 export interface Settings {
   theme: 'system' | 'light' | 'dark';
   language: 'system' | Language;
+  /** The newest app version whose release notes need no popup. Null until the first launch. */
+  lastSeenVersion: string | null;
 }
 
 /** Change a setting with `useSettingsStore.setState`. */
 export const useSettingsStore = create<Settings>()(
-  persist((): Settings => ({ theme: 'system', language: 'system' }), {
+  persist((): Settings => ({ theme: 'system', language: 'system', lastSeenVersion: null }), {
     name: 'settings',
     storage: createJSONStorage(() => AsyncStorage),
   }),

@@ -1,16 +1,14 @@
-import { useRouter } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { AssetGrid } from '@/components/assets/AssetGrid';
+import { EmptyLibraryState } from '@/components/assets/EmptyLibraryState';
 import { GridSkeleton } from '@/components/assets/grid/GridSkeleton';
 import { OnThisDayRow } from '@/components/review/OnThisDayRow';
-import { EmptyState } from '@/components/ui';
 import { setStoredValue } from '@/database/storedValueRepository';
 import type { TimelineMode } from '@/domain/grid/gridMetrics';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useStoredValue } from '@/hooks/useStoredValue';
-import { useLocale } from '@/i18n/LocaleProvider';
 
 const SCROLL_OFFSET_KEY = 'homeScrollOffset';
 
@@ -21,8 +19,6 @@ interface HomeTimelineProps {
 }
 
 export function HomeTimeline({ mode, onModeChange }: HomeTimelineProps): ReactNode {
-  const { t } = useLocale();
-  const router = useRouter();
   const { database, librarySync } = useRuntime();
   const isIndexReady = useStore(librarySync.status, (status) => status.isIndexReady);
   const [savedOffset] = useStoredValue(SCROLL_OFFSET_KEY, 0);
@@ -42,18 +38,7 @@ export function HomeTimeline({ mode, onModeChange }: HomeTimelineProps): ReactNo
       initialOffset={savedOffset}
       onScrollSettle={saveOffset}
       header={<OnThisDayRow />}
-      empty={
-        isIndexReady ? (
-          <EmptyState
-            icon="images-outline"
-            title={t('home.emptyTitle')}
-            message={t('home.emptyMessage')}
-            action={{ title: t('home.emptyAction'), onPress: () => router.navigate('/camera') }}
-          />
-        ) : (
-          <GridSkeleton mode={mode} />
-        )
-      }
+      empty={isIndexReady ? <EmptyLibraryState /> : <GridSkeleton mode={mode} />}
     />
   );
 }

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value> extends Omit<XStackProps, 'onChange'> {
   options: readonly { value: Value; title: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   shape?: 'rounded' | 'capsule';
 }
 

@@ -3,8 +3,11 @@ import type { GridMetrics } from './gridLayout';
 export const TIMELINE_MODES = ['year', 'month', 'day', 'journal', 'expanded'] as const;
 export type TimelineMode = (typeof TIMELINE_MODES)[number];
 
-/** `flat` and `list` have no date headers, and also suit lists ordered by size. */
-export type GridMode = TimelineMode | 'flat' | 'list';
+/**
+ * `monthSizes` has larger tiles than `month` and each month's size in its header. `flat` and `list`
+ * have no date headers, and also suit lists ordered by size.
+ */
+export type GridMode = TimelineMode | 'monthSizes' | 'flat' | 'list';
 
 export const TILE_GAP = 2;
 export const CARD_MARGIN = 16;
@@ -67,6 +70,8 @@ export function getGridMetrics(mode: GridMode, { width, fontScale }: GridViewpor
   switch (mode) {
     case 'month':
       return getTileMetrics(PERIOD_LENGTH.month, 5);
+    case 'monthSizes':
+      return getTileMetrics(PERIOD_LENGTH.month, 3);
     case 'day':
       return getTileMetrics(PERIOD_LENGTH.day, 3);
     case 'flat':

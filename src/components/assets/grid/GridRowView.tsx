@@ -15,7 +15,7 @@ import { ExpandedCard } from './ExpandedCard';
 import { GridTile } from './GridTile';
 import { JournalCard } from './JournalCard';
 import { ListItem } from './ListItem';
-import { DayHeader, MonthHeader } from './SectionHeader';
+import { DayHeader, MonthHeader, MonthSizeHeader } from './SectionHeader';
 import { YearCard } from './YearCard';
 
 interface GridRowViewProps extends Omit<GridRow, 'key'>, GridViewport {
@@ -45,8 +45,9 @@ function RowContent({
   if (mode === 'expanded')
     return <ExpandedCard index={startIndex} captionHeight={getCaptionHeight(fontScale)} />;
   if (mode === 'list') return <ListItem index={startIndex} />;
-  if (count === 0)
-    return mode === 'day' ? <DayHeader section={section} /> : <MonthHeader section={section} />;
+  if (count === 0 && mode === 'day') return <DayHeader section={section} />;
+  if (count === 0 && mode === 'monthSizes') return <MonthSizeHeader section={section} />;
+  if (count === 0) return <MonthHeader section={section} />;
   return (
     <View style={styles.tiles}>
       {range(count).map((column) => (

@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
+import { narrowToPeriod } from '@/domain/assetFilter';
 import type { GridSection } from '@/domain/grid/gridLayout';
 import { getFilterTopics } from '@/hooks/getFilterTopics';
 import { useGridContext } from '@/hooks/grid/useGridContext';
 import { useDayCity } from '@/hooks/places/usePlaceName';
 import { useAction } from '@/hooks/useAction';
+import { useAssetTotals } from '@/hooks/useAssetTotals';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { setAssetsSelected, useSelectionStore } from '@/store/selectionStore';
@@ -34,6 +36,18 @@ export function MonthHeader({ section }: { section: GridSection }): ReactNode {
       section={section}
       title={formatDate(section.period, 'longMonth')}
       detail={t('common.itemCount', { count: section.count })}
+    />
+  );
+}
+
+export function MonthSizeHeader({ section }: { section: GridSection }): ReactNode {
+  const { formatDate, formatItemsAndSize } = useLocale();
+  const { data: totals } = useAssetTotals(narrowToPeriod(useGridContext().filter, section.period));
+  return (
+    <SectionHeader
+      section={section}
+      title={formatDate(section.period, 'shortMonth')}
+      detail={totals ? formatItemsAndSize(totals) : ''}
     />
   );
 }

@@ -14,6 +14,7 @@ export const grid = {
     other: '%{count} items removed from Favorites',
   },
   select: 'Select',
+  selectAll: 'Select all',
   selectSection: 'Select all from %{title}',
   selectedCount: '%{count} selected',
   cancelSelection: 'Cancel selection',

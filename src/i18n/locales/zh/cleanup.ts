@@ -1,3 +1,33 @@
 import type { cleanup as english } from '../en/cleanup';
 
-export const cleanup: typeof english = {};
+export const cleanup: typeof english = {
+  reclaimable: '预计可释放',
+  reclaimableSoFar: '预计可释放（仍在统计）',
+  reviewedCount: '已整理 %{reviewed} / %{total}',
+  startReviewing: '开始整理',
+  continueReviewing: '继续整理',
+  groupCount: { one: '%{count} 组', other: '%{count} 组' },
+  noneFound: '暂未发现',
+  none: '无',
+  culling: '选片',
+  cullingDetail: '按日、周或月',
+  totalSize: '共 %{size}',
+  duplicates: '重复照片',
+  itemUnit: '项',
+  byYear: '按年份',
+  largestTitle: '最占空间',
+  showAllBySize: '按大小查看全部',
+  stillCounting: {
+    one: '仍在统计：还有 %{count} 项的大小未知。',
+    other: '仍在统计：还有 %{count} 项的大小未知。',
+  },
+  all: '全部',
+  threshold: '%{size} MB+',
+  noLargeFilesTitle: '没有大文件',
+  noLargeFilesMessage: '这里没有达到 %{size} MB 的项目。',
+  olderThan: '%{days} 天以前',
+  noScreenshotsTitle: '没有截图',
+  noScreenshotsMessage: '你的截图会按月份汇总在这里。',
+  noOldScreenshotsMessage: '没有 %{days} 天以前的截图。',
+  showAllScreenshots: '查看全部截图',
+};

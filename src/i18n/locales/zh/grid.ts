@@ -7,6 +7,7 @@ export const grid: typeof english = {
   favorited: { one: '已收藏 %{count} 项', other: '已收藏 %{count} 项' },
   unfavorited: { one: '已取消收藏 %{count} 项', other: '已取消收藏 %{count} 项' },
   select: '选择',
+  selectAll: '全选',
   selectSection: '全选%{title}',
   selectedCount: '已选 %{count} 项',
   cancelSelection: '取消选择',

@@ -1,0 +1,49 @@
+import type { Page } from 'playwright-core';
+
+import type { Scene } from '../Scene';
+
+function waitForTiles(page: Page): Promise<void> {
+  return page
+    .getByTestId(/^tile-/)
+    .filter({ visible: true })
+    .first()
+    .waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'hub',
+    path: '/cleanup',
+    async prepare(page, t) {
+      await page.getByText(t('cleanup.reclaimable'), { exact: true }).waitFor();
+      await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+    },
+  },
+  {
+    name: 'space',
+    path: '/space',
+    prepare: (page, t) => page.getByText(t('cleanup.largestTitle')).waitFor(),
+  },
+  {
+    name: 'largeFiles',
+    path: '/large-files',
+    async prepare(page, t) {
+      await waitForTiles(page);
+      await page.getByRole('button', { name: t('grid.select'), exact: true }).click();
+      await page
+        .getByTestId(/^tile-/)
+        .filter({ visible: true })
+        .nth(1)
+        .click();
+    },
+  },
+  {
+    name: 'noLargeFiles',
+    path: '/large-files',
+    async prepare(page, t) {
+      await page.getByRole('button', { name: t('common.kinds.screenshot'), exact: true }).click();
+      await page.getByText(t('cleanup.noLargeFilesTitle')).waitFor();
+    },
+  },
+  { name: 'screenshots', path: '/screenshots', prepare: waitForTiles },
+];

@@ -1,0 +1,33 @@
+import { changeDevSettings } from '../browser';
+import type { Scene } from '../Scene';
+
+export const scenes: Scene[] = [
+  {
+    name: 'statistics',
+    path: '/discover',
+    prepare: (page, t) => page.getByText(t('cleanup.byYear')).waitFor(),
+  },
+  {
+    name: 'settings',
+    path: '/settings',
+    prepare: (page, t) => page.getByText(t('settings.theme')).waitFor(),
+  },
+  { name: 'licenses', path: '/licenses', prepare: (page) => page.getByText('zustand').waitFor() },
+  {
+    name: 'releaseNotes',
+    path: '/whats-new',
+    prepare: (page, t) => page.getByText(t('discover.whatsNew')).waitFor(),
+  },
+  {
+    name: 'upgradePopup',
+    settings: { appVersion: '0.9.0' },
+    async prepare(page, t) {
+      await page
+        .getByTestId(/^tile-/)
+        .first()
+        .waitFor();
+      await changeDevSettings(page, { appVersion: '1.0.0' });
+      await page.getByText(t('discover.popupTitle')).waitFor();
+    },
+  },
+];

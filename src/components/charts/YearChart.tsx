@@ -1,0 +1,122 @@
+import { useRef, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { View, YStack } from 'tamagui';
+
+import { Card, Text, Touchable } from '@/components/ui';
+import { getKindShares, type Measure, type YearTotals } from '@/domain/totalsBreakdown';
+import { useChartFormat } from '@/hooks/charts/useChartFormat';
+import { useOpenSegment } from '@/hooks/charts/useOpenSegment';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { SPACE } from '@/theme/metrics';
+
+const BAR_WIDTH = 38;
+const MAX_BAR_HEIGHT = 120;
+const MIN_BAR_HEIGHT = 3;
+
+interface YearChartProps {
+  years: readonly YearTotals[];
+  measure: Measure;
+}
+
+/** One stacked bar per year. It scrolls when there are many, and starts at the newest. */
+export function YearChart({ years, measure }: YearChartProps): ReactNode {
+  const { t } = useLocale();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const maxValue = Math.max(1, ...years.map((totals) => totals[measure]));
+  return (
+    <Card paddingHorizontal={0} paddingBottom={0} gap="$lg">
+      <Text role="heading" weight={600} style={styles.title}>
+        {t('cleanup.byYear')}
+      </Text>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+        contentContainerStyle={styles.bars}
+      >
+        {years.map((totals) => (
+          <YearBar
+            key={totals.year}
+            totals={totals}
+            measure={measure}
+            height={Math.max(MIN_BAR_HEIGHT, (totals[measure] / maxValue) * MAX_BAR_HEIGHT)}
+          />
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}
+
+interface YearBarProps {
+  totals: YearTotals;
+  measure: Measure;
+  height: number;
+}
+
+function YearBar({ totals, measure, height }: YearBarProps): ReactNode {
+  const { t } = useLocale();
+  const { kindColors, formatValue } = useChartFormat(measure);
+  const openSegment = useOpenSegment(measure);
+  const { year } = totals;
+  const segments = getKindShares(totals.kinds, measure).map(({ kind, start, end }) => ({
+    kind,
+    top: (1 - end) * height,
+    height: (end - start) * height,
+  }));
+  return (
+    <YStack minWidth={52} paddingHorizontal={2} alignItems="center">
+      <Text aria-hidden variant="caption" weight={600} style={styles.value}>
+        {formatValue(totals)}
+      </Text>
+      <View width={BAR_WIDTH} height={height} borderRadius={5} overflow="hidden">
+        <Svg width={BAR_WIDTH} height={height}>
+          {segments.map(({ kind, top, height: segmentHeight }) => (
+            <Rect
+              key={kind}
+              y={top}
+              width={BAR_WIDTH}
+              height={segmentHeight > 3 ? segmentHeight - 1 : segmentHeight}
+              fill={kindColors[kind]}
+            />
+          ))}
+        </Svg>
+        {segments.map(({ kind, ...frame }) => (
+          <Pressable
+            key={kind}
+            role="button"
+            aria-label={`${t(`common.kinds.${kind}`)}, ${year}`}
+            onPress={() => openSegment({ kind, year })}
+            style={({ pressed }) => [styles.segment, frame, pressed && styles.pressed]}
+          />
+        ))}
+      </View>
+      <Touchable
+        label={`${year}, ${formatValue(totals)}`}
+        onPress={() => openSegment({ year })}
+        minWidth="$touch"
+        height="$touch"
+        paddingTop="$sm"
+        alignItems="center"
+      >
+        <Text variant="caption" color="$textHint">
+          {year}
+        </Text>
+      </Touchable>
+    </YStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: SPACE.lg },
+  bars: {
+    flexGrow: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'space-around',
+    paddingHorizontal: SPACE.sm,
+  },
+  value: { fontSize: 11, marginBottom: SPACE.xs },
+  segment: { position: 'absolute', left: 0, right: 0 },
+  pressed: { backgroundColor: 'rgba(0,0,0,0.2)' },
+});

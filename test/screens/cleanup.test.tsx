@@ -1,0 +1,109 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { sql } from '@/database/sql';
+import { buildAsset, parseLocalTime } from '@test/builders';
+import { createTestServices, type TestServices } from '@test/createTestServices';
+import { advanceTime, renderApp } from '@test/renderApp';
+
+const DAY_MS = 86_400_000;
+
+function createServices(): TestServices {
+  return createTestServices({
+    assets: [
+      buildAsset({
+        id: 'small',
+        fileSize: 15_000_000,
+        capturedAt: parseLocalTime('2024-02-01T10:00'),
+      }),
+      buildAsset({ id: 'photo', fileSize: 25_000_000 }),
+      buildAsset({ id: 'video', fileSize: 160_000_000, mediaType: 'video', duration: 60 }),
+    ],
+  });
+}
+
+async function getTileIds(): Promise<string[]> {
+  await advanceTime(200);
+  return screen.queryAllByTestId(/^tile-/).map((tile) => tile.props.testID);
+}
+
+describe('the Cleanup hub', () => {
+  it('shows the count and size of the large files', async () => {
+    await renderApp(createServices(), '/cleanup');
+
+    expect(await screen.findByText('2 items · 185 MB')).toBeOnTheScreen();
+  });
+});
+
+describe('Large Files', () => {
+  it('lists files of 20 MB or more, largest first', async () => {
+    await renderApp(createServices(), '/large-files');
+
+    expect(await getTileIds()).toEqual(['tile-video', 'tile-photo']);
+  });
+
+  it('combines the threshold with the type filter', async () => {
+    await renderApp(createServices(), '/large-files');
+
+    fireEvent.press(screen.getByRole('tab', { name: '10 MB+' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Photos' }));
+
+    expect(await getTileIds()).toEqual(['tile-photo', 'tile-small']);
+  });
+
+  it('records "large" as the source of what it queues', async () => {
+    const services = createServices();
+    await renderApp(services, '/large-files');
+    fireEvent(await screen.findByTestId('tile-video'), 'longPress');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Add to Pending deletion' }));
+    await advanceTime(200);
+
+    const { text, params } = sql`SELECT asset_id, source FROM pending_items`;
+    expect(await (await services.openDatabase()).getAllAsync(text, params)).toEqual([
+      { asset_id: 'video', source: 'large' },
+    ]);
+  });
+});
+
+describe('Space', () => {
+  it('lists the assets of a tapped ring segment', async () => {
+    await renderApp(createServices(), '/space');
+
+    act(() =>
+      fireGestureHandler(getByGestureTestId('kind-ring'), [{ state: State.ACTIVE, x: 10, y: 68 }]),
+    );
+
+    expect(await getTileIds()).toEqual(['tile-video']);
+  });
+
+  it('lists the assets of a pressed bar segment', async () => {
+    await renderApp(createServices(), '/space');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Photos, 2024' }));
+
+    expect(await getTileIds()).toEqual(['tile-small']);
+  });
+
+  it('says that it is still counting while a size is unknown', async () => {
+    await renderApp(createTestServices({ assets: [buildAsset({ fileSize: null })] }), '/space');
+
+    expect(screen.getByText(/^Still counting/)).toBeOnTheScreen();
+  });
+});
+
+describe('Screenshots', () => {
+  it('selects only those older than 30 days under that filter', async () => {
+    const assets = [5, 40, 400].map((age) =>
+      buildAsset({ isScreenshot: true, capturedAt: Date.now() - age * DAY_MS }),
+    );
+    await renderApp(createTestServices({ assets }), '/screenshots');
+    fireEvent.press(screen.getByRole('tab', { name: 'Older than 30 days' }));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Select' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Select all' }));
+
+    expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+  });
+});

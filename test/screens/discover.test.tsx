@@ -1,0 +1,47 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildAsset } from '@test/builders';
+import { createTestServices } from '@test/createTestServices';
+import { advanceTime, renderApp } from '@test/renderApp';
+
+describe('Discover', () => {
+  it('counts the library by type', async () => {
+    const assets = [buildAsset(), buildAsset(), buildAsset({ mediaType: 'video' })];
+    await renderApp(createTestServices({ assets }), '/discover');
+
+    expect(screen.getByRole('button', { name: /^Photos\s*2$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Videos\s*1$/ })).toBeOnTheScreen();
+  });
+});
+
+describe('Settings', () => {
+  it('changes the language at once', async () => {
+    await renderApp(createTestServices(), '/settings');
+
+    fireEvent.press(screen.getByRole('tab', { name: '简体中文' }));
+
+    expect(await screen.findByRole('heading', { name: '设置' })).toBeOnTheScreen();
+  });
+
+  it('changes the theme at once', async () => {
+    await renderApp(createTestServices(), '/settings');
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Dark' }));
+
+    expect(await screen.findByRole('heading', { name: 'Settings' })).toHaveStyle({
+      color: '#FAFAF9',
+    });
+  });
+
+  it('analyses the library again after a confirmation', async () => {
+    const services = createTestServices({ assets: [buildAsset()] });
+    await renderApp(services, '/settings');
+    const analyze = jest.spyOn(services.analyzer, 'analyze');
+    fireEvent.press(screen.getByRole('button', { name: 'Analyze again' }));
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Analyze again' }).at(-1) ?? screen.root);
+    await advanceTime(1000);
+
+    expect(analyze).toHaveBeenCalledTimes(1);
+  });
+});
