@@ -5,6 +5,7 @@ import { View, YStack } from 'tamagui';
 import { AssetThumbnail } from '@/components/assets/AssetThumbnail';
 import { Icon, Touchable } from '@/components/ui';
 import type { AssetRef } from '@/domain/asset';
+import type { Reason } from '@/domain/culling/verdict';
 import type { GroupMember, PhotoGroup } from '@/domain/groups/photoGroup';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/metrics';
@@ -25,10 +26,8 @@ export function SimilarMembers({ group, onOpen, onChoosePick }: MembersProps): R
   const { best, members } = group;
 
   function renderMember(member: GroupMember): ReactElement {
-    const { asset, score, reasons, isRedundant } = member;
+    const { asset, score, isRedundant } = member;
     const isKept = score !== null && !isRedundant && !asset.isPending;
-    // A fault, such as closed eyes, explains the lower rank better than "close second" does.
-    const fault = reasons[0] === 'closeSecond' ? reasons[1] : undefined;
     return (
       <YStack gap="$xs">
         <View>
@@ -42,11 +41,7 @@ export function SimilarMembers({ group, onOpen, onChoosePick }: MembersProps): R
             />
           )}
         </View>
-        <ReasonLabel
-          score={score}
-          reasons={fault ? [fault] : reasons.slice(0, 1)}
-          numberOfLines={2}
-        />
+        <ReasonLabel score={score} reasons={[getLeadingReason(member, isKept)]} numberOfLines={2} />
       </YStack>
     );
   }
@@ -61,6 +56,14 @@ export function SimilarMembers({ group, onOpen, onChoosePick }: MembersProps): R
       <MemberStrip members={members.slice(1)} renderMember={renderMember} />
     </>
   );
+}
+
+/** Explains what "keep best, queue rest" does with a member, which can differ from its verdict. */
+function getLeadingReason({ verdict, reasons }: GroupMember, isKept: boolean): Reason {
+  // It duplicates a close second, but not the best shot.
+  if (isKept && verdict === 'delete') return 'differentShot';
+  // A fault, such as closed eyes, says more than "close second" does.
+  return reasons.find((reason) => reason !== 'closeSecond') ?? 'closeSecond';
 }
 
 function PickButton(props: { label: string; onPress(): void }): ReactNode {

@@ -21,9 +21,12 @@ export function toScoreParts(row: ScoreRow): ScoreParts {
 
 type FlagName = 'hasCaptureTime' | 'isFavorite' | 'isPending' | 'isUniform';
 
-export type CandidateRow = Omit<GroupCandidate, FlagName | 'isScored' | 'parts' | 'hash' | 'text'> &
+export type CandidateRow = Omit<
+  GroupCandidate,
+  FlagName | 'isScored' | 'parts' | 'hash' | 'signature' | 'text'
+> &
   Record<FlagName, number> &
-  ScoreRow & { dHash: string; textBlocks: string | null };
+  ScoreRow & { dHash: string; signatureHex: string; textBlocks: string | null };
 
 /** Yields a `CandidateRow` per asset. The caller appends the `WHERE` clause. */
 export const SELECT_CANDIDATES = sql`
@@ -31,8 +34,9 @@ export const SELECT_CANDIDATES = sql`
     file_size AS fileSize, has_capture_time AS hasCaptureTime, is_favorite AS isFavorite,
     EXISTS (SELECT 1 FROM pending_items WHERE asset_id = assets.id) AS isPending,
     (SELECT count(*) FROM album_assets WHERE asset_id = assets.id) AS albumCount,
-    d_hash AS dHash, is_uniform AS isUniform, signature, exposure_fault AS exposureFault,
-    text_blocks AS textBlocks, override, picked_at AS pickedAt, ${SCORE_COLUMNS}
+    d_hash AS dHash, is_uniform AS isUniform, hex(signature) AS signatureHex,
+    exposure_fault AS exposureFault, text_blocks AS textBlocks, override,
+    picked_at AS pickedAt, ${SCORE_COLUMNS}
   FROM assets
   JOIN asset_analyses ON asset_analyses.asset_id = assets.id
   LEFT JOIN photo_decisions ON photo_decisions.asset_id = assets.id`;
@@ -48,6 +52,16 @@ export function toCandidate(row: CandidateRow): GroupCandidate {
     isScored: row.isScored === 1,
     parts: toScoreParts(row),
     hash: parseHash(row.dHash),
+    signature: decodeHex(row.signatureHex),
     text: textBlocks.map(({ text }) => text).join(' '),
   };
+}
+
+/** Signatures are read as text, because expo-sqlite's WebAssembly build reuses a BLOB's memory for the next row. */
+function decodeHex(hex: string): Uint8Array {
+  const bytes = new Uint8Array(hex.length / 2);
+  for (let index = 0; index < bytes.length; index++) {
+    bytes[index] = parseInt(hex.slice(2 * index, 2 * index + 2), 16);
+  }
+  return bytes;
 }

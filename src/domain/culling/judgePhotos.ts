@@ -53,7 +53,10 @@ export function judgeGroup<Photo extends CullPhoto>(
   const otherVerdicts = others.map((photo) => {
     const keepReason = keepReasons.get(photo);
     const verdict = keepReason
-      ? buildVerdict(photo, 'alternate', [keepReason, ...getFaults(photo)])
+      ? buildVerdict(photo, 'alternate', [
+          keepReasonsWithoutAlternates.get(photo) ?? keepReason,
+          ...getFaults(photo),
+        ])
       : buildVerdict(photo, 'delete', getDeleteReasons(photo, ['weakerDuplicate']));
     const isRedundant = canQueueInBulk(photo) && !keepReasonsWithoutAlternates.has(photo);
     return { ...verdict, isRedundant };

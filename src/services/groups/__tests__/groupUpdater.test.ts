@@ -172,6 +172,16 @@ describe('groupUpdater', () => {
     expect(getVerdicts(groups)).toEqual([['original:pick', 'copy:delete']]);
   });
 
+  it('does not call photos with different stored signatures copies', async () => {
+    const signature = new Uint8Array(256).fill(171, 255);
+    const library = await openGroupedLibrary([
+      { id: 'original', seconds: 0, asset: { fileSize: 500 } },
+      { id: 'edit', seconds: DAY_SECONDS, asset: { fileSize: 500 }, analysis: { signature } },
+    ]);
+
+    expect(await library.listGroups('duplicate')).toEqual([]);
+  });
+
   it('keeps the copy that is added to an album', async () => {
     const library = await openGroupedLibrary([
       { id: 'original', seconds: 0, asset: { fileSize: 500 } },
