@@ -40,7 +40,7 @@ export function launchBrowser(): Promise<Browser> {
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
     .find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error(`PATH contains none of ${CHROMIUM_NAMES.join(', ')}`);
-  return chromium.launch({ executablePath, timeout: LOAD_TIMEOUT });
+  return chromium.launch({ executablePath, args: ['--disable-gpu'], timeout: LOAD_TIMEOUT });
 }
 
 /** Opens the app as a fresh install. `page.reload()` is a relaunch that keeps its data. */

@@ -15,7 +15,12 @@ import { withDevServer } from './withDevServer';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 
-type Variant = Required<Pick<AppOptions, 'colorScheme' | 'locale' | 'width'>>;
+interface CaptureOptions extends Required<Pick<AppOptions, 'locale' | 'width' | 'origin'>> {
+  colorSchemes: readonly ('light' | 'dark')[];
+  outputDirectory: string;
+}
+
+const THEME_CHANGE_DELAY_MS = 500;
 
 const optionsSchema = z.object({
   scheme: z.array(z.enum(['light', 'dark'])).default(['light', 'dark']),
@@ -42,15 +47,14 @@ async function loadScenes(): Promise<Scene[]> {
 async function captureScene(
   browser: Browser,
   scene: Scene,
-  options: Variant & { origin: string },
-  outputDirectory: string,
+  options: CaptureOptions,
 ): Promise<void> {
-  const { colorScheme, locale, width } = options;
-  const outputPath = path.join(
-    outputDirectory,
-    `${scene.name}.${colorScheme}.${locale}.${width}.png`,
-  );
-  const { page, warnings, close } = await openApp(browser, { ...scene, ...options });
+  const { colorSchemes, locale, width, outputDirectory } = options;
+  const { page, warnings, close } = await openApp(browser, {
+    ...scene,
+    ...options,
+    colorScheme: colorSchemes[0],
+  });
   try {
     await scene.prepare(page, createTranslator(locale));
     await waitForImages(page);
@@ -58,8 +62,19 @@ async function captureScene(
     console.error(`Scene ${scene.name} failed: ${error}`);
     process.exitCode = 1;
   }
-  await page.screenshot({ path: outputPath });
-  console.log([outputPath, ...new Set(warnings)].join('\n  warning: '));
+  for (const [index, colorScheme] of colorSchemes.entries()) {
+    if (index > 0) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(THEME_CHANGE_DELAY_MS);
+    }
+    const outputPath = path.join(
+      outputDirectory,
+      `${scene.name}.${colorScheme}.${locale}.${width}.png`,
+    );
+    await page.screenshot({ path: outputPath });
+    console.log(outputPath);
+  }
+  new Set(warnings).forEach((warning) => console.log(`  warning: ${warning}`));
   await close();
 }
 
@@ -75,10 +90,8 @@ runCommand(async () => {
     allowPositionals: true,
   });
   const options = optionsSchema.parse(values);
-  const variants = options.scheme.flatMap((colorScheme) =>
-    options.locale.flatMap((locale) =>
-      options.width.map((width) => ({ colorScheme, locale, width })),
-    ),
+  const variants = options.locale.flatMap((locale) =>
+    options.width.map((width) => ({ locale, width })),
   );
   const scenes = (await loadScenes()).filter(
     ({ name }) => filters.length === 0 || filters.some((filter) => name.includes(filter)),
@@ -89,7 +102,12 @@ runCommand(async () => {
     const browser = await launchBrowser();
     for (const scene of scenes) {
       for (const variant of variants) {
-        await captureScene(browser, scene, { ...variant, origin }, options.output);
+        await captureScene(browser, scene, {
+          ...variant,
+          origin,
+          colorSchemes: options.scheme,
+          outputDirectory: options.output,
+        });
       }
     }
     await browser.close();
