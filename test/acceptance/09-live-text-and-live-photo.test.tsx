@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import * as Haptics from 'expo-haptics';
 
@@ -62,4 +62,12 @@ it('stops the Live Photo on release', async () => {
   release();
 
   expect(screen.queryByTestId('live-photo-player')).toBeNull();
+});
+
+it('says so when the Live Photo cannot be played', async () => {
+  await pressButton('Play Live Photo');
+
+  fireEvent(screen.getByTestId('live-photo-player'), 'error');
+
+  expect(await screen.findByText('This Live Photo couldn’t be played.')).toBeOnTheScreen();
 });

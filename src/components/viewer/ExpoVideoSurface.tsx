@@ -32,7 +32,9 @@ export function ExpoVideoSurface({
     if (status === 'error') onError();
   });
   useEffect(() => setMuted(player, isMuted), [player, isMuted]);
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
 
   return (
     <VideoView
