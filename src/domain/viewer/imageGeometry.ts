@@ -10,7 +10,7 @@ export interface ZoomTransform {
   translateY: number;
 }
 
-export const NO_ZOOM: ZoomTransform = { scale: 1, translateX: 0, translateY: 0 };
+const NO_ZOOM: ZoomTransform = { scale: 1, translateX: 0, translateY: 0 };
 
 /** How far outside a text box, in screen points, a finger still counts as on it. */
 const TEXT_HIT_SLOP = 8;
