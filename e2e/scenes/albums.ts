@@ -1,0 +1,104 @@
+import type { Page } from 'playwright-core';
+
+import type { Translate } from '@/i18n/translator';
+
+import { changeDevSettings } from '../browser';
+import type { Scene } from '../Scene';
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name }).filter({ visible: true }).last().click();
+}
+
+function showUserAlbums(page: Page, t: Translate): Promise<void> {
+  return page.getByRole('tab', { name: t('albums.origins.user') }).click();
+}
+
+async function openAlbumSheet(page: Page, t: Translate): Promise<void> {
+  const tiles = page.getByTestId(/^tile-/);
+  await tiles.nth(1).click({ delay: 600 });
+  await tiles.nth(2).click();
+  await pressButton(page, t('grid.addToAlbum'));
+}
+
+async function submitTitle(page: Page, t: Translate, title: string): Promise<void> {
+  await pressButton(page, t('albums.newAlbum'));
+  await page.getByLabel(t('albums.titleLabel')).fill(title);
+  await page.keyboard.press('Enter');
+}
+
+const TAB_SCENES: Scene[] = [
+  {
+    name: 'albumsSystem',
+    prepare: (page, t) => page.getByText(t('albums.derived.videos')).waitFor(),
+  },
+  { name: 'albumsUser', prepare: showUserAlbums },
+  { name: 'albumsSearch', prepare: (page, t) => page.getByLabel(t('albums.search')).fill('AL') },
+  {
+    name: 'albumsNoMatches',
+    prepare: (page, t) => page.getByLabel(t('albums.search')).fill('zzz'),
+  },
+  { name: 'albumsLimited', settings: { access: 'limited' }, prepare: showUserAlbums },
+  {
+    name: 'albumsSyncFailure',
+    async prepare(page, t) {
+      await showUserAlbums(page, t);
+      await page.getByText('Iceland').waitFor();
+      await changeDevSettings(page, { failures: ['libraryCalls'] });
+      await page.evaluate(() => window.devContext.photoLibrary.putAssets([]));
+      await page.getByText(t('albums.syncFailed')).waitFor();
+    },
+  },
+  {
+    name: 'albumsEmpty',
+    async prepare(page, t) {
+      await showUserAlbums(page, t);
+      await page.evaluate(() => {
+        window.devContext.photoLibrary.albums.length = 0;
+        window.devContext.photoLibrary.putAssets([]);
+      });
+      await page.getByText(t('albums.emptyTitle')).waitFor();
+    },
+  },
+  {
+    name: 'albumEmpty',
+    async prepare(page, t) {
+      await submitTitle(page, t, '夏日旅行');
+      await pressButton(page, /^夏日旅行/);
+      await page.getByText(t('albums.emptyAlbumTitle')).waitFor();
+    },
+  },
+  ...(['grid', 'list', 'journal'] as const).map((mode): Scene => ({
+    name: `album-${mode}`,
+    async prepare(page, t) {
+      await showUserAlbums(page, t);
+      await pressButton(page, /^Iceland/);
+      await page.getByRole('tab', { name: t(`albums.displayModes.${mode}`) }).click();
+    },
+  })),
+];
+
+export const scenes: Scene[] = [
+  ...TAB_SCENES.map((scene) => ({ ...scene, path: '/albums' })),
+  {
+    name: 'albumMissing',
+    path: '/album?id=missing',
+    prepare: (page, t) => page.getByText(t('albums.missingTitle')).waitFor(),
+  },
+  { name: 'albumPicker', prepare: openAlbumSheet },
+  {
+    name: 'albumMove',
+    settings: { platform: 'android' },
+    async prepare(page, t) {
+      await openAlbumSheet(page, t);
+      await pressButton(page, /Iceland/);
+    },
+  },
+  {
+    name: 'albumTitleError',
+    settings: { platform: 'android' },
+    async prepare(page, t) {
+      await openAlbumSheet(page, t);
+      await submitTitle(page, t, 'Mum’s 60th!');
+    },
+  },
+];

@@ -1,0 +1,159 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { chunk } from 'es-toolkit';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View, XStack, YStack } from 'tamagui';
+
+import { Button, SearchField } from '@/components/ui';
+import type { AlbumOrigin } from '@/domain/albums/album';
+import { useAlbums, useCanAccessAlbums } from '@/hooks/albums/useAlbums';
+import { useAlbumSearch } from '@/hooks/albums/useAlbumSearch';
+import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { SCREEN_GUTTER, SPACE } from '@/theme/metrics';
+
+import { AlbumGridPlaceholder } from './AlbumGridPlaceholder';
+import { SyncFailureBanner } from './AlbumStates';
+import { AlbumTile } from './AlbumTile';
+import { CoverHeader } from './CoverHeader';
+import { CAPSULE_CLEARANCE, OriginCapsule } from './OriginCapsule';
+
+const COLUMN_COUNT = 2;
+const CAPTION_HEIGHT = 40;
+const COVER_HEIGHT_FRACTION = 0.22;
+
+interface AlbumBrowserProps {
+  /** Undefined while the stored choice loads. */
+  origin: AlbumOrigin | undefined;
+  onOriginChange(origin: AlbumOrigin): void;
+  onCreate(): void;
+}
+
+export function AlbumBrowser({ origin, onOriginChange, onCreate }: AlbumBrowserProps): ReactNode {
+  const { t } = useLocale();
+  const { width, height } = useWindowDimensions();
+  const topInset = useSafeAreaInsets().top;
+  const paddingBottom = useBottomClearance() + CAPSULE_CLEARANCE;
+  const isFocused = useIsScreenFocused();
+  const canAccessAlbums = useCanAccessAlbums();
+  const listRef = useRef<LegendListRef>(null);
+  const [query, setQuery] = useState('');
+  const [isSearching, setIsSearching] = useState(false);
+  const [isScrolledPastCover, setIsScrolledPastCover] = useState(false);
+
+  const { albums } = useAlbums();
+  const matches = useAlbumSearch(albums, query);
+  const hasQuery = query.trim() !== '';
+  // A search covers both origins, so that no match hides behind the capsule.
+  const rows = useMemo(
+    () =>
+      chunk(hasQuery ? matches : matches.filter((album) => album.origin === origin), COLUMN_COUNT),
+    [hasQuery, matches, origin],
+  );
+
+  const tileSize = Math.floor((width - 2 * SCREEN_GUTTER - SPACE.md) / COLUMN_COUNT);
+  const coverHeight = Math.round(height * COVER_HEIGHT_FRACTION);
+  const isCoverVisible = !isSearching && !isScrolledPastCover;
+
+  function scrollToTop(): void {
+    void listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function endSearch(): void {
+    Keyboard.dismiss();
+    setQuery('');
+    setIsSearching(false);
+  }
+
+  // The cover gives way during a search, which leaves room for results above the keyboard.
+  const header = (
+    <View>
+      {isSearching ? (
+        <View height={topInset} />
+      ) : (
+        <CoverHeader
+          height={topInset + coverHeight}
+          albumCount={albums?.length}
+          onCreate={canAccessAlbums ? onCreate : undefined}
+        />
+      )}
+      <YStack paddingHorizontal={SCREEN_GUTTER} paddingVertical="$md" gap="$md">
+        <XStack gap="$xs" alignItems="center">
+          <View flex={1}>
+            <SearchField
+              placeholder={t('albums.search')}
+              value={query}
+              onChangeText={setQuery}
+              onFocus={() => {
+                setIsSearching(true);
+                scrollToTop();
+              }}
+            />
+          </View>
+          {isSearching && (
+            <Button variant="link" size="small" title={t('common.cancel')} onPress={endSearch} />
+          )}
+        </XStack>
+        {rows.length > 0 && <SyncFailureBanner />}
+      </YStack>
+    </View>
+  );
+
+  return (
+    <View flex={1} backgroundColor="$background">
+      {isFocused && isCoverVisible && <StatusBar style="light" />}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <LegendList
+          ref={listRef}
+          testID="album-list"
+          data={rows}
+          extraData={tileSize}
+          keyExtractor={(row) => row.map(({ id }) => id).join()}
+          estimatedItemSize={tileSize + CAPTION_HEIGHT}
+          recycleItems
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          onScroll={({ nativeEvent }) =>
+            setIsScrolledPastCover(nativeEvent.contentOffset.y > coverHeight)
+          }
+          style={{ flex: 1 }}
+          contentContainerStyle={{ paddingBottom }}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            origin && (
+              <AlbumGridPlaceholder hasQuery={hasQuery} tileSize={tileSize} onCreate={onCreate} />
+            )
+          }
+          renderItem={({ item: row }) => (
+            <XStack gap="$md" paddingHorizontal={SCREEN_GUTTER} paddingBottom="$md">
+              {row.map((album, columnIndex) => (
+                <AlbumTile key={columnIndex} album={album} size={tileSize} />
+              ))}
+            </XStack>
+          )}
+        />
+      </KeyboardAvoidingView>
+      {!isCoverVisible && (
+        <View
+          position="absolute"
+          top={0}
+          width="100%"
+          height={topInset}
+          backgroundColor="$background"
+        />
+      )}
+      {origin && !isSearching && (
+        <OriginCapsule
+          origin={origin}
+          onChange={(nextOrigin) => {
+            onOriginChange(nextOrigin);
+            scrollToTop();
+          }}
+        />
+      )}
+    </View>
+  );
+}

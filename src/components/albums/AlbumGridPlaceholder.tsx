@@ -1,0 +1,52 @@
+import { range } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { XStack } from 'tamagui';
+import { useStore } from 'zustand';
+
+import { EmptyState, ErrorState } from '@/components/ui';
+import { useAlbums, useCanAccessAlbums } from '@/hooks/albums/useAlbums';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+import { FullAccessRequiredState, NoMatchesState } from './AlbumStates';
+import { AlbumTileSkeleton } from './AlbumTile';
+
+const SKELETON_COUNT = 4;
+
+interface AlbumGridPlaceholderProps {
+  hasQuery: boolean;
+  tileSize: number;
+  onCreate(): void;
+}
+
+/** Says why the grid has no albums to show. */
+export function AlbumGridPlaceholder(props: AlbumGridPlaceholderProps): ReactNode {
+  const { hasQuery, tileSize, onCreate } = props;
+  const { t } = useLocale();
+  const { albumSync } = useRuntime();
+  const syncStatus = useStore(albumSync.status);
+  const { albums, isError, refetch } = useAlbums();
+  const canAccessAlbums = useCanAccessAlbums();
+
+  if (isError) return <ErrorState onRetry={refetch} />;
+  if (albums && hasQuery) return <NoMatchesState />;
+  if (albums && !canAccessAlbums) return <FullAccessRequiredState />;
+  if (!albums || syncStatus === 'loading') {
+    return (
+      <XStack aria-label={t('common.loading')} flexWrap="wrap" gap="$md" paddingHorizontal="$lg">
+        {range(SKELETON_COUNT).map((index) => (
+          <AlbumTileSkeleton key={index} size={tileSize} />
+        ))}
+      </XStack>
+    );
+  }
+  if (syncStatus === 'failed') return <ErrorState onRetry={() => void albumSync.requestSync()} />;
+  return (
+    <EmptyState
+      icon="albums-outline"
+      title={t('albums.emptyTitle')}
+      message={t('albums.emptyMessage')}
+      action={{ title: t('albums.newAlbum'), onPress: onCreate }}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { Banner, EmptyState } from '@/components/ui';
+import type { Album } from '@/domain/albums/album';
+import { useAccessActions } from '@/hooks/access/useAccessActions';
+import { useAlbumNavigation } from '@/hooks/albums/useAlbumNavigation';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+export function FullAccessRequiredState(): ReactNode {
+  const { t } = useLocale();
+  const { openSettings } = useAccessActions();
+  return (
+    <EmptyState
+      icon="lock-closed-outline"
+      title={t('albums.limitedTitle')}
+      message={t('albums.limitedMessage')}
+      action={{ title: t('common.openSettings'), onPress: openSettings }}
+    />
+  );
+}
+
+export function NoMatchesState(): ReactNode {
+  const { t } = useLocale();
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={t('albums.noMatchesTitle')}
+      message={t('albums.noMatchesMessage')}
+    />
+  );
+}
+
+export function EmptyAlbumState({ album }: { album: Album }): ReactNode {
+  const { t } = useLocale();
+  const { choosePhotos } = useAlbumNavigation();
+  const isUserAlbum = album.origin === 'user';
+  const systemMessage = t(
+    album.id === 'favorites' ? 'albums.emptyFavoritesMessage' : 'albums.emptySystemAlbumMessage',
+  );
+  return (
+    <EmptyState
+      icon="images-outline"
+      title={t('albums.emptyAlbumTitle')}
+      message={isUserAlbum ? t('albums.emptyAlbumMessage') : systemMessage}
+      action={isUserAlbum ? { title: t('albums.choosePhotos'), onPress: choosePhotos } : undefined}
+    />
+  );
+}
+
+export function SyncFailureBanner(): ReactNode {
+  const { t } = useLocale();
+  const { albumSync } = useRuntime();
+  if (useStore(albumSync.status) !== 'failed') return null;
+  return (
+    <Banner
+      icon="alert-circle-outline"
+      message={t('albums.syncFailed')}
+      action={{ title: t('common.retry'), onPress: () => void albumSync.requestSync() }}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { Skeleton, Text, Touchable } from '@/components/ui';
+import type { Album } from '@/domain/albums/album';
+import { useAlbumNavigation } from '@/hooks/albums/useAlbumNavigation';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { RADIUS } from '@/theme/metrics';
+
+import { AlbumCover } from './AlbumCover';
+
+export function AlbumTile({ album, size }: { album: Album; size: number }): ReactNode {
+  const { t, formatCount } = useLocale();
+  const { openAlbum } = useAlbumNavigation();
+  const { id, title, assetCount } = album;
+  const items = t('common.itemCount', { count: assetCount });
+  return (
+    <Touchable
+      label={t('albums.albumLabel', { title, items })}
+      onPress={() => openAlbum(id)}
+      width={size}
+      gap={6}
+    >
+      <AlbumCover album={album} size={size} borderRadius={RADIUS.card} />
+      <XStack gap={6} paddingHorizontal={2}>
+        <Text weight={600} numberOfLines={1} flexShrink={1}>
+          {title}
+        </Text>
+        <Text color="$textHint" flexShrink={0}>
+          {formatCount(assetCount)}
+        </Text>
+      </XStack>
+    </Touchable>
+  );
+}
+
+export function AlbumTileSkeleton({ size }: { size: number }): ReactNode {
+  return (
+    <YStack gap={10}>
+      <Skeleton width={size} height={size} borderRadius="$card" />
+      <Skeleton width={size * 0.6} height={14} />
+    </YStack>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+
+import { AssetGrid } from '@/components/assets/AssetGrid';
+import { SelectButton } from '@/components/assets/SelectButton';
+import { ScreenHeader, SegmentedControl } from '@/components/ui';
+import { DISPLAY_MODES, getAlbumFilter, type Album, type DisplayMode } from '@/domain/albums/album';
+import type { GridMode } from '@/domain/grid/gridMetrics';
+import { useStoredValue } from '@/hooks/useStoredValue';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+import { EmptyAlbumState } from './AlbumStates';
+
+const GRID_MODES: Record<DisplayMode, GridMode> = {
+  grid: 'flat',
+  list: 'list',
+  journal: 'journal',
+};
+
+export function AlbumView({ album }: { album: Album }): ReactNode {
+  const { t } = useLocale();
+  // Stored apart from the mirrored albums, so that it outlives any listing that omits the album.
+  const [displayMode, setDisplayMode] = useStoredValue<DisplayMode>(
+    `albumPref.${album.id}.displayMode`,
+    'grid',
+  );
+  const hasAssets = album.assetCount > 0;
+
+  return (
+    <>
+      <ScreenHeader
+        title={album.title}
+        subtitle={t('common.itemCount', { count: album.assetCount })}
+        actions={hasAssets ? <SelectButton /> : undefined}
+      />
+      {displayMode && hasAssets && (
+        <SegmentedControl
+          options={DISPLAY_MODES.map((value) => ({
+            value,
+            title: t(`albums.displayModes.${value}`),
+          }))}
+          value={displayMode}
+          onChange={setDisplayMode}
+          marginHorizontal="$lg"
+          marginTop="$xs"
+          marginBottom="$sm"
+        />
+      )}
+      {displayMode && (
+        <AssetGrid
+          filter={getAlbumFilter(album.id)}
+          mode={GRID_MODES[displayMode]}
+          empty={<EmptyAlbumState album={album} />}
+        />
+      )}
+    </>
+  );
+}

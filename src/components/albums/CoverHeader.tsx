@@ -1,0 +1,80 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { XStack, YStack } from 'tamagui';
+
+import { AssetImage } from '@/components/assets/AssetImage';
+import { IconButton, Scrim, Text } from '@/components/ui';
+import type { AssetRef } from '@/domain/asset';
+import { useFirstAssets } from '@/hooks/useAssetList';
+import { useLibraryTotals } from '@/hooks/useAssetTotals';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useColors } from '@/theme/useColors';
+
+const CANDIDATE_COUNT = 24;
+
+interface CoverHeaderProps {
+  height: number;
+  /** Undefined while the albums load. */
+  albumCount: number | undefined;
+  /** Undefined when albums cannot be created. */
+  onCreate?(): void;
+}
+
+export function CoverHeader({ height, albumCount, onCreate }: CoverHeaderProps): ReactNode {
+  const { t } = useLocale();
+  const { accent, chartLive } = useColors();
+  const photo = useCoverPhoto();
+  const assetCount = useLibraryTotals().data?.assetCount;
+  const summary =
+    albumCount === undefined || assetCount === undefined
+      ? t('common.loading')
+      : t('albums.summary', {
+          albums: t('albums.albumCount', { count: albumCount }),
+          items: t('common.itemCount', { count: assetCount }),
+        });
+
+  return (
+    <YStack height={height} justifyContent="flex-end">
+      <LinearGradient colors={[chartLive, accent]} style={StyleSheet.absoluteFill} />
+      {photo && (
+        <AssetImage
+          assetId={photo.id}
+          version={photo.modifiedAt}
+          size="full"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <Scrim edge="top" height="35%" />
+      <Scrim height="65%" />
+      <XStack position="relative" padding="$lg" gap="$md" alignItems="flex-end">
+        <YStack flex={1}>
+          <Text role="heading" variant="display" color="$white">
+            {t('common.tabs.albums')}
+          </Text>
+          <Text variant="label" weight={500} color="$white">
+            {summary}
+          </Text>
+        </YStack>
+        {onCreate && (
+          <IconButton
+            icon="add"
+            label={t('albums.newAlbum')}
+            color="$onAccent"
+            backgroundColor="$accent"
+            onPress={onCreate}
+          />
+        )}
+      </XStack>
+    </YStack>
+  );
+}
+
+/** A recent photo that suits a wide frame, and a favourite where there is one. */
+function useCoverPhoto(): AssetRef | undefined {
+  const favorites = useFirstAssets({ isFavorite: true, isPending: false }, CANDIDATE_COUNT).data;
+  const recents = useFirstAssets({ isPending: false }, CANDIDATE_COUNT).data;
+  if (!favorites || !recents) return undefined;
+  const photos = [...favorites, ...recents].filter(({ kind }) => ['photo', 'live'].includes(kind));
+  return photos.find(({ width, height }) => width > height) ?? photos[0];
+}
