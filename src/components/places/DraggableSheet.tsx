@@ -72,8 +72,9 @@ export function DraggableSheet({
 const styles = StyleSheet.create({
   sheet: {
     position: 'absolute',
-    left: 0,
-    right: 0,
+    // Only the top of the border shows.
+    left: -StyleSheet.hairlineWidth,
+    right: -StyleSheet.hairlineWidth,
     bottom: 0,
     borderWidth: StyleSheet.hairlineWidth,
     borderTopLeftRadius: RADIUS.hero,

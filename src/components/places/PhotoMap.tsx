@@ -5,8 +5,10 @@ import { useThemeName } from 'tamagui';
 
 import type { DayRange } from '@/domain/day';
 import {
+  findZoomAnchor,
   fitCamera,
   getVisibleBounds,
+  zoomAround,
   type MapCamera,
   type MapFrame,
 } from '@/domain/places/mapCamera';
@@ -70,7 +72,7 @@ function ProviderMap(props: PhotoMapProps & { provider: MapProvider }): ReactNod
 
   function zoomBy(step: number): void {
     const zoom = clamp(Math.round(camera.zoom) + step, provider.minZoom, provider.maxZoom);
-    setChosenCamera({ ...camera, zoom });
+    setChosenCamera(zoomAround(camera, findZoomAnchor(pins, camera, frame), zoom));
   }
 
   return (

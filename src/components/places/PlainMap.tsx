@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
-import { getScreenPosition, type ZoomLimits } from '@/domain/places/mapCamera';
+import { getNearestRepeat, getScreenPosition, type ZoomLimits } from '@/domain/places/mapCamera';
 import { projectCoordinates } from '@/domain/places/mercator';
 import type { MapPin } from '@/domain/places/pinIndex';
 import { usePlainMapCamera, type MapViewport } from '@/hooks/places/usePlainMapCamera';
@@ -21,7 +21,7 @@ export const plainMapProvider: MapProvider = { MapView: PlainMap, ...ZOOM_LIMITS
 
 function PlainMap(props: MapViewProps): ReactNode {
   const { frame, pins, renderPin, getPinLabel, onPinPress } = props;
-  const { viewport, reportedCamera, gesture } = usePlainMapCamera(props, ZOOM_LIMITS);
+  const { viewport, reportedCamera, isPanning, gesture } = usePlainMapCamera(props, ZOOM_LIMITS);
   // Deferred, so that the screen appears before the outlines are parsed.
   const tileCamera = useDeferredValue(reportedCamera, null);
   const { mapWater } = useColors();
@@ -46,7 +46,10 @@ function PlainMap(props: MapViewProps): ReactNode {
             <Pressable
               role="button"
               aria-label={getPinLabel(pin)}
-              onPress={() => onPinPress(pin)}
+              onPress={() => {
+                // A dragged pin stays under the finger, so its release also counts as a press.
+                if (!isPanning()) onPinPress(pin);
+              }}
               style={({ pressed }) => pressed && styles.pressedPin}
             >
               {renderPin(pin)}
@@ -68,8 +71,7 @@ function PinPosition({ pin, viewport, children }: PinPositionProps): ReactNode {
   const { x, y } = projectCoordinates(pin);
   const position = useAnimatedStyle(() => {
     const { camera, frame } = viewport.get();
-    const nearestRepeat = { x: x + Math.round(camera.x - x), y };
-    const center = getScreenPosition(nearestRepeat, camera, frame);
+    const center = getScreenPosition(getNearestRepeat({ x, y }, camera), camera, frame);
     return { transform: [{ translateX: center.x }, { translateY: center.y }] };
   });
   return <Animated.View style={[styles.pin, position]}>{children}</Animated.View>;

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, minBy } from 'es-toolkit';
 
 import type { Coordinates } from './geoKey';
 import {
@@ -142,4 +142,36 @@ export function getVisibleCorners(
 /** Longitudes are not wrapped, so `west` is always less than `east`. */
 export function getVisibleBounds(camera: MapCamera, frame: MapFrame, margin: number): Bounds {
   return getBounds(getVisibleCorners(camera, frame, margin).map(unprojectPoint));
+}
+
+/** Changes the zoom while `anchor` keeps its position on the screen. */
+export function zoomAround(camera: MapCamera, anchor: WorldPoint, zoom: number): MapCamera {
+  'worklet';
+  const ratio = 2 ** (camera.zoom - zoom);
+  return {
+    x: anchor.x + (camera.x - anchor.x) * ratio,
+    y: anchor.y + (camera.y - anchor.y) * ratio,
+    zoom,
+  };
+}
+
+/** The uncovered pin nearest the centre, else the centre. Zooming around it keeps a pin in view. */
+export function findZoomAnchor(
+  pins: readonly Coordinates[],
+  camera: MapCamera,
+  frame: MapFrame,
+): WorldPoint {
+  const uncoveredPoints = pins
+    .map((pin) => getNearestRepeat(projectCoordinates(pin), camera))
+    .filter((point) => {
+      const { x, y } = getScreenPosition(point, camera, frame);
+      return x > 0 && x < frame.width && y > frame.topInset && y < frame.height - frame.bottomInset;
+    });
+  return minBy(uncoveredPoints, ({ x, y }) => Math.hypot(x - camera.x, y - camera.y)) ?? camera;
+}
+
+/** The copy of `point` in the repeat of the world that is nearest to `origin`. */
+export function getNearestRepeat(point: WorldPoint, origin: WorldPoint): WorldPoint {
+  'worklet';
+  return { x: point.x + Math.round(origin.x - point.x), y: point.y };
 }

@@ -4,6 +4,7 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
   clamp,
+  ReduceMotion,
   useAnimatedReaction,
   useDerivedValue,
   useSharedValue,
@@ -15,6 +16,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import {
   getWorldPoint,
+  zoomAround,
   type MapCamera,
   type MapFrame,
   type ZoomLimits,
@@ -33,10 +35,13 @@ interface PlainMapCamera {
   /** Follows `viewport` at most once per `REPORT_INTERVAL_MS`. */
   reportedCamera: MapCamera;
   gesture: ComposedGesture;
+  /** True from the start of a pan until just after its release. */
+  isPanning(): boolean;
 }
 
 /** How often React hears of a moving camera, to exchange tiles and pins. */
 const REPORT_INTERVAL_MS = 120;
+const PAN_RELEASE_MS = 150;
 const FLING_DECELERATION = 0.995;
 
 export function usePlainMapCamera(
@@ -49,6 +54,7 @@ export function usePlainMapCamera(
   /** Points travelled since a pan was released. withDecay stops too early in world units. */
   const flingX = useSharedValue(0);
   const flingY = useSharedValue(0);
+  const panSignal = useSharedValue(0);
   const isUserMove = useSharedValue(false);
   const bottomInset = useDerivedValue(() => withTiming(frame.bottomInset));
   const viewport = useDerivedValue(() => ({
@@ -104,8 +110,10 @@ export function usePlainMapCamera(
       cancelAnimation(flingX);
       cancelAnimation(flingY);
     })
+    .onStart(() => panSignal.set(1))
     .onChange(({ changeX, changeY }) => panBy(changeX, changeY))
     .onEnd(({ velocityX, velocityY }) => {
+      panSignal.set(withTiming(0, { duration: PAN_RELEASE_MS, reduceMotion: ReduceMotion.Never }));
       flingX.set(withDecay({ velocity: velocityX, deceleration: FLING_DECELERATION }));
       flingY.set(withDecay({ velocity: velocityY, deceleration: FLING_DECELERATION }));
     });
@@ -115,14 +123,18 @@ export function usePlainMapCamera(
     .onChange(({ scaleChange, focalX, focalY }) => {
       const before = { x: x.get(), y: y.get(), zoom: zoom.get() };
       const nextZoom = clamp(before.zoom + Math.log2(scaleChange), minZoom, maxZoom);
-      // The point between the fingers stays between them.
-      const focus = getWorldPoint({ x: focalX, y: focalY }, before, frame);
-      const ratio = 2 ** (before.zoom - nextZoom);
-      x.set(focus.x + (before.x - focus.x) * ratio);
-      y.set(clamp(focus.y + (before.y - focus.y) * ratio, 0, 1));
-      zoom.set(nextZoom);
+      const anchor = getWorldPoint({ x: focalX, y: focalY }, before, frame);
+      const after = zoomAround(before, anchor, nextZoom);
+      x.set(after.x);
+      y.set(clamp(after.y, 0, 1));
+      zoom.set(after.zoom);
       isUserMove.set(true);
     });
 
-  return { viewport, reportedCamera, gesture: Gesture.Simultaneous(pan, pinch) };
+  return {
+    viewport,
+    reportedCamera,
+    isPanning: () => panSignal.get() > 0,
+    gesture: Gesture.Simultaneous(pan, pinch),
+  };
 }

@@ -1,5 +1,12 @@
 import { getGeoKey, type Coordinates } from '../geoKey';
-import { fitCamera, getEnclosingBounds, getScreenPosition, getWorldPoint } from '../mapCamera';
+import {
+  findZoomAnchor,
+  zoomAround,
+  fitCamera,
+  getEnclosingBounds,
+  getScreenPosition,
+  getWorldPoint,
+} from '../mapCamera';
 import { projectCoordinates, unprojectPoint } from '../mercator';
 import { createPinIndex } from '../pinIndex';
 import type { GeoTotal } from '../place';
@@ -71,4 +78,12 @@ it('takes a cluster’s cover and position from its largest key', () => {
   const pins = createPinIndex([ROME, PARIS]).getPins([-180, -85, 180, 85], 1);
 
   expect(pins).toMatchObject([{ coverGeoKey: '48.86,2.35', lat: 48.86, lon: 2.35, count: 6 }]);
+});
+
+it('keeps a pin at its screen position when the zoom buttons are used', () => {
+  const camera = fitCamera([PARIS, ROME], FRAME, LIMITS);
+
+  const zoomed = zoomAround(camera, findZoomAnchor([PARIS], camera, FRAME), 10);
+
+  expect(getScreenPosition(projectCoordinates(PARIS), zoomed, FRAME).x).toBeCloseTo(52);
 });
