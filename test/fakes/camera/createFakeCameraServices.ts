@@ -1,9 +1,15 @@
 import type { CameraServices } from '@/platform/CameraServices';
 
 import type { FakePhotoLibrary } from '../FakePhotoLibrary';
+import { FakeCamera } from './FakeCamera';
+import { FakeCaptureFiles } from './FakeCaptureFiles';
 
-export type FakeCameraServices = CameraServices;
+export interface FakeCameraServices extends CameraServices {
+  camera: FakeCamera;
+  captureFiles: FakeCaptureFiles;
+}
 
 export function createFakeCameraServices(_photoLibrary: FakePhotoLibrary): FakeCameraServices {
-  return {};
+  const captureFiles = new FakeCaptureFiles();
+  return { camera: new FakeCamera(captureFiles), captureFiles };
 }

@@ -1,3 +1,46 @@
 import type { camera as english } from '../en/camera';
 
-export const camera: typeof english = {};
+export const camera: typeof english = {
+  styles: {
+    general: { name: '通用', tip: '选定一个主体，走近一些，顺着光线拍。' },
+    fullBody: { name: '全身穿搭', tip: '手机放在腰部高度，让双脚贴近画面底边。' },
+    blackOutfit: { name: '黑色穿搭', tip: '已降低曝光，让黑色更纯正。侧光能拍出面料质感。' },
+    halfBody: { name: '半身人像', tip: '手机与眼睛同高，从腰部以上取景。' },
+    candidKids: { name: '儿童抓拍', tip: '蹲到孩子的高度，趁他们玩耍时多拍几张。' },
+    landscape: { name: '风景', tip: '让地平线对齐网格线，再带上一点前景。' },
+    food: { name: '美食', tip: '关掉闪光灯，借助窗边光线，俯拍或 45° 斜拍。' },
+  },
+  framingToggle: 'AI 构图',
+  framing: {
+    unsteady: '请拿稳手机',
+    searching: '正在寻找主体',
+    guiding: '将圆点移到准星上',
+    aligned: '已对准',
+  },
+  flash: { off: '闪光灯关闭', auto: '闪光灯自动', on: '闪光灯开启' },
+  shutter: '拍照',
+  switchLens: '切换摄像头',
+  lastShot: '打开最近一张照片',
+  exposure: '亮度',
+  exposureValue: '亮度，%{value} EV',
+  lock: '锁定对焦和曝光',
+  unlock: '解锁对焦和曝光',
+  locked: '曝光/对焦锁定',
+  controlError: '相机未能应用这项设置，请重试。',
+  starting: '正在启动相机',
+  saving: '正在保存',
+  outcome: {
+    saved: '已保存到图库',
+    savedCropped: '已按推荐构图裁剪并保存',
+    captureFailed: '没有拍成，请再试一次。',
+  },
+  unsaved: {
+    one: '%{count} 张照片未能存入图库，已为你暂存。',
+    other: '%{count} 张照片未能存入图库，已为你暂存。',
+  },
+  retryFailed: '仍未保存。请先腾出一些手机空间，再重试。',
+  asking: { title: '允许使用相机', message: '留光帮你构图，取景画面只留在手机上。' },
+  denied: { title: '相机权限已关闭', message: '在“设置”中允许留光使用相机，即可在这里拍照。' },
+  noCamera: { title: '未找到相机', message: '这台设备没有留光可用的相机。' },
+  failed: { title: '相机未能启动', message: '可能有其他应用正在使用相机，请关闭后重试。' },
+};

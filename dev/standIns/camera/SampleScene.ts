@@ -1,0 +1,121 @@
+import { clamp } from 'es-toolkit';
+
+import type { Point, Rect, Size } from '@/domain/geometry';
+import type { CameraSession, Lens } from '@/platform/CameraServices';
+
+import type { CannedRecognition, DevContext } from '../../DevContext';
+
+export const FRAME: Size = { width: 900, height: 1200 };
+/** The scene is this much larger than the frame, which leaves room to pan. */
+const SCENE_ZOOM = 1.3;
+const SEARCHED_ASSET_COUNT = 500;
+const DISPLAY_GAMMA = 2.2;
+
+/** A library photo in front of a simulated lens, drawn on `canvas` as the preview shows it. */
+export class SampleScene implements CameraSession {
+  readonly capabilities;
+  /** A drag then belongs to the app's sun slider. */
+  hasFocusPoint = false;
+  private bias = 0;
+  /** Where the scene lies, in pixels of the unmirrored frame. */
+  private readonly bounds: Rect;
+
+  constructor(
+    private readonly canvas: HTMLCanvasElement,
+    private readonly image: ImageBitmap,
+    private readonly recognition: CannedRecognition,
+    private readonly lens: Lens,
+  ) {
+    const exposureRange = { min: -8, max: 8 };
+    const hasFlash = lens === 'back';
+    this.capabilities = { hasFlash, canFocusAtPoint: true, canLock: true, exposureRange };
+    const scale = SCENE_ZOOM * Math.max(FRAME.width / image.width, FRAME.height / image.height);
+    this.bounds = { x: 0, y: 0, width: image.width * scale, height: image.height * scale };
+    const box = recognition.faces[0]?.box ?? recognition.salientBox;
+    const subject = box ? { x: box.x + box.width / 2, y: box.y + box.height / 2 } : { x: 0, y: 0 };
+    // The subject starts off-centre, so that there is something to align.
+    this.moveScene({
+      x: 0.7 * FRAME.width - subject.x * this.bounds.width,
+      y: 0.56 * FRAME.height - subject.y * this.bounds.height,
+    });
+  }
+
+  /** `offset` is in fractions of the preview. */
+  pan(offset: Point): void {
+    const x = this.lens === 'front' ? -offset.x : offset.x;
+    this.moveScene({ x: x * FRAME.width, y: offset.y * FRAME.height });
+  }
+
+  async setExposureBias(bias: number): Promise<void> {
+    this.bias = bias;
+    this.draw();
+  }
+
+  async focusAt(): Promise<void> {
+    this.hasFocusPoint = true;
+  }
+
+  async resetFocus(): Promise<void> {
+    this.hasFocusPoint = false;
+  }
+
+  detectSubjects: CameraSession['detectSubjects'] = async (_rotation, includesFaces) => {
+    const { faces, salientBox } = this.recognition;
+    return {
+      faces: includesFaces ? faces.flatMap(({ box }) => this.mapToPreview(box) ?? []) : [],
+      salientBox: salientBox && this.mapToPreview(salientBox),
+    };
+  };
+
+  takePhoto: CameraSession['takePhoto'] = async () => ({
+    fileUri: this.canvas.toDataURL('image/jpeg'),
+    exposureBias: this.bias,
+  });
+
+  private moveScene({ x, y }: Point): void {
+    this.bounds.x = clamp(this.bounds.x + x, FRAME.width - this.bounds.width, 0);
+    this.bounds.y = clamp(this.bounds.y + y, FRAME.height - this.bounds.height, 0);
+    this.draw();
+  }
+
+  private draw(): void {
+    const context = this.canvas.getContext('2d');
+    if (!context) return;
+    const { x, y, width, height } = this.bounds;
+    context.filter = `brightness(${2 ** (this.bias / DISPLAY_GAMMA)})`;
+    context.drawImage(this.image, x, y, width, height);
+  }
+
+  /** Null when the centre of `box` is out of view. */
+  private mapToPreview(box: Rect): Rect | null {
+    const width = (box.width * this.bounds.width) / FRAME.width;
+    const height = (box.height * this.bounds.height) / FRAME.height;
+    const left = (this.bounds.x + box.x * this.bounds.width) / FRAME.width;
+    const y = (this.bounds.y + box.y * this.bounds.height) / FRAME.height;
+    const isInView = [left + width / 2, y + height / 2].every((value) => value > 0 && value < 1);
+    return isInView
+      ? { x: this.lens === 'front' ? 1 - left - width : left, y, width, height }
+      : null;
+  }
+}
+
+/** The back lens sees a subject with the labels in `sceneName`, and the front lens a face. */
+export async function loadSampleScene(
+  context: DevContext,
+  canvas: HTMLCanvasElement,
+  lens: Lens,
+  sceneName: string,
+): Promise<SampleScene> {
+  const { photoLibrary, getCannedRecognition } = context;
+  const { assets } = await photoLibrary.listAssets(null, SEARCHED_ASSET_COUNT);
+  const matches = assets.filter(({ id }) => {
+    const { faces, labels, salientBox } = getCannedRecognition(id);
+    if (lens === 'front') return faces.length === 1;
+    return salientBox !== null && sceneName.split(',').every((name) => labels.includes(name));
+  });
+  const asset = matches[0] ?? assets[0];
+  if (!asset) throw new Error('The library has no photo to use as the scene');
+  const response = await fetch(photoLibrary.getImageUri(asset.id, 'full'));
+  const image = await createImageBitmap(await response.blob());
+  return new SampleScene(canvas, image, getCannedRecognition(asset.id), lens);
+}

@@ -1,0 +1,115 @@
+import type { Page } from 'playwright-core';
+
+import type { MessageKey, Translate } from '@/i18n/translator';
+
+import { answerSystemDialog } from '../browser';
+import type { Scene } from '../Scene';
+
+const DARK_SCENE_PATH = '/camera?scene=people,night_sky';
+const PAN_STEP_COUNT = 10;
+
+/** Allows the camera and waits until the guide shows its dot. */
+export async function startCamera(page: Page, t: Translate): Promise<void> {
+  await answerSystemDialog(page, 'Allow');
+  await page.getByText(t('camera.framing.guiding')).waitFor();
+}
+
+/** Drags the scene by the dot's distance from the crosshair. */
+export async function alignTarget(page: Page, t: Translate): Promise<void> {
+  const center = await getCenter(page, 'viewfinder');
+  const target = await getCenter(page, 'framing-target');
+  await page.mouse.move(target.x, target.y);
+  await page.mouse.down();
+  await page.mouse.move(center.x, center.y, { steps: PAN_STEP_COUNT });
+  await page.mouse.up();
+  await page.getByText(t('camera.framing.aligned'), { exact: true }).waitFor();
+}
+
+export async function getCenter(page: Page, testId: string): Promise<{ x: number; y: number }> {
+  const box = await page.getByTestId(testId).boundingBox();
+  if (!box) throw new Error(`The element with test id "${testId}" is not visible`);
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+function waitForMessage(key: MessageKey): Scene['prepare'] {
+  return (page, t) => page.getByText(t(key)).waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'cameraGuiding',
+    path: '/camera',
+    async prepare(page, t) {
+      await startCamera(page, t);
+      await pressButton(page, t('camera.styles.fullBody.name'));
+      await page.getByTestId('viewfinder').click({ position: { x: 70, y: 250 } });
+      await page.getByRole('slider').waitFor();
+    },
+  },
+  {
+    name: 'cameraAligned',
+    path: '/camera',
+    async prepare(page, t) {
+      await startCamera(page, t);
+      await pressButton(page, t('camera.flash.off'));
+      await alignTarget(page, t);
+    },
+  },
+  {
+    name: 'cameraLocked',
+    path: DARK_SCENE_PATH,
+    async prepare(page, t) {
+      await startCamera(page, t);
+      await pressButton(page, t('camera.styles.blackOutfit.name'));
+      await page.getByTestId('viewfinder').click({ position: { x: 80, y: 150 }, delay: 1200 });
+      await page.getByText(t('camera.locked')).waitFor();
+    },
+  },
+  {
+    name: 'cameraCropped',
+    path: '/camera',
+    async prepare(page, t) {
+      await startCamera(page, t);
+      await pressButton(page, t('camera.switchLens'));
+      await pressButton(page, t('camera.styles.halfBody.name'));
+      await page.getByText(t('camera.framing.guiding')).waitFor();
+      await pressButton(page, t('camera.shutter'));
+      await page.getByText(t('camera.outcome.savedCropped')).waitFor();
+    },
+  },
+  {
+    name: 'cameraSaveFailed',
+    path: DARK_SCENE_PATH,
+    settings: { failures: ['save'] },
+    async prepare(page, t) {
+      await startCamera(page, t);
+      await page.keyboard.down('s');
+      await pressButton(page, t('camera.shutter'));
+      await page.getByText(t('camera.unsaved', { count: 1 })).waitFor();
+    },
+  },
+  {
+    name: 'cameraFailed',
+    path: '/camera?scene=busy',
+    async prepare(page, t) {
+      await answerSystemDialog(page, 'Allow');
+      await page.getByText(t('camera.failed.title')).waitFor();
+    },
+  },
+  { name: 'cameraAsking', path: '/camera', prepare: waitForMessage('camera.asking.title') },
+  {
+    name: 'cameraDenied',
+    path: '/camera',
+    settings: { failures: ['cameraPermission'] },
+    prepare: waitForMessage('camera.denied.title'),
+  },
+  {
+    name: 'cameraMissing',
+    path: '/camera?scene=missing',
+    prepare: waitForMessage('camera.noCamera.title'),
+  },
+];

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { EmptyState } from '@/components/ui';
+import type { CameraAvailability } from '@/hooks/camera/useCameraAvailability';
+import { useAction } from '@/hooks/useAction';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useServices } from '@/hooks/useServices';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { HEADER_HEIGHT } from '@/theme/metrics';
+
+import { CameraHeader } from './CameraHeader';
+import { UnsavedPhotosBanner } from './UnsavedPhotosBanner';
+
+interface CameraUnavailableProps {
+  status: Exclude<CameraAvailability['status'], 'available'>;
+  onRetry(): void;
+}
+
+export function CameraUnavailable({ status, onRetry }: CameraUnavailableProps): ReactNode {
+  const { t } = useLocale();
+  const { openSystemSettings } = useServices();
+  const runAction = useAction();
+  const goBack = useGoBack();
+  const actions = {
+    asking: undefined,
+    denied: { title: t('common.openSettings'), onPress: () => runAction(openSystemSettings) },
+    noCamera: { title: t('common.goHome'), onPress: goBack },
+    failed: { title: t('common.retry'), onPress: onRetry },
+  };
+  return (
+    <>
+      <CameraHeader />
+      {status !== 'checking' && (
+        <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: HEADER_HEIGHT }}>
+          <UnsavedPhotosBanner marginHorizontal="$lg" />
+          <EmptyState
+            icon={status === 'denied' ? 'lock-closed-outline' : 'camera-outline'}
+            title={t(`camera.${status}.title`)}
+            message={t(`camera.${status}.message`)}
+            action={actions[status]}
+          />
+        </ScrollView>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import type { XStackProps } from 'tamagui';
+
+import { Banner } from '@/components/ui';
+import { useUnsavedPhotos } from '@/hooks/camera/useUnsavedPhotos';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+/** Renders nothing unless a save has failed. */
+export function UnsavedPhotosBanner(props: XStackProps): ReactNode {
+  const { t } = useLocale();
+  const { count, isRetrying, retry } = useUnsavedPhotos();
+  if (count === 0) return null;
+  return (
+    <Banner
+      role="alert"
+      icon="alert-circle-outline"
+      message={isRetrying ? t('camera.saving') : t('camera.unsaved', { count })}
+      action={isRetrying ? undefined : { title: t('common.retry'), onPress: retry }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { YStack } from 'tamagui';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { FramingState } from '@/domain/camera/framing';
+import { fitPreview, PREVIEW_ASPECT_RATIO } from '@/domain/camera/previewGeometry';
+import type { ShootingStyle } from '@/domain/camera/shootingStyle';
+import type { CameraControls } from '@/hooks/camera/useCameraControls';
+import type { CameraSessionState } from '@/hooks/camera/useCameraSession';
+import type { Shutter } from '@/hooks/camera/useShutter';
+import { useViewfinderGesture } from '@/hooks/camera/useViewfinderGesture';
+
+import { FocusReticle } from './FocusReticle';
+import { FramingGuide } from './FramingGuide';
+import { PreviewCover, ShutterBlink, ThirdsGrid } from './PreviewLayers';
+import { UnsavedPhotosBanner } from './UnsavedPhotosBanner';
+import { FramingHint, LockLabel, TipCard } from './ViewfinderMessages';
+
+interface ViewfinderProps extends PropsWithChildren {
+  sessionState: CameraSessionState;
+  controls: CameraControls;
+  /** Null while AI Framing is off. */
+  framing: StoreApi<FramingState> | null;
+  shutter: Shutter;
+  style: ShootingStyle;
+}
+
+/** The preview with its overlays. On a short screen it shrinks, and still shows the whole photo. */
+export function Viewfinder(props: ViewfinderProps): ReactNode {
+  const { sessionState, controls, framing, shutter, style, children } = props;
+  const { session, hasFailed, restart } = sessionState;
+  const { width } = useWindowDimensions();
+  const fullHeight = width / PREVIEW_ASPECT_RATIO;
+  const [height, setHeight] = useState(fullHeight);
+  const size = fitPreview({ width, height });
+  const { gesture, draggedBias } = useViewfinderGesture(size, session?.capabilities, controls);
+
+  return (
+    <View
+      style={{ flexBasis: fullHeight, flexShrink: 1, minHeight: 0, alignItems: 'center' }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <View testID="viewfinder" style={[size, styles.frame]}>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={StyleSheet.absoluteFill}>
+            {children}
+            <ThirdsGrid size={size} />
+            {session && framing && <FramingGuide framing={framing} size={size} />}
+            {session && controls.focus && (
+              <FocusReticle
+                focus={controls.focus}
+                controls={controls}
+                capabilities={session.capabilities}
+                draggedBias={draggedBias}
+                size={size}
+              />
+            )}
+            <ShutterBlink isCapturing={shutter.isCapturing} />
+          </View>
+        </GestureDetector>
+        {!session && <PreviewCover hasFailed={hasFailed} onRetry={restart} />}
+        <YStack flex={1} padding="$md" gap="$sm" pointerEvents="box-none">
+          <YStack flex={1} gap="$sm" alignItems="center" pointerEvents="none">
+            {session && framing && <FramingHint framing={framing} />}
+            {controls.focus?.isLocked && <LockLabel />}
+          </YStack>
+          <UnsavedPhotosBanner />
+          {!hasFailed && <TipCard style={style} outcome={shutter.outcome} />}
+        </YStack>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { position: 'absolute', overflow: 'hidden' } });

@@ -1,0 +1,94 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { XStack } from 'tamagui';
+import { useStore, type StoreApi } from 'zustand';
+
+import { Badge, Icon, Text } from '@/components/ui';
+import type { FramingState } from '@/domain/camera/framing';
+import type { ShootingStyle } from '@/domain/camera/shootingStyle';
+import type { ShotOutcome } from '@/hooks/camera/useShutter';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+import { METERING_COLOR } from './overlayColors';
+
+const OUTCOME_ICONS = {
+  saved: 'checkmark-circle',
+  savedCropped: 'crop',
+  captureFailed: 'alert-circle',
+} as const;
+
+function useAnnouncement(message: string | null): void {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
+
+export function FramingHint({ framing }: { framing: StoreApi<FramingState> }): ReactNode {
+  const { t } = useLocale();
+  const phase = useStore(framing, (state) => state.phase);
+  const isAligned = phase === 'aligned';
+  const message = t(`camera.framing.${phase}`);
+  useAnnouncement(isAligned ? message : null);
+  return (
+    <XStack
+      minHeight={32}
+      paddingHorizontal="$md"
+      gap="$xs"
+      alignItems="center"
+      borderRadius="$card"
+      backgroundColor={isAligned ? '$accent' : '$overlay'}
+    >
+      {isAligned && <Icon name="checkmark" size={16} color="$onAccent" />}
+      <Text
+        variant="label"
+        weight={isAligned ? 600 : 500}
+        color={isAligned ? '$onAccent' : '$white'}
+        flexShrink={1}
+      >
+        {message}
+      </Text>
+    </XStack>
+  );
+}
+
+export function LockLabel(): ReactNode {
+  const title = useLocale().t('camera.locked');
+  useAnnouncement(title);
+  return (
+    <Badge
+      title={title}
+      tone="accent"
+      icon="lock-closed"
+      alignSelf="center"
+      backgroundColor={METERING_COLOR}
+    />
+  );
+}
+
+interface TipCardProps {
+  style: ShootingStyle;
+  outcome: ShotOutcome | null;
+}
+
+/** The style's tip, which gives way to the outcome of a shot. */
+export function TipCard({ style, outcome }: TipCardProps): ReactNode {
+  const { t } = useLocale();
+  const outcomeMessage = outcome && t(`camera.outcome.${outcome}`);
+  useAnnouncement(outcomeMessage);
+  return (
+    <XStack
+      pointerEvents="none"
+      paddingHorizontal="$md"
+      paddingVertical="$sm"
+      gap="$sm"
+      alignItems="center"
+      borderRadius="$md"
+      backgroundColor="$overlay"
+    >
+      {outcome && <Icon name={OUTCOME_ICONS[outcome]} size={18} color="$accent" />}
+      <Text variant="label" weight={outcome ? 600 : 400} color="$white" flex={1}>
+        {outcomeMessage ?? t(`camera.styles.${style}.tip`)}
+      </Text>
+    </XStack>
+  );
+}

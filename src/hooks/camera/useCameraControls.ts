@@ -1,0 +1,84 @@
+import { clamp } from 'es-toolkit';
+import * as Haptics from 'expo-haptics';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { getSliderRange, type ExposureRange } from '@/domain/camera/exposure';
+import { STYLE_RULES, type ShootingStyle } from '@/domain/camera/shootingStyle';
+import type { Point } from '@/domain/geometry';
+import { useLocale } from '@/i18n/LocaleProvider';
+import type { CameraSession } from '@/platform/CameraServices';
+
+import { useAction } from '../useAction';
+
+export interface Focus {
+  /** Normalised to the preview. */
+  point: Point;
+  isLocked: boolean;
+}
+
+export interface CameraControls {
+  focus: Focus | null;
+  /** In EV. */
+  bias: number;
+  /** Null when the lens has no exposure compensation. */
+  biasRange: ExposureRange | null;
+  setBias(bias: number): void;
+  focusAt(point: Point): void;
+  lockAt(point: Point): void;
+  releaseFocus(): void;
+}
+
+/** A focus point ends with its session. The bias outlives it, and ends with its style. */
+export function useCameraControls(
+  session: CameraSession | null,
+  style: ShootingStyle,
+): CameraControls {
+  const { t } = useLocale();
+  const runAction = useAction();
+  const [sessionFocus, setSessionFocus] = useState<{ session: CameraSession; focus: Focus }>();
+  const [exposure, setExposure] = useState({ style, bias: STYLE_RULES[style].exposureBias });
+  if (exposure.style !== style) setExposure({ style, bias: STYLE_RULES[style].exposureBias });
+
+  const lensRange = session?.capabilities.exposureRange;
+  const biasRange = lensRange ? getSliderRange(lensRange) : null;
+  const bias = biasRange ? clamp(exposure.bias, biasRange.min, biasRange.max) : 0;
+
+  function runControl(control: () => Promise<void>): void {
+    runAction(control, t('camera.controlError'));
+  }
+
+  const applyBias = useEffectEvent((target: CameraSession, value: number) =>
+    runControl(() => target.setExposureBias(value)),
+  );
+  useEffect(() => {
+    if (session?.capabilities.exposureRange) applyBias(session, bias);
+  }, [session, bias]);
+
+  function setFocus(focus: Focus): void {
+    if (!session) return;
+    setSessionFocus({ session, focus });
+    if (!focus.isLocked && !session.capabilities.canFocusAtPoint) return;
+    runControl(() =>
+      session.focusAt(focus.point, focus.isLocked).catch((error: unknown) => {
+        setSessionFocus(undefined);
+        throw error;
+      }),
+    );
+  }
+
+  return {
+    focus: sessionFocus?.session === session ? sessionFocus.focus : null,
+    bias,
+    biasRange,
+    setBias: (value) => setExposure({ style, bias: value }),
+    focusAt: (point) => setFocus({ point, isLocked: false }),
+    lockAt(point) {
+      void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+      setFocus({ point, isLocked: true });
+    },
+    releaseFocus() {
+      setSessionFocus(undefined);
+      if (session) runControl(() => session.resetFocus());
+    },
+  };
+}
