@@ -35,13 +35,13 @@ export function GroupCard({ groupId, collection }: GroupCardProps): ReactNode {
 }
 
 function LoadedGroupCard({ group }: { group: PhotoGroup }): ReactNode {
-  const { t, formatRelativeDay, formatBytes } = useLocale();
+  const { t, formatDate, formatBytes } = useLocale();
   const { openViewer } = useAssetNavigation();
   const { choosePick } = useGroupActions();
   const isDuplicate = group.kind === 'duplicate';
   const Members = isDuplicate ? DuplicateMembers : SimilarMembers;
   const subtitle = [
-    !isDuplicate && formatRelativeDay(group.day),
+    !isDuplicate && formatDate(group.day, 'shortDate'),
     group.redundantByteCount > 0 &&
       t('similar.freeable', { size: formatBytes(group.redundantByteCount) }),
   ];
