@@ -12,13 +12,13 @@ export default function AlbumScreen(): ReactNode {
   const { t } = useLocale();
   const router = useRouter();
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const { albums, isError, refetch } = useAlbums();
+  const { albums, isSyncing, isError, refetch } = useAlbums();
   const canAccessAlbums = useCanAccessAlbums();
   const album = albums?.find((candidate) => candidate.id === id);
 
   function renderPlaceholder(): ReactNode {
     if (isError) return <ErrorState onRetry={refetch} />;
-    if (!albums) return <GridSkeleton mode="flat" />;
+    if (!albums || isSyncing) return <GridSkeleton mode="flat" />;
     if (!canAccessAlbums) return <FullAccessRequiredState />;
     return (
       <EmptyState

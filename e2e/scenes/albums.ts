@@ -18,6 +18,7 @@ async function openAlbumSheet(page: Page, t: Translate): Promise<void> {
   await tiles.nth(1).click({ delay: 600 });
   await tiles.nth(2).click();
   await pressButton(page, t('grid.addToAlbum'));
+  await page.getByText('Iceland').waitFor();
 }
 
 async function submitTitle(page: Page, t: Translate, title: string): Promise<void> {
@@ -31,7 +32,13 @@ const TAB_SCENES: Scene[] = [
     name: 'albumsSystem',
     prepare: (page, t) => page.getByText(t('albums.derived.videos')).waitFor(),
   },
-  { name: 'albumsUser', prepare: showUserAlbums },
+  {
+    name: 'albumsUser',
+    async prepare(page, t) {
+      await showUserAlbums(page, t);
+      await page.getByText('Iceland').waitFor();
+    },
+  },
   { name: 'albumsSearch', prepare: (page, t) => page.getByLabel(t('albums.search')).fill('AL') },
   {
     name: 'albumsNoMatches',

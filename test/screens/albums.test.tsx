@@ -3,7 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAsset } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/createTestServices';
 import { buildAlbum } from '@test/fakes/albums/buildAlbum';
-import { layOutList } from '@test/fakes/albums/layOutList';
 import { advanceTime, renderApp } from '@test/renderApp';
 
 function createServices(platform: 'ios' | 'android'): TestServices {
@@ -22,22 +21,16 @@ async function pressButton(name: string | RegExp): Promise<void> {
   await advanceTime(300);
 }
 
-async function openAlbumsTab(services: TestServices): Promise<void> {
-  await renderApp(services, '/albums');
-  await layOutList('album-list');
-}
-
 async function openSheetForFavorite(services: TestServices): Promise<void> {
   await renderApp(services, '/album?id=favorites');
   await pressButton('Select');
   fireEvent.press(screen.getByTestId('tile-cat'));
   await pressButton('Add to album');
-  await layOutList('album-picker');
 }
 
 describe('the Albums tab', () => {
   it('derives the system albums from the library', async () => {
-    await openAlbumsTab(createServices('android'));
+    await renderApp(createServices('android'), '/albums');
 
     const tiles = screen.getAllByRole('button', { name: /, \d items?$/ });
     expect(tiles.map((tile) => tile.props.accessibilityLabel)).toEqual([
@@ -50,7 +43,7 @@ describe('the Albums tab', () => {
   });
 
   it('finds a user album while System is selected', async () => {
-    await openAlbumsTab(createServices('ios'));
+    await renderApp(createServices('ios'), '/albums');
 
     fireEvent.changeText(screen.getByLabelText('Search albums'), 'CAFE');
 
@@ -60,7 +53,7 @@ describe('the Albums tab', () => {
   it('asks for full access under limited access on iOS', async () => {
     const services = createServices('ios');
     services.photoLibrary.setAccess('limited', ['cat']);
-    await openAlbumsTab(services);
+    await renderApp(services, '/albums');
 
     fireEvent.press(screen.getByRole('tab', { name: 'My Albums' }));
 
@@ -68,7 +61,7 @@ describe('the Albums tab', () => {
   });
 
   it('shows a new empty album under My Albums on iOS', async () => {
-    await openAlbumsTab(createServices('ios'));
+    await renderApp(createServices('ios'), '/albums');
     await pressButton('New album');
     fireEvent.changeText(screen.getByLabelText('Album name'), '夏日旅行');
 

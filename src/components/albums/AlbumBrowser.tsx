@@ -1,13 +1,12 @@
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { chunk } from 'es-toolkit';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, useWindowDimensions } from 'react-native';
+import { FlatList, Keyboard, KeyboardAvoidingView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View, XStack, YStack } from 'tamagui';
 
 import { Button, SearchField } from '@/components/ui';
-import type { AlbumOrigin } from '@/domain/albums/album';
+import type { Album, AlbumOrigin } from '@/domain/albums/album';
 import { useAlbums, useCanAccessAlbums } from '@/hooks/albums/useAlbums';
 import { useAlbumSearch } from '@/hooks/albums/useAlbumSearch';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
@@ -22,7 +21,6 @@ import { CoverHeader } from './CoverHeader';
 import { CAPSULE_CLEARANCE, OriginCapsule } from './OriginCapsule';
 
 const COLUMN_COUNT = 2;
-const CAPTION_HEIGHT = 40;
 const COVER_HEIGHT_FRACTION = 0.22;
 
 interface AlbumBrowserProps {
@@ -39,7 +37,7 @@ export function AlbumBrowser({ origin, onOriginChange, onCreate }: AlbumBrowserP
   const paddingBottom = useBottomClearance() + CAPSULE_CLEARANCE;
   const isFocused = useIsScreenFocused();
   const canAccessAlbums = useCanAccessAlbums();
-  const listRef = useRef<LegendListRef>(null);
+  const listRef = useRef<FlatList<Album[]>>(null);
   const [query, setQuery] = useState('');
   const [isSearching, setIsSearching] = useState(false);
   const [isScrolledPastCover, setIsScrolledPastCover] = useState(false);
@@ -59,7 +57,7 @@ export function AlbumBrowser({ origin, onOriginChange, onCreate }: AlbumBrowserP
   const isCoverVisible = !isSearching && !isScrolledPastCover;
 
   function scrollToTop(): void {
-    void listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   function endSearch(): void {
@@ -106,20 +104,20 @@ export function AlbumBrowser({ origin, onOriginChange, onCreate }: AlbumBrowserP
     <View flex={1} backgroundColor="$background">
       {isFocused && isCoverVisible && <StatusBar style="light" />}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <LegendList
+        <FlatList
           ref={listRef}
-          testID="album-list"
           data={rows}
-          extraData={tileSize}
           keyExtractor={(row) => row.map(({ id }) => id).join()}
-          estimatedItemSize={tileSize + CAPTION_HEIGHT}
-          recycleItems
+          initialNumToRender={4}
+          windowSize={5}
+          // Android would detach the search field, and drop its focus, once it scrolls away.
+          removeClippedSubviews={false}
+          scrollEventThrottle={32}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           onScroll={({ nativeEvent }) =>
             setIsScrolledPastCover(nativeEvent.contentOffset.y > coverHeight)
           }
-          style={{ flex: 1 }}
           contentContainerStyle={{ paddingBottom }}
           ListHeaderComponent={header}
           ListEmptyComponent={
@@ -129,8 +127,8 @@ export function AlbumBrowser({ origin, onOriginChange, onCreate }: AlbumBrowserP
           }
           renderItem={({ item: row }) => (
             <XStack gap="$md" paddingHorizontal={SCREEN_GUTTER} paddingBottom="$md">
-              {row.map((album, columnIndex) => (
-                <AlbumTile key={columnIndex} album={album} size={tileSize} />
+              {row.map((album) => (
+                <AlbumTile key={album.id} album={album} size={tileSize} />
               ))}
             </XStack>
           )}

@@ -1,9 +1,8 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useMemo, useState, type ReactNode } from 'react';
-import { ActivityIndicator, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, FlatList, useWindowDimensions } from 'react-native';
 import { View, YStack } from 'tamagui';
 
-import { ErrorState, Icon, ListRow, SearchField, Text } from '@/components/ui';
+import { ErrorState, Icon, ListRow, SearchField, Skeleton, Text } from '@/components/ui';
 import type { Album } from '@/domain/albums/album';
 import { canAddToAlbum } from '@/domain/albums/albumTitle';
 import type { AlbumEdit } from '@/hooks/albums/useAlbumEdit';
@@ -15,10 +14,10 @@ import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
 import { AlbumCover } from './AlbumCover';
+import { SyncFailureBanner } from './AlbumStates';
 import { EditFailure } from './EditFailure';
 
 const COVER_SIZE = 52;
-const ROW_HEIGHT = 68;
 const MAX_HEIGHT_FRACTION = 0.55;
 const MAX_COUNT_WITHOUT_SEARCH = 6;
 
@@ -36,7 +35,7 @@ export function AlbumPicker({ assetIds, edit, onPick, onCreate }: AlbumPickerPro
   const maxListHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const [query, setQuery] = useState('');
   const [pickedId, setPickedId] = useState<string | null>(null);
-  const { albums, isError, refetch } = useAlbums();
+  const { albums, isSyncing, isError, refetch } = useAlbums();
   const targets = useMemo(
     () => albums?.filter((album) => canAddToAlbum(album, albumModel)) ?? [],
     [albumModel, albums],
@@ -71,30 +70,27 @@ export function AlbumPicker({ assetIds, edit, onPick, onCreate }: AlbumPickerPro
     <>
       <YStack paddingHorizontal="$xl" paddingBottom="$xs" gap="$sm">
         <EditFailure edit={edit} />
+        <SyncFailureBanner />
         {targets.length > MAX_COUNT_WITHOUT_SEARCH && (
           <SearchField placeholder={t('albums.search')} value={query} onChangeText={setQuery} />
         )}
       </YStack>
-      <View height={Math.min(maxListHeight, (targets.length + 1) * ROW_HEIGHT)} flexShrink={1}>
-        <LegendList
-          testID="album-picker"
-          data={matches}
-          extraData={[savingId, ...containingIds].join()}
-          keyExtractor={({ id }) => id}
-          estimatedItemSize={ROW_HEIGHT}
-          recycleItems={false}
-          keyboardShouldPersistTaps="handled"
-          style={{ flex: 1 }}
-          contentContainerStyle={{ paddingHorizontal: SPACE.xl }}
-          ListHeaderComponent={
-            <ListRow title={t('albums.newAlbum')} leading={<NewAlbumIcon />} onPress={onCreate} />
-          }
-          ListEmptyComponent={
-            query === '' ? null : <Text color="$textHint">{t('albums.noMatchesTitle')}</Text>
-          }
-          renderItem={({ item }) => renderAlbum(item)}
-        />
-      </View>
+      <FlatList
+        data={matches}
+        keyExtractor={({ id }) => id}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        style={{ flexGrow: 0, maxHeight: maxListHeight }}
+        contentContainerStyle={{ paddingHorizontal: SPACE.xl }}
+        ListHeaderComponent={
+          <ListRow title={t('albums.newAlbum')} leading={<NewAlbumIcon />} onPress={onCreate} />
+        }
+        ListEmptyComponent={
+          query === '' ? null : <Text color="$textHint">{t('albums.noMatchesTitle')}</Text>
+        }
+        ListFooterComponent={isSyncing ? <Skeleton height={COVER_SIZE} marginTop="$sm" /> : null}
+        renderItem={({ item }) => renderAlbum(item)}
+      />
     </>
   );
 }

@@ -76,5 +76,10 @@ function useCoverPhoto(): AssetRef | undefined {
   const recents = useFirstAssets({ isPending: false }, CANDIDATE_COUNT).data;
   if (!favorites || !recents) return undefined;
   const photos = [...favorites, ...recents].filter(({ kind }) => ['photo', 'live'].includes(kind));
-  return photos.find(({ width, height }) => width > height) ?? photos[0];
+  // The newest of each list already covers Favorites or Recents, just beneath the header.
+  const albumCoverIds = [favorites[0]?.id, recents[0]?.id];
+  return (
+    photos.find(({ id, width, height }) => width > height && !albumCoverIds.includes(id)) ??
+    photos[0]
+  );
 }

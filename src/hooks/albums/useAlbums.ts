@@ -14,6 +14,8 @@ import { useRuntime } from '../useRuntime';
 interface AlbumsResult {
   /** The derived albums, then the library's own. Undefined while they load. */
   albums: Album[] | undefined;
+  /** True until this launch's first album sync ends: `albums` may still lack some. */
+  isSyncing: boolean;
   isError: boolean;
   refetch(): void;
 }
@@ -25,7 +27,10 @@ export function useCanAccessAlbums(): boolean {
 
 export function useAlbums(): AlbumsResult {
   const { t } = useLocale();
-  const { albumModel } = useRuntime().services.photoLibrary;
+  const { services, albumSync } = useRuntime();
+  const isSyncing = useStore(albumSync.status, (status) => status === 'loading');
+  // During the first sync an album may be empty only because its members are still to be listed.
+  const showsEmptyAlbums = services.photoLibrary.albumModel === 'collection' && !isSyncing;
   const canAccess = useCanAccessAlbums();
   const { data, isError, refetch } = useDatabaseQuery({
     queryKey: ['albums'],
@@ -43,15 +48,14 @@ export function useAlbums(): AlbumsResult {
       title: t(`albums.derived.${album.id}`),
       origin: 'system',
     }));
-    // Only a collection that the user made is worth showing while it is empty.
     const libraryAlbums = data.libraryAlbums.filter(
       ({ assetCount, origin }) =>
-        canAccess && (assetCount > 0 || (origin === 'user' && albumModel === 'collection')),
+        canAccess && (assetCount > 0 || (showsEmptyAlbums && origin === 'user')),
     );
     return [...derivedAlbums, ...libraryAlbums];
-  }, [albumModel, canAccess, data, t]);
+  }, [canAccess, data, showsEmptyAlbums, t]);
 
-  return { albums, isError, refetch: () => void refetch() };
+  return { albums, isSyncing, isError, refetch: () => void refetch() };
 }
 
 /** The albums that contain every one of `assetIds`. */
