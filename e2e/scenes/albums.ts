@@ -39,10 +39,19 @@ const TAB_SCENES: Scene[] = [
       await page.getByText('Iceland').waitFor();
     },
   },
-  { name: 'albumsSearch', prepare: (page, t) => page.getByLabel(t('albums.search')).fill('AL') },
+  {
+    name: 'albumsSearch',
+    async prepare(page, t) {
+      await page.getByLabel(t('albums.search')).fill('AL');
+      await page.getByText('Alps').waitFor();
+    },
+  },
   {
     name: 'albumsNoMatches',
-    prepare: (page, t) => page.getByLabel(t('albums.search')).fill('zzz'),
+    async prepare(page, t) {
+      await page.getByLabel(t('albums.search')).fill('zzz');
+      await page.getByText(t('albums.noMatchesTitle')).waitFor();
+    },
   },
   { name: 'albumsLimited', settings: { access: 'limited' }, prepare: showUserAlbums },
   {

@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { XStack } from 'tamagui';
 import { useStore } from 'zustand';
 
-import { EmptyState, ErrorState } from '@/components/ui';
+import { ErrorState } from '@/components/ui';
 import { useAlbums, useCanAccessAlbums } from '@/hooks/albums/useAlbums';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocale } from '@/i18n/LocaleProvider';
 
+import { AlbumNotice } from './AlbumNotice';
 import { FullAccessRequiredState, NoMatchesState } from './AlbumStates';
 import { AlbumTileSkeleton } from './AlbumTile';
 
@@ -29,8 +30,6 @@ export function AlbumGridPlaceholder(props: AlbumGridPlaceholderProps): ReactNod
   const canAccessAlbums = useCanAccessAlbums();
 
   if (isError) return <ErrorState onRetry={refetch} />;
-  if (albums && hasQuery) return <NoMatchesState />;
-  if (albums && !canAccessAlbums) return <FullAccessRequiredState />;
   if (!albums || syncStatus === 'loading') {
     return (
       <XStack aria-label={t('common.loading')} flexWrap="wrap" gap="$md" paddingHorizontal="$lg">
@@ -40,9 +39,11 @@ export function AlbumGridPlaceholder(props: AlbumGridPlaceholderProps): ReactNod
       </XStack>
     );
   }
+  if (hasQuery) return <NoMatchesState />;
+  if (!canAccessAlbums) return <FullAccessRequiredState />;
   if (syncStatus === 'failed') return <ErrorState onRetry={() => void albumSync.requestSync()} />;
   return (
-    <EmptyState
+    <AlbumNotice
       icon="albums-outline"
       title={t('albums.emptyTitle')}
       message={t('albums.emptyMessage')}

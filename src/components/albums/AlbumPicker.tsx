@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, useWindowDimensions } from 'react-native';
 import { View, YStack } from 'tamagui';
 
@@ -44,7 +44,7 @@ export function AlbumPicker({ assetIds, edit, onPick, onCreate }: AlbumPickerPro
   const containingIds = useContainingAlbums(assetIds).map(({ id }) => id);
   const savingId = edit.status === 'running' ? pickedId : null;
 
-  function renderAlbum(album: Album): ReactNode {
+  function renderAlbum(album: Album): ReactElement {
     const { id, title, assetCount } = album;
     const leading = <AlbumCover album={album} size={COVER_SIZE} borderRadius={RADIUS.md} />;
     const row = { title, leading };

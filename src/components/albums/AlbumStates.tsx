@@ -8,11 +8,13 @@ import { useAlbumNavigation } from '@/hooks/albums/useAlbumNavigation';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocale } from '@/i18n/LocaleProvider';
 
+import { AlbumNotice } from './AlbumNotice';
+
 export function FullAccessRequiredState(): ReactNode {
   const { t } = useLocale();
   const { openSettings } = useAccessActions();
   return (
-    <EmptyState
+    <AlbumNotice
       icon="lock-closed-outline"
       title={t('albums.limitedTitle')}
       message={t('albums.limitedMessage')}
@@ -24,7 +26,7 @@ export function FullAccessRequiredState(): ReactNode {
 export function NoMatchesState(): ReactNode {
   const { t } = useLocale();
   return (
-    <EmptyState
+    <AlbumNotice
       icon="search-outline"
       title={t('albums.noMatchesTitle')}
       message={t('albums.noMatchesMessage')}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { AssetImage } from '@/components/assets/AssetImage';
-import { IconButton, Scrim, Text } from '@/components/ui';
+import { IconButton, Text } from '@/components/ui';
 import type { AssetRef } from '@/domain/asset';
 import { useFirstAssets } from '@/hooks/useAssetList';
 import { useLibraryTotals } from '@/hooks/useAssetTotals';
@@ -12,6 +12,12 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { useColors } from '@/theme/useColors';
 
 const CANDIDATE_COUNT = 24;
+
+/** Keeps the status bar and the title readable on a white photo. */
+const SCRIM = {
+  colors: ['rgba(0,0,0,0.55)', 'rgba(0,0,0,0.1)', 'rgba(0,0,0,0.4)', 'rgba(0,0,0,0.75)'],
+  locations: [0, 0.32, 0.62, 1],
+} as const;
 
 interface CoverHeaderProps {
   height: number;
@@ -45,8 +51,7 @@ export function CoverHeader({ height, albumCount, onCreate }: CoverHeaderProps):
           style={StyleSheet.absoluteFill}
         />
       )}
-      <Scrim edge="top" height="35%" />
-      <Scrim height="65%" />
+      <LinearGradient {...SCRIM} style={StyleSheet.absoluteFill} />
       <XStack position="relative" padding="$lg" gap="$md" alignItems="flex-end">
         <YStack flex={1}>
           <Text role="heading" variant="display" color="$white">

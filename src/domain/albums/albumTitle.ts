@@ -10,6 +10,9 @@ export const MAX_TITLE_LENGTH = 60;
 /** expo-media-library's `[\w -]` for a directory name, where Android's `\w` covers every script. */
 const DIRECTORY_NAME_PATTERN = /^[\p{L}\p{M}\p{Nd} _-]+$/u;
 
+/** Files in a directory of this name count as screenshots, and it is not listed as an album. */
+const SCREENSHOT_DIRECTORY_NAME = 'Screenshots';
+
 export type TitleError = 'empty' | 'tooLong' | 'invalidCharacters' | 'duplicate';
 
 /** Also replaces the ideographic space of Chinese keyboards, which a directory name rejects. */
@@ -28,7 +31,9 @@ export function findTitleError(
   if (albumModel === 'collection') return null;
   if (!DIRECTORY_NAME_PATTERN.test(title)) return 'invalidCharacters';
   // Shared storage ignores case, so the files would join the existing directory.
-  const isDuplicate = existingTitles.some((other) => other.toLowerCase() === title.toLowerCase());
+  const isDuplicate = [...existingTitles, SCREENSHOT_DIRECTORY_NAME].some(
+    (other) => other.toLowerCase() === title.toLowerCase(),
+  );
   return isDuplicate ? 'duplicate' : null;
 }
 

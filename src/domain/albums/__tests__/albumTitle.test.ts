@@ -9,6 +9,7 @@ it.each([
   ['Trips/Oslo', 'invalidCharacters'],
   ['🎉', 'invalidCharacters'],
   ['PETS', 'duplicate'],
+  ['screenshots', 'duplicate'],
 ])('gives the directory title "%s" the error %s', (title, expectedError) => {
   expect(findTitleError(title, 'directory', ['Pets'])).toBe(expectedError);
 });

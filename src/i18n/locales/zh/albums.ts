@@ -22,7 +22,7 @@ export const albums: typeof english = {
   limitedMessage: '只允许访问部分照片时，iPhone 不会向应用显示相册。',
   syncFailed: '相册未能更新。',
   emptyAlbumTitle: '这里还没有内容',
-  emptyAlbumMessage: '选择一些照片，再点按相册按钮即可添加。',
+  emptyAlbumMessage: '选择照片后，点按相册按钮添加。',
   emptySystemAlbumMessage: '图库里有相应内容时，会自动出现在这里。',
   emptyFavoritesMessage: '点按照片上的爱心，即可收藏到这里。',
   missingTitle: '无法打开这个相册',

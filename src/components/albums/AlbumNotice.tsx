@@ -1,0 +1,29 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { XStack } from 'tamagui';
+
+import { Button, Card, EmptyState, Icon, Text } from '@/components/ui';
+
+/** Beneath the cover of a shorter window, an illustration would push the action behind the capsule. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 780;
+
+/** An empty state, drawn as a compact card in a short window. */
+export function AlbumNotice(props: ComponentProps<typeof EmptyState>): ReactNode {
+  const { icon, title, message, action } = props;
+  const { height } = useWindowDimensions();
+  if (height >= MIN_HEIGHT_FOR_ILLUSTRATION) return <EmptyState {...props} />;
+  return (
+    <Card marginHorizontal="$lg" gap="$sm">
+      <XStack gap="$sm" alignItems="center">
+        <Icon name={icon} color="$accentText" />
+        <Text role="heading" variant="heading" flex={1}>
+          {title}
+        </Text>
+      </XStack>
+      <Text color="$textHint">{message}</Text>
+      {action && (
+        <Button title={action.title} size="small" marginTop="$xs" onPress={action.onPress} />
+      )}
+    </Card>
+  );
+}
