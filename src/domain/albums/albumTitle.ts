@@ -1,8 +1,6 @@
-import type { PhotoLibrary } from '@/platform/PhotoLibrary';
-
 import type { Album } from './album';
 
-type AlbumModel = PhotoLibrary['albumModel'];
+type AlbumModel = 'collection' | 'directory';
 
 /** At four UTF-8 bytes a character, this stays within a directory name's 255 bytes. */
 export const MAX_TITLE_LENGTH = 60;

@@ -24,7 +24,7 @@ export const albums = {
   emptySystemAlbumMessage: 'This album fills by itself as your library grows.',
   emptyFavoritesMessage: 'Tap the heart on a photo to keep it here.',
   missingTitle: 'This album isn’t available',
-  missingMessage: 'It may have been deleted in another app.',
+  missingMessage: 'It was deleted, or its photos have moved.',
   showAlbums: 'Go to Albums',
   newAlbum: 'New album',
   choosePhotos: 'Choose photos',

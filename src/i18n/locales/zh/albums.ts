@@ -26,7 +26,7 @@ export const albums: typeof english = {
   emptySystemAlbumMessage: '图库里有相应内容时，会自动出现在这里。',
   emptyFavoritesMessage: '点按照片上的爱心，即可收藏到这里。',
   missingTitle: '无法打开这个相册',
-  missingMessage: '它可能已在其他应用中被删除。',
+  missingMessage: '它已被删除，或其中的照片已移走。',
   showAlbums: '前往相册',
   newAlbum: '新建相册',
   choosePhotos: '选择照片',
