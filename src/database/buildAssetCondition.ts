@@ -12,6 +12,7 @@ export function buildAssetCondition(filter: AssetFilter): SqlQuery {
   if (filter.fromDay) conditions.push(sql`assets.day >= ${filter.fromDay}`);
   if (filter.toDay) conditions.push(sql`assets.day <= ${filter.toDay}`);
   if (filter.kind) conditions.push(sql`assets.kind = ${filter.kind}`);
+  if (filter.isScreenshot === false) conditions.push(sql`assets.kind <> 'screenshot'`);
   if (filter.isFavorite) conditions.push(sql`assets.is_favorite`);
   if (filter.isPending === true) conditions.push(sql`assets.id IN ${PENDING_IDS}`);
   if (filter.isPending === false) conditions.push(sql`assets.id NOT IN ${PENDING_IDS}`);

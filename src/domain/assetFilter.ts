@@ -13,6 +13,7 @@ export interface AssetFilter {
   fromDay?: Day;
   toDay?: Day;
   kind?: AssetKind;
+  isScreenshot?: false;
   isFavorite?: true;
   isPending?: boolean;
   isReviewed?: boolean;

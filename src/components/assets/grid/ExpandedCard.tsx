@@ -10,7 +10,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { RADIUS, SPACE } from '@/theme/metrics';
 
 import { AssetBadges } from '../AssetBadges';
-import { AssetImage } from '../AssetImage';
+import { UncroppedImage } from '../UncroppedImage';
 import { SelectionMark } from './SelectionMark';
 
 interface ExpandedCardProps {
@@ -18,7 +18,6 @@ interface ExpandedCardProps {
   captionHeight: number;
 }
 
-/** The whole photo over a blurred copy of itself, which gives every row one height. */
 export function ExpandedCard({ index, captionHeight }: ExpandedCardProps): ReactNode {
   const { asset, isSelected, pressableProps } = useGridItem(index);
   return (
@@ -27,14 +26,7 @@ export function ExpandedCard({ index, captionHeight }: ExpandedCardProps): React
       style={({ pressed }) => [styles.card, pressed && styles.pressed]}
     >
       <View style={styles.picture}>
-        <AssetImage assetId={asset?.id} blurRadius={30} style={styles.backdrop} />
-        <AssetImage
-          assetId={asset?.id}
-          version={asset?.modifiedAt}
-          size="full"
-          contentFit="contain"
-          style={styles.photo}
-        />
+        <UncroppedImage asset={asset} />
         {asset && <AssetBadges asset={asset} inset={SPACE.md} />}
         {isSelected !== undefined && (
           <SelectionMark isSelected={isSelected} isOverPhoto style={styles.mark} />
@@ -66,8 +58,6 @@ const styles = StyleSheet.create({
   card: { flex: 1, marginHorizontal: CARD_MARGIN },
   pressed: { opacity: 0.7 },
   picture: { flex: 1, borderRadius: RADIUS.hero, overflow: 'hidden' },
-  backdrop: { position: 'absolute', inset: -40 },
-  photo: { flex: 1, backgroundColor: 'transparent' },
   mark: { position: 'absolute', top: SPACE.md, left: SPACE.md },
   caption: { paddingTop: SPACE.sm, paddingHorizontal: SPACE.sm },
 });

@@ -1,1 +1,19 @@
-export const review = {};
+export const review = {
+  title: 'Review',
+  progress: 'Progress through this month',
+  remaining: '%{count} left',
+  months: 'Choose a month',
+  decisions: { queue: 'Queue', favorite: 'Favorite', keep: 'Keep' },
+  monthDoneTitle: '%{month} is done',
+  allDoneTitle: 'You’re all caught up',
+  pendingMessage: 'Nothing is deleted until you confirm it in Pending deletion.',
+  doneMessage: 'Nothing is waiting to be deleted.',
+  kept: 'Kept',
+  favorited: 'Favorited',
+  queued: 'Queued for deletion',
+  undoLast: 'Undo the last one',
+  openPending: 'Open Pending deletion · %{count}',
+  nextMonth: 'Continue with %{month}',
+  onThisDay: 'On this day',
+  yearsAgo: { one: '%{count} year ago', other: '%{count} years ago' },
+};

@@ -1,0 +1,39 @@
+import type { Page } from 'playwright-core';
+
+import type { Translate } from '@/i18n/translator';
+
+import type { Scene } from '../Scene';
+
+async function pressButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+async function finishMonth(page: Page, t: Translate): Promise<void> {
+  await pressButton(page, t('review.decisions.queue'));
+  const keepButton = page.getByRole('button', { name: t('review.decisions.keep'), exact: true });
+  while (await keepButton.isVisible())
+    await keepButton.evaluateAll((buttons: HTMLElement[]) => buttons[0]?.click());
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'cards',
+    path: '/review',
+    prepare: (page, t) => pressButton(page, t('review.decisions.keep')),
+  },
+  {
+    name: 'swiping',
+    path: '/review',
+    async prepare(page) {
+      await page
+        .getByTestId(/^review-card-/)
+        .last()
+        .getByText(/\d [KM]B/)
+        .hover();
+      await page.mouse.down();
+      await page.mouse.move(40, 420, { steps: 6 });
+    },
+  },
+  { name: 'months', path: '/review', prepare: (page, t) => pressButton(page, t('review.months')) },
+  { name: 'summary', path: '/review', prepare: finishMonth },
+];

@@ -1,0 +1,19 @@
+import { range } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { Skeleton } from '@/components/ui';
+import { useBottomClearance } from '@/hooks/useBottomClearance';
+
+export function DeckSkeleton(): ReactNode {
+  return (
+    <YStack flex={1} padding="$lg" paddingBottom={useBottomClearance()} gap="$xxxl">
+      <Skeleton flex={1} borderRadius="$hero" />
+      <XStack height={80} justifyContent="space-around">
+        {range(4).map((index) => (
+          <Skeleton key={index} width={58} height={58} borderRadius="$full" />
+        ))}
+      </XStack>
+    </YStack>
+  );
+}

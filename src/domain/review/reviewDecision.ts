@@ -1,0 +1,61 @@
+import { groupBy, sumBy } from 'es-toolkit';
+
+import { sumTotals, type AssetRef, type AssetTotals, type MonthTotals } from '../asset';
+import type { Month } from '../day';
+import type { Point } from '../geometry';
+
+export type ReviewDecision = 'keep' | 'queue' | 'favorite';
+
+export interface ReviewEntry {
+  /** As it was before the decision, which is what an undo restores. */
+  asset: AssetRef;
+  decision: ReviewDecision;
+}
+
+export const SWIPE_DISTANCE = 90;
+
+/** The decision that a card moved by `translation` stands for, once it has moved far enough. */
+export function getSwipeDecision({ x, y }: Point, minDistance: number): ReviewDecision | null {
+  'worklet';
+  if (-y > Math.abs(x)) return -y >= minDistance ? 'favorite' : null;
+  // A mostly downward drag means nothing, and must not queue a photo.
+  if (Math.abs(x) < minDistance || y > Math.abs(x)) return null;
+  return x > 0 ? 'keep' : 'queue';
+}
+
+export interface ReviewSummary extends Record<ReviewDecision, number> {
+  queuedBytes: number;
+}
+
+export function summarizeEntries(entries: readonly ReviewEntry[]): ReviewSummary {
+  const { keep = [], queue = [], favorite = [] } = groupBy(entries, ({ decision }) => decision);
+  return {
+    keep: keep.length,
+    queue: queue.length,
+    favorite: favorite.length,
+    queuedBytes: sumBy(queue, ({ asset }) => asset.fileSize ?? 0),
+  };
+}
+
+export interface ReviewMonth extends AssetTotals {
+  month: Month;
+  remainingCount: number;
+}
+
+/** Keeps the order of `totals`. */
+export function getReviewMonths(totals: readonly MonthTotals[]): ReviewMonth[] {
+  return Object.entries(groupBy(totals, ({ month }) => month)).map(([month, kinds]) => {
+    const sum = sumTotals(kinds);
+    return { ...sum, month, remainingCount: sum.assetCount - sum.reviewedCount };
+  });
+}
+
+/** The first unfinished month from `fromMonth` backwards, then from the newest. `months` is newest first. */
+export function findUnfinishedMonth(
+  months: readonly ReviewMonth[],
+  fromMonth: Month | null,
+): Month | null {
+  const unfinished = months.filter(({ remainingCount }) => remainingCount > 0);
+  const earlier = unfinished.find(({ month }) => fromMonth !== null && month <= fromMonth);
+  return (earlier ?? unfinished[0])?.month ?? null;
+}

@@ -1,0 +1,95 @@
+import { Mutex } from 'async-mutex';
+import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
+
+import { getAllAssetIds } from '@/database/assetListRepository';
+import { getDayRange, type Month } from '@/domain/day';
+import type { ReviewEntry } from '@/domain/review/reviewDecision';
+import { applyReviewEntry, revertReviewEntry } from '@/services/review/reviewDecisions';
+
+import { useAction } from '../useAction';
+import { useDatabaseQuery } from '../useDatabaseQuery';
+import { useRuntime } from '../useRuntime';
+
+export interface ReviewSession {
+  status: 'pending' | 'error' | 'success';
+  reload(): void;
+  /** The cards still to decide, top first. */
+  remainingIds: readonly string[];
+  /** This session's decisions, oldest first. */
+  entries: readonly ReviewEntry[];
+  decide(entry: ReviewEntry): void;
+  undo(): void;
+}
+
+/** Cards move at once. Writes follow in order, and one that fails moves its card back. */
+export function useReviewSession(month: Month): ReviewSession {
+  const runtime = useRuntime();
+  const runAction = useAction();
+  const [session] = useState(() => ({
+    startedAt: Date.now(),
+    entryStore: createStore<readonly ReviewEntry[]>(() => []),
+    // Only grows, so that a card stays after an undo or after it was viewed in Detail.
+    deckIds: new Set<string>(),
+    writeMutex: new Mutex(),
+  }));
+  const { entryStore, deckIds, writeMutex } = session;
+  const entries = useStore(entryStore);
+  const {
+    data: ids = [],
+    status,
+    refetch,
+  } = useDatabaseQuery({
+    queryKey: ['reviewDeck', month, session.startedAt],
+    topics: ['assets'],
+    async load(database) {
+      const range = getDayRange(month);
+      (await getAllAssetIds(database, { ...range, isReviewed: false })).forEach((id) =>
+        deckIds.add(id),
+      );
+      return (await getAllAssetIds(database, range)).filter((id) => deckIds.has(id));
+    },
+  });
+
+  function addEntry(entry: ReviewEntry): void {
+    entryStore.setState((current) => [...current, entry], true);
+  }
+
+  function removeEntry(entry: ReviewEntry): void {
+    entryStore.setState((current) => current.filter((other) => other !== entry), true);
+  }
+
+  function runWrite(write: () => Promise<void>, rollBack: () => void): void {
+    runAction(() =>
+      writeMutex.runExclusive(write).catch((error: unknown) => {
+        rollBack();
+        throw error;
+      }),
+    );
+  }
+
+  const decidedIds = new Set(entries.map(({ asset }) => asset.id));
+  return {
+    status,
+    entries,
+    remainingIds: ids.filter((id) => !decidedIds.has(id)),
+    reload: () => void refetch(),
+    decide(entry) {
+      if (entryStore.getState().some(({ asset }) => asset.id === entry.asset.id)) return;
+      addEntry(entry);
+      runWrite(
+        () => applyReviewEntry(runtime, entry),
+        () => removeEntry(entry),
+      );
+    },
+    undo() {
+      const entry = entryStore.getState().at(-1);
+      if (!entry) return;
+      removeEntry(entry);
+      runWrite(
+        () => revertReviewEntry(runtime, entry),
+        () => addEntry(entry),
+      );
+    },
+  };
+}
