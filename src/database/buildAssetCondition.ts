@@ -1,5 +1,6 @@
 import type { AssetFilter } from '@/domain/assetFilter';
 
+import { buildAlbumCondition } from './albums/buildAlbumCondition';
 import { buildPlaceCondition } from './places/buildPlaceCondition';
 import { buildSearchCondition } from './search/buildSearchCondition';
 import { joinSql, sql, sqlList, type SqlQuery } from './sql';
@@ -21,11 +22,7 @@ export function buildAssetCondition(filter: AssetFilter): SqlQuery {
   if (filter.order === 'largest') conditions.push(sql`assets.file_size IS NOT NULL`);
   if (filter.minFileSize !== undefined)
     conditions.push(sql`assets.file_size >= ${filter.minFileSize}`);
-  if (filter.albumId) {
-    conditions.push(
-      sql`assets.id IN (SELECT asset_id FROM album_assets WHERE album_id = ${filter.albumId})`,
-    );
-  }
+  if (filter.albumId) conditions.push(buildAlbumCondition(filter.albumId, filter));
   if (filter.ids) conditions.push(sql`assets.id IN ${sqlList(filter.ids)}`);
   if (filter.place) conditions.push(buildPlaceCondition(filter.place));
   if (filter.search) conditions.push(buildSearchCondition(filter.search, filter));

@@ -7,7 +7,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 /** Runs the workflows while the library is readable, and pauses them in the background and under a finger. */
 export function WorkflowHost({ children }: PropsWithChildren): ReactNode {
   const runtime = useRuntime();
-  const { scheduler, librarySync } = runtime;
+  const { scheduler, librarySync, albumSync } = runtime;
   const isReadable = useStore(
     runtime.libraryAccess,
     (access) => access === 'all' || access === 'limited',
@@ -23,14 +23,16 @@ export function WorkflowHost({ children }: PropsWithChildren): ReactNode {
     const subscription = AppState.addEventListener('change', (state) => {
       scheduler.setPaused('background', state === 'background');
       scheduler.setPaused('touch', false);
-      if (state === 'active' && isReadable) void librarySync.requestSync();
+      if (state !== 'active' || !isReadable) return;
+      void librarySync.requestSync();
+      void albumSync.requestSync();
     });
     return () => {
       subscription.remove();
       scheduler.setPaused('background', false);
       scheduler.setPaused('touch', false);
     };
-  }, [isReadable, librarySync, scheduler]);
+  }, [albumSync, isReadable, librarySync, scheduler]);
 
   return (
     <View

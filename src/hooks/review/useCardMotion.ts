@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
+  type AnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -34,7 +35,7 @@ interface CardMotionOptions {
 interface CardMotion {
   gesture: PanGesture;
   translation: SharedValue<Point>;
-  style: ReturnType<typeof useAnimatedStyle>;
+  style: AnimatedStyle<ViewStyle>;
 }
 
 export function useCardMotion({
