@@ -8,7 +8,7 @@ export interface ToastOptions {
   action?: { title: string; onPress(): void };
 }
 
-/** With its exit animation, a notice is gone within 3 s. */
+/** A notice must be gone within 3 s, also on a busy thread. */
 const NOTICE_DURATION_MS = 2500;
 const ACTION_DURATION_MS = 6000;
 

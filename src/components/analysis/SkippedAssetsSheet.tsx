@@ -13,7 +13,7 @@ const REASON_ICONS: Record<SkipReason, IconName> = {
 };
 
 interface SkippedAssetsSheetProps {
-  progress: AnalysisProgress;
+  progress: Pick<AnalysisProgress, 'failedCount' | 'cloudOnlyCount'>;
   isOpen: boolean;
   onClose(): void;
 }

@@ -1,5 +1,5 @@
-import { Toast, ToastViewport, useToastController, useToastState } from '@tamagui/toast';
-import type { ReactNode } from 'react';
+import { Toast, ToastViewport, useToastState } from '@tamagui/toast';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Theme, XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/Button';
@@ -11,19 +11,26 @@ import { FLOATING_SHADOW, SPACE } from '@/theme/metrics';
 
 export function ToastHost(): ReactNode {
   const toast = useToastState();
-  const { hide } = useToastController();
+  const [dismissedId, setDismissedId] = useState<string>();
   const bottom = useFloatingBarClearance();
   const { icon, action }: ToastOptions = toast?.customData ?? {};
+
+  // The library's own timer outlives a replaced toast, and would close its successor early.
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setDismissedId(toast.id), toast.duration);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
   return (
     <>
-      {toast && !toast.hide && (
+      {toast && toast.id !== dismissedId && (
         <Toast
           key={toast.id}
           unstyled
-          duration={toast.duration}
+          duration={Infinity}
           transition="quick"
           enterStyle={{ opacity: 0 }}
-          exitStyle={{ opacity: 0 }}
           opacity={1}
         >
           <Theme name="dark">
@@ -54,7 +61,7 @@ export function ToastHost(): ReactNode {
                   size="small"
                   title={action.title}
                   onPress={() => {
-                    hide();
+                    setDismissedId(toast.id);
                     action.onPress();
                   }}
                 />
