@@ -1,0 +1,81 @@
+import type { Page } from 'playwright-core';
+
+import type { Translate } from '@/i18n/translator';
+
+import { openBurstResults, openCompare, pressButton, startRun } from '../cullingSteps';
+import type { Scene } from '../Scene';
+
+const path = '/culling';
+
+async function openPicker(
+  page: Page,
+  t: Translate,
+  granularity: 'day' | 'week' | 'month',
+): Promise<void> {
+  await page.getByRole('tab', { name: t(`culling.granularity.${granularity}`) }).click();
+  await pressButton(page, t(`culling.choose.${granularity}`));
+  await page.getByRole('heading', { name: /\d{4}/ }).first().waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'idle',
+    path,
+    prepare: (page, t) => page.getByText(t('culling.run.idle.title')).waitFor(),
+  },
+  { name: 'weekPicker', path, prepare: (page, t) => openPicker(page, t, 'week') },
+  { name: 'monthPicker', path, prepare: (page, t) => openPicker(page, t, 'month') },
+  { name: 'results', path, prepare: openBurstResults },
+  {
+    name: 'queued',
+    path,
+    async prepare(page, t) {
+      await openBurstResults(page, t);
+      await page.getByRole('button', { name: / · .* MB$/ }).click();
+      await page.getByRole('button', { name: t('similar.openPending') }).waitFor();
+      await page
+        .getByText(t('culling.section.lone'))
+        .evaluate((title) => title.scrollIntoView({ block: 'center' }));
+    },
+  },
+  {
+    name: 'verdict',
+    path,
+    async prepare(page, t) {
+      await openBurstResults(page, t);
+      await pressButton(page, t('similar.reason.blurry'));
+      await page.getByText(t('culling.keepPhoto')).waitFor();
+    },
+  },
+  {
+    name: 'skipped',
+    path,
+    settings: { failures: ['analysis'] },
+    async prepare(page, t) {
+      await startRun(page);
+      await page.getByText(t('culling.nothingSuggested')).waitFor();
+    },
+  },
+  { name: 'compare', path, prepare: openCompare },
+  {
+    name: 'compareFaces',
+    path,
+    async prepare(page, t) {
+      await openCompare(page, t);
+      await pressButton(page, t('culling.compare.faces'));
+    },
+  },
+  {
+    name: 'compareMembers',
+    path,
+    async prepare(page, t) {
+      await openCompare(page, t);
+      await pressButton(page, t('culling.compare.changePhoto.second'));
+    },
+  },
+  {
+    name: 'compareGone',
+    path: '/compare?groupId=missing',
+    prepare: (page, t) => page.getByText(t('culling.compare.goneTitle')).waitFor(),
+  },
+];

@@ -1,0 +1,58 @@
+import { clamp, minBy, sortBy } from 'es-toolkit';
+
+import type { Point, Rect } from '../geometry';
+import { MAX_SCALE, type PaneLayout, type SharedZoom } from './sharedZoom';
+
+/** The share of the pane that a face fills after a jump to it. */
+const FACE_FILL_RATIO = 0.7;
+/** Between box centres, normalised. A face that is further away is taken for another person. */
+const MAX_FACE_DISTANCE = 0.25;
+
+/** One person's face box in the first and in the second photo. */
+export type FacePair = readonly [Rect, Rect];
+
+/** Left to right. A face that only one photo has is paired with the same box in the other. */
+export function pairFaces(firstBoxes: readonly Rect[], secondBoxes: readonly Rect[]): FacePair[] {
+  const pairs = firstBoxes.map((box): FacePair => {
+    const match = findNearestBox(box, secondBoxes);
+    return [box, match && findNearestBox(match, firstBoxes) === box ? match : box];
+  });
+  const unpairedBoxes = secondBoxes.filter((box) => pairs.every(([, match]) => match !== box));
+  return sortBy(
+    [...pairs, ...unpairedBoxes.map((box): FacePair => [box, box])],
+    [([box]) => getCenter(box).x],
+  );
+}
+
+export function getFaceZoom([firstBox, secondBox]: FacePair, firstPane: PaneLayout): SharedZoom {
+  const { viewport, frame } = firstPane;
+  const fillScale = Math.min(
+    viewport.width / (firstBox.width * frame.width),
+    viewport.height / (firstBox.height * frame.height),
+  );
+  const firstCenter = getCenter(firstBox);
+  const secondCenter = getCenter(secondBox);
+  return {
+    scale: clamp(fillScale * FACE_FILL_RATIO, 1, MAX_SCALE),
+    centerX: firstCenter.x,
+    centerY: firstCenter.y,
+    offsetX: secondCenter.x - firstCenter.x,
+    offsetY: secondCenter.y - firstCenter.y,
+  };
+}
+
+function findNearestBox(box: Rect, candidates: readonly Rect[]): Rect | undefined {
+  const center = getCenter(box);
+  function getDistance(candidate: Rect): number {
+    const { x, y } = getCenter(candidate);
+    return Math.hypot(x - center.x, y - center.y);
+  }
+  return minBy(
+    candidates.filter((candidate) => getDistance(candidate) <= MAX_FACE_DISTANCE),
+    getDistance,
+  );
+}
+
+function getCenter({ x, y, width, height }: Rect): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
