@@ -93,6 +93,14 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'cameraStarting',
+    path: '/camera?scene=slow',
+    async prepare(page, t) {
+      await answerSystemDialog(page, 'Allow');
+      await page.getByText(t('camera.starting')).waitFor();
+    },
+  },
+  {
     name: 'cameraFailed',
     path: '/camera?scene=busy',
     async prepare(page, t) {

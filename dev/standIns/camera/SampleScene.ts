@@ -3,12 +3,11 @@ import { clamp } from 'es-toolkit';
 import type { Point, Rect, Size } from '@/domain/geometry';
 import type { CameraSession, Lens } from '@/platform/CameraServices';
 
-import type { CannedRecognition, DevContext } from '../../DevContext';
+import type { CannedRecognition } from '../../DevContext';
 
 export const FRAME: Size = { width: 900, height: 1200 };
 /** The scene is this much larger than the frame, which leaves room to pan. */
-const SCENE_ZOOM = 1.3;
-const SEARCHED_ASSET_COUNT = 500;
+const SCENE_ZOOM = 1.45;
 const DISPLAY_GAMMA = 2.2;
 
 /** A library photo in front of a simulated lens, drawn on `canvas` as the preview shows it. */
@@ -97,25 +96,4 @@ export class SampleScene implements CameraSession {
       ? { x: this.lens === 'front' ? 1 - left - width : left, y, width, height }
       : null;
   }
-}
-
-/** The back lens sees a subject with the labels in `sceneName`, and the front lens a face. */
-export async function loadSampleScene(
-  context: DevContext,
-  canvas: HTMLCanvasElement,
-  lens: Lens,
-  sceneName: string,
-): Promise<SampleScene> {
-  const { photoLibrary, getCannedRecognition } = context;
-  const { assets } = await photoLibrary.listAssets(null, SEARCHED_ASSET_COUNT);
-  const matches = assets.filter(({ id }) => {
-    const { faces, labels, salientBox } = getCannedRecognition(id);
-    if (lens === 'front') return faces.length === 1;
-    return salientBox !== null && sceneName.split(',').every((name) => labels.includes(name));
-  });
-  const asset = matches[0] ?? assets[0];
-  if (!asset) throw new Error('The library has no photo to use as the scene');
-  const response = await fetch(photoLibrary.getImageUri(asset.id, 'full'));
-  const image = await createImageBitmap(await response.blob());
-  return new SampleScene(canvas, image, getCannedRecognition(asset.id), lens);
 }

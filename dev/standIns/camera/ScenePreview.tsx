@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent, useRef, type PointerEvent, type ReactNode } 
 import type { CameraPreviewProps } from '@/platform/CameraServices';
 
 import type { DevContext } from '../../DevContext';
-import { FRAME, loadSampleScene, type SampleScene } from './SampleScene';
+import { loadSampleScene } from './loadSampleScene';
+import { FRAME, type SampleScene } from './SampleScene';
 
 const SAMPLE_INTERVAL_MS = 50;
 const INITIAL_SHAKE_MS = 1200;
@@ -37,7 +38,7 @@ export function ScenePreview({
     else listeners.onError();
   });
   useEffect(() => {
-    if (!canvas.current) return;
+    if (!canvas.current || sceneName === 'slow') return;
     let isCurrent = true;
     void loadSampleScene(context, canvas.current, lens, sceneName)
       .catch(() => null)

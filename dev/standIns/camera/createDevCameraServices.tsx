@@ -6,13 +6,13 @@ import { ScenePreview } from './ScenePreview';
 
 const ACCESS_KEY = 'dev.cameraAccess';
 
-/** The `scene` URL parameter holds the labels of the photo to show, or `missing` or `busy`. */
+/** The `scene` URL parameter holds the labels of the photo to show, or `missing`, `slow` or `busy`. */
 export function createDevCameraServices(context: DevContext): CameraServices {
   const sceneName = new URLSearchParams(location.search).get('scene') ?? 'people,sunset_sunrise';
 
   async function getAccess(): Promise<CameraAccess> {
     if (context.settings.getState().failures.includes('cameraPermission')) return 'denied';
-    return (localStorage.getItem(ACCESS_KEY) as CameraAccess | null) ?? 'undetermined';
+    return localStorage.getItem(ACCESS_KEY) ? 'granted' : 'undetermined';
   }
 
   return {
@@ -28,7 +28,8 @@ export function createDevCameraServices(context: DevContext): CameraServices {
             { label: 'Don’t Allow', answer: 'denied' },
           ],
         });
-        localStorage.setItem(ACCESS_KEY, access);
+        // Like Android after a first refusal, it asks again on the next visit.
+        if (access === 'granted') localStorage.setItem(ACCESS_KEY, access);
         return access;
       },
     },

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { YStack } from 'tamagui';
 
-import { EmptyState } from '@/components/ui';
+import { EmptyState, Text } from '@/components/ui';
 import type { CameraAvailability } from '@/hooks/camera/useCameraAvailability';
 import { useAction } from '@/hooks/useAction';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -23,7 +24,6 @@ export function CameraUnavailable({ status, onRetry }: CameraUnavailableProps): 
   const runAction = useAction();
   const goBack = useGoBack();
   const actions = {
-    asking: undefined,
     denied: { title: t('common.openSettings'), onPress: () => runAction(openSystemSettings) },
     noCamera: { title: t('common.goHome'), onPress: goBack },
     failed: { title: t('common.retry'), onPress: onRetry },
@@ -31,7 +31,16 @@ export function CameraUnavailable({ status, onRetry }: CameraUnavailableProps): 
   return (
     <>
       <CameraHeader />
-      {status !== 'checking' && (
+      {status === 'asking' && (
+        // At the top, because the system dialog covers the middle of the screen.
+        <YStack paddingHorizontal="$xxl" paddingTop="$sm" gap="$sm">
+          <Text role="heading" variant="title" textAlign="center">
+            {t('camera.asking.title')}
+          </Text>
+          <Text textAlign="center">{t('camera.asking.message')}</Text>
+        </YStack>
+      )}
+      {status !== 'checking' && status !== 'asking' && (
         <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: HEADER_HEIGHT }}>
           <UnsavedPhotosBanner marginHorizontal="$lg" />
           <EmptyState

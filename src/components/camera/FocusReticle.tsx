@@ -62,7 +62,7 @@ export function FocusReticle(props: FocusReticleProps): ReactNode {
           }
           style={[
             styles.reticle,
-            { left, top, borderWidth: focus.isLocked ? 3 : 1.5 },
+            { left, top, borderWidth: focus.isLocked ? 3 : 2 },
             animatedStyle,
           ]}
         />
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     height: RETICLE_SIZE,
     borderRadius: RADIUS.sm,
     borderColor: METERING_COLOR,
-    boxShadow: `0 0 0 1px ${HALO_COLOR}`,
+    boxShadow: `0 0 0 1px ${HALO_COLOR}, inset 0 0 0 1px ${HALO_COLOR}`,
   },
   slider: { position: 'absolute' },
 });

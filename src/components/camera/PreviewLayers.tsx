@@ -72,7 +72,13 @@ export function PreviewCover({ hasFailed, onRetry }: PreviewCoverProps): ReactNo
           <Text color="$textHint" textAlign="center">
             {t('camera.failed.message')}
           </Text>
-          <Button size="small" title={t('common.retry')} onPress={onRetry} marginTop="$sm" />
+          <Button
+            size="small"
+            title={t('common.retry')}
+            onPress={onRetry}
+            minWidth={140}
+            marginTop="$sm"
+          />
         </>
       ) : (
         <>

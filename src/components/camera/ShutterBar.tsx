@@ -88,19 +88,22 @@ function LastShotButton({ shutter }: { shutter: Shutter }): ReactNode {
   const { openViewer } = useAssetNavigation();
   const lastShot = useFirstAssets({ ids: shutter.lastShotId ? [shutter.lastShotId] : [] }, 1);
   const newest = useFirstAssets({}, 1);
-  const asset = lastShot.data?.[0] ?? newest.data?.[0];
+  const isJustSaved = shutter.outcome === 'saved' || shutter.outcome === 'savedCropped';
+  const assetId = isJustSaved ? shutter.lastShotId : (lastShot.data?.[0] ?? newest.data?.[0])?.id;
+  // Detail reads the index, which receives a new photo a moment after the library does.
+  const isBusy = shutter.isSaving || (isJustSaved && !lastShot.data?.length);
   return (
     <View {...SIDE_BUTTON_STYLE} borderRadius="$md" overflow="hidden" backgroundColor="$surface">
-      {asset && (
+      {assetId && (
         <Touchable
           {...SIDE_BUTTON_STYLE}
           label={t('camera.lastShot')}
-          onPress={() => openViewer({}, asset.id)}
+          onPress={() => openViewer({}, assetId)}
         >
-          <AssetImage assetId={asset.id} style={StyleSheet.absoluteFill} />
+          <AssetImage assetId={assetId} style={StyleSheet.absoluteFill} />
         </Touchable>
       )}
-      {shutter.isSaving && (
+      {isBusy && (
         <View {...SIDE_BUTTON_STYLE} position="absolute" backgroundColor="$overlay">
           <ActivityIndicator aria-label={t('camera.saving')} color={colors.white} />
         </View>

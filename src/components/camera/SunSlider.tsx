@@ -10,11 +10,11 @@ import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 import { HALO_COLOR, METERING_COLOR } from './overlayColors';
 
 const TRAVEL = 112;
-const SUN_SIZE = 24;
+const THUMB_SIZE = 28;
 const ACCESSIBILITY_STEP = 1 / 3;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export const SLIDER_SIZE = { width: MIN_TOUCH_SIZE, height: TRAVEL + SUN_SIZE };
+export const SLIDER_SIZE = { width: MIN_TOUCH_SIZE, height: TRAVEL + THUMB_SIZE };
 
 interface SunSliderProps {
   bias: number;
@@ -45,7 +45,9 @@ export function SunSlider({ bias, draggedBias, onChange }: SunSliderProps): Reac
       {/* The column is taller than its window, which clips the track at both ends. */}
       <Animated.View style={[styles.column, columnStyle]}>
         <View style={styles.track} />
-        <Icon name="sunny" size={SUN_SIZE} style={styles.sun} />
+        <View style={styles.thumb}>
+          <Icon name="sunny" size={20} style={styles.sun} />
+        </View>
         <View style={styles.track} />
       </Animated.View>
     </View>
@@ -56,10 +58,18 @@ const styles = StyleSheet.create({
   window: { ...SLIDER_SIZE, overflow: 'hidden', justifyContent: 'center' },
   column: { alignItems: 'center', gap: 3 },
   track: {
-    width: 1.5,
+    width: 2,
     height: TRAVEL,
     backgroundColor: METERING_COLOR,
-    boxShadow: `0 0 0 0.5px ${HALO_COLOR}`,
+    boxShadow: `0 0 0 1px ${HALO_COLOR}`,
+  },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: THUMB_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: HALO_COLOR,
   },
   sun: { color: METERING_COLOR },
 });

@@ -2,4 +2,4 @@
 export const METERING_COLOR = '#FFD60A';
 
 /** Drawn under a thin line, so that it reads on a white scene. */
-export const HALO_COLOR = 'rgba(0,0,0,0.3)';
+export const HALO_COLOR = 'rgba(0,0,0,0.35)';

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 import type { CaptureFiles } from '@/platform/CameraServices';
 
@@ -22,15 +22,15 @@ export const deviceCaptureFiles: CaptureFiles = {
 
   async cropImage(fileUri, { x, y, width, height }) {
     const context = ImageManipulator.manipulate(fileUri);
-    // Each holds a full-size bitmap, which must not wait for the garbage collector.
-    const image = await context
-      .crop({ originX: x, originY: y, width, height })
-      .renderAsync()
-      .finally(() => context.release());
-    const { uri } = await image
-      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
-      .finally(() => image.release());
-    return uri;
+    let image: ImageRef | undefined;
+    try {
+      image = await context.crop({ originX: x, originY: y, width, height }).renderAsync();
+      return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    } finally {
+      // These hold a full-size bitmap, which must not wait for the garbage collector.
+      context.release();
+      image?.release();
+    }
   },
 
   async moveToUnsaved(fileUri, filename) {

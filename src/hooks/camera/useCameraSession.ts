@@ -1,8 +1,11 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { PhoneRotation } from '@/domain/camera/previewGeometry';
 import { INITIAL_STEADINESS, updateSteadiness } from '@/domain/camera/steadiness';
 import type { CameraPreviewProps, CameraSession, Lens } from '@/platform/CameraServices';
+
+/** While another app holds the camera, Android waits for it and reports no error. */
+const START_TIMEOUT_MS = 10_000;
 
 export interface CameraSessionState {
   /** Null while the camera is stopped, starting or failed. */
@@ -30,6 +33,19 @@ export function useCameraSession(lens: Lens, isRunning: boolean): CameraSessionS
     if (!isRunning) setRotation(0);
   }
 
+  function reportFailure(): void {
+    setSession(null);
+    setRotation(0);
+    setHasFailed(true);
+  }
+
+  const isStarting = isRunning && !session && !hasFailed;
+  useEffect(() => {
+    if (!isStarting) return;
+    const timeout = setTimeout(reportFailure, START_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [isStarting]);
+
   return {
     session,
     hasFailed,
@@ -42,11 +58,7 @@ export function useCameraSession(lens: Lens, isRunning: boolean): CameraSessionS
         setIsSteady(false);
         setSession(readySession);
       },
-      onError() {
-        setSession(null);
-        setRotation(0);
-        setHasFailed(true);
-      },
+      onError: reportFailure,
       onAcceleration(sample) {
         steadiness.current = updateSteadiness(steadiness.current, sample);
         setIsSteady(steadiness.current.isSteady);

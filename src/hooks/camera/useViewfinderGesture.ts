@@ -1,5 +1,5 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { clamp, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Point, Size } from '@/domain/geometry';
@@ -30,7 +30,7 @@ export function useViewfinderGesture(
 
   const normalizePoint = ({ x, y }: Point): Point => {
     'worklet';
-    return { x: clamp(x / size.width, 0, 1), y: clamp(y / size.height, 0, 1) };
+    return { x: x / size.width, y: y / size.height };
   };
 
   const tap = Gesture.Tap()
@@ -52,7 +52,7 @@ export function useViewfinderGesture(
     .activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
     .onChange(({ changeY }) => {
       const previous = draggedBias.get() ?? bias;
-      const next = clamp(previous - changeY / DRAG_DISTANCE_PER_EV, min, max);
+      const next = Math.min(max, Math.max(min, previous - changeY / DRAG_DISTANCE_PER_EV));
       draggedBias.set(next);
       const step = Math.round(next * BIAS_STEPS_PER_EV);
       if (step !== Math.round(previous * BIAS_STEPS_PER_EV)) {

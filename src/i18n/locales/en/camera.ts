@@ -2,7 +2,7 @@ export const camera = {
   styles: {
     general: {
       name: 'General',
-      tip: 'Pick one subject, step closer, and keep the light behind you.',
+      tip: 'Pick one subject and step closer to it. Keep the light behind you.',
     },
     fullBody: {
       name: 'Full-body outfit',
@@ -65,7 +65,7 @@ export const camera = {
   },
   noCamera: {
     title: 'No camera found',
-    message: 'This device has no camera that Keeplight can use.',
+    message: 'This device has no camera to shoot with.',
   },
   failed: {
     title: 'The camera didn’t start',

@@ -2,10 +2,10 @@ import type { camera as english } from '../en/camera';
 
 export const camera: typeof english = {
   styles: {
-    general: { name: '通用', tip: '选定一个主体，走近一些，顺着光线拍。' },
-    fullBody: { name: '全身穿搭', tip: '手机放在腰部高度，让双脚贴近画面底边。' },
+    general: { name: '通用', tip: '选定主体，走近一些，顺光拍摄。' },
+    fullBody: { name: '全身穿搭', tip: '手机与腰同高，让双脚贴近底边。' },
     blackOutfit: { name: '黑色穿搭', tip: '已降低曝光，让黑色更纯正。侧光能拍出面料质感。' },
-    halfBody: { name: '半身人像', tip: '手机与眼睛同高，从腰部以上取景。' },
+    halfBody: { name: '半身人像', tip: '手机与眼同高，从腰部以上取景。' },
     candidKids: { name: '儿童抓拍', tip: '蹲到孩子的高度，趁他们玩耍时多拍几张。' },
     landscape: { name: '风景', tip: '让地平线对齐网格线，再带上一点前景。' },
     food: { name: '美食', tip: '关掉闪光灯，借助窗边光线，俯拍或 45° 斜拍。' },

@@ -1,0 +1,258 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { pressControl, SETTLE_DURATION_MS } from '@test/camera/cameraActions';
+import { createTestServices, type TestServices } from '@test/createTestServices';
+import type { FakeCamera } from '@test/fakes/camera/FakeCamera';
+import { advanceTime, relaunchApp, renderApp, setAppState } from '@test/renderApp';
+
+jest.mock('expo-haptics');
+
+const UNSAVED_MESSAGE = '1 photo couldn’t be saved. Keeplight is keeping it.';
+
+let services: TestServices;
+let camera: FakeCamera;
+
+beforeEach(() => {
+  jest.mocked(Haptics.notificationAsync).mockClear();
+  services = createTestServices();
+  camera = services.camera;
+});
+
+function openCamera(): Promise<void> {
+  return renderApp(services, '/camera');
+}
+
+async function performGesture(testId: string, ...events: object[]): Promise<void> {
+  const activeEvents = events.map((event) => ({ state: State.ACTIVE, ...event }));
+  act(() => fireGestureHandler(getByGestureTestId(testId), activeEvents));
+  await advanceTime(100);
+}
+
+describe('access', () => {
+  it('starts the preview once access is granted', async () => {
+    camera.access = 'undetermined';
+
+    await openCamera();
+
+    expect(screen.getByTestId('camera-preview')).toBeOnTheScreen();
+  });
+
+  it('offers the settings after a refusal, even when the system would ask again', async () => {
+    camera.access = camera.answerToRequest = 'undetermined';
+    await openCamera();
+
+    await pressControl('Open Settings');
+
+    expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('starts the preview on return from the settings', async () => {
+    camera.access = 'denied';
+    await openCamera();
+    await setAppState('background');
+    camera.access = 'granted';
+
+    await setAppState('active');
+
+    expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
+  });
+
+  it('says so when there is no camera', async () => {
+    camera.lenses = [];
+
+    await openCamera();
+
+    expect(screen.getByText('No camera found')).toBeOnTheScreen();
+  });
+});
+
+describe('the session', () => {
+  it('stops in the background', async () => {
+    await openCamera();
+
+    await setAppState('background');
+
+    expect(screen.queryByTestId('camera-preview')).toBeNull();
+  });
+
+  it('stops while Detail shows the last shot', async () => {
+    await openCamera();
+    await pressControl('Take photo');
+
+    await pressControl('Open the last photo');
+
+    expect(screen.getByTestId('filmstrip-saved-1')).toBeSelected();
+    expect(screen.queryByTestId('camera-preview', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('restarts after a failure', async () => {
+    await openCamera();
+    fireEvent(screen.getByTestId('camera-preview'), 'error');
+
+    await pressControl('Try again');
+
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  it('fails when the camera has not started after 10 s', async () => {
+    jest.spyOn(camera, 'Preview').mockReturnValue(null);
+    await openCamera();
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
+  });
+
+  it('applies the bias again after a lens switch', async () => {
+    await openCamera();
+    await pressControl('Black outfit');
+
+    await pressControl('Switch camera');
+
+    expect(camera.exposureBias).toBe(-0.7);
+  });
+
+  it('remembers the style after a relaunch', async () => {
+    await openCamera();
+    await pressControl('Food');
+
+    await relaunchApp(services, '/camera');
+
+    expect(screen.getByRole('button', { name: 'Food' })).toBeSelected();
+  });
+});
+
+describe('controls', () => {
+  it('hides what the lens lacks', async () => {
+    camera.capabilities = { ...camera.capabilities, hasFlash: false, exposureRange: null };
+    camera.lenses = ['back'];
+
+    await openCamera();
+
+    expect(screen.queryByRole('button', { name: /Flash|Brightness|Switch camera/ })).toBeNull();
+  });
+
+  it('passes the flash mode to the camera', async () => {
+    await openCamera();
+
+    await pressControl('Flash off');
+
+    expect(screen.getByTestId('camera-preview')).toHaveProp('flashMode', 'auto');
+  });
+
+  it('focuses at the tapped point', async () => {
+    await openCamera();
+
+    await performGesture('camera-tap', { x: 375, y: 250 });
+
+    expect(camera.focus).toEqual({ point: { x: 0.5, y: 0.25 }, isLocked: false });
+  });
+
+  it('stops at +2 EV when the sun is dragged far up', async () => {
+    await openCamera();
+    await performGesture('camera-tap', { x: 100, y: 100 });
+
+    await performGesture('camera-exposure', { translationY: 0 }, { translationY: -500 });
+
+    expect(camera.exposureBias).toBe(2);
+  });
+
+  it('shows the lock after a long press', async () => {
+    await openCamera();
+
+    await performGesture('camera-lock', { x: 100, y: 100 });
+
+    expect(camera.focus?.isLocked).toBe(true);
+    expect(screen.getByText('AE/AF lock')).toBeOnTheScreen();
+  });
+
+  it('releases the lock on a tap', async () => {
+    await openCamera();
+    await performGesture('camera-lock', { x: 100, y: 100 });
+
+    await performGesture('camera-tap', { x: 200, y: 200 });
+
+    expect(camera.focus).toBeNull();
+  });
+});
+
+describe('AI Framing', () => {
+  it('asks for a steady phone while it shakes', async () => {
+    camera.isShaking = true;
+
+    await openCamera();
+
+    expect(screen.getByText('Hold the phone steady')).toBeOnTheScreen();
+  });
+
+  it('gives one haptic when the subject reaches the centre and stays there', async () => {
+    camera.placeSubject({ x: 0.7, y: 0.5 });
+    await openCamera();
+
+    camera.placeSubject({ x: 0.5, y: 0.5 });
+    await advanceTime(2 * SETTLE_DURATION_MS);
+
+    expect(screen.getByText('Aligned')).toBeOnTheScreen();
+    expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not crop when it is off', async () => {
+    camera.placeSubject({ x: 0.7, y: 0.5 });
+    await openCamera();
+    await pressControl('AI Framing');
+
+    await pressControl('Take photo');
+
+    expect(screen.getByText('Saved to your library')).toBeOnTheScreen();
+  });
+});
+
+describe('saving', () => {
+  it('shows the photo on Home', async () => {
+    await openCamera();
+    await pressControl('Take photo');
+
+    await pressControl('Close');
+
+    expect(screen.getByTestId('tile-saved-1')).toBeOnTheScreen();
+  });
+
+  it('says so when the capture fails', async () => {
+    await openCamera();
+    jest.spyOn(services.captureFiles, 'writeTemporary').mockRejectedValue(new Error('No space'));
+
+    await pressControl('Take photo');
+
+    expect(screen.getByText('The photo wasn’t taken. Try again.')).toBeOnTheScreen();
+  });
+
+  it('retries a failed save after a relaunch', async () => {
+    await openCamera();
+    jest.spyOn(services.photoLibrary, 'savePhoto').mockRejectedValueOnce(new Error('No space'));
+    await pressControl('Take photo');
+    await relaunchApp(services, '/camera');
+
+    await pressControl('Try again');
+
+    expect(services.photoLibrary.savedFileUris).toHaveLength(1);
+    expect(screen.queryByText(UNSAVED_MESSAGE)).toBeNull();
+  });
+
+  it('reports a save that fails after the screen has closed', async () => {
+    await openCamera();
+    jest
+      .spyOn(services.photoLibrary, 'savePhoto')
+      .mockImplementation(
+        () => new Promise((_resolve, reject) => setTimeout(reject, 2.5 * SETTLE_DURATION_MS)),
+      );
+    await pressControl('Take photo');
+
+    await pressControl('Close');
+    await advanceTime(SETTLE_DURATION_MS);
+
+    expect(screen.getByText(UNSAVED_MESSAGE)).toBeOnTheScreen();
+  });
+});
