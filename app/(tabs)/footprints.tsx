@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { FootprintsView } from '@/components/places/FootprintsView';
+import { SyncStatusBanner } from '@/components/sync/SyncStatusBanner';
 import { EmptyState, ErrorState, Screen, ScreenScrollView, TabHeader } from '@/components/ui';
 import { useGeoTotals } from '@/hooks/places/usePlaceQueries';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -16,6 +17,7 @@ export default function FootprintsScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t('common.tabs.footprints')} />
+      <SyncStatusBanner />
       <ScreenScrollView>
         {isError ? <ErrorState onRetry={() => void refetch()} /> : <NoPlacesState />}
       </ScreenScrollView>

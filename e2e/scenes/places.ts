@@ -31,9 +31,9 @@ async function centerOnEurope(page: Page): Promise<void> {
   const y = box.y + box.height / 2;
   await page.mouse.move(box.x + box.width / 2, y);
   await page.mouse.down();
-  await page.mouse.move(viewport.width * 0.58, y, { steps: 5 });
+  await page.mouse.move(viewport.width * 0.49, y, { steps: 5 });
   // Ending slowly prevents a fling.
-  await page.mouse.move(viewport.width * 0.58 - 2, y, { steps: 30 });
+  await page.mouse.move(viewport.width * 0.49 - 2, y, { steps: 30 });
   await page.mouse.up();
   await page.waitForTimeout(500);
 }

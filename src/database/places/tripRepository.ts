@@ -1,7 +1,10 @@
-import type { Day, DayRange } from '@/domain/day';
+import { sumBy } from 'es-toolkit';
+
+import type { DayRange } from '@/domain/day';
 import type { GeoTotal } from '@/domain/places/place';
 import { findTrips, summarizeTrip, type DayLocation, type Trip } from '@/domain/places/trips';
 
+import { getAssetListOutline } from '../assetListRepository';
 import type { SqlExecutor } from '../Database';
 import { sql } from '../sql';
 
@@ -19,9 +22,17 @@ const ALL_DAYS: DayRange = { fromDay: '0000-01-01', toDay: '9999-12-31' };
 
 /** Newest first. */
 export async function getTrips(executor: SqlExecutor): Promise<CountedTrip[]> {
-  const trips = findTrips(await getDayLocations(executor, ALL_DAYS));
-  const assetCounts = await countAssetsByRange(executor, trips);
-  return trips.map((trip, index) => ({ ...trip, assetCount: assetCounts[index] ?? 0 }));
+  // Queued together, so that no sync transaction runs between them.
+  const [locations, outline] = await Promise.all([
+    getDayLocations(executor, ALL_DAYS),
+    getAssetListOutline(executor, {}),
+  ]);
+  return findTrips(locations).map((trip) => ({
+    ...trip,
+    assetCount: sumBy(outline.days, ({ day, count }) =>
+      day >= trip.fromDay && day <= trip.toDay ? count : 0,
+    ),
+  }));
 }
 
 /** Null when no located asset is left in `range`. */
@@ -29,10 +40,12 @@ export async function getTripDetails(
   executor: SqlExecutor,
   range: DayRange,
 ): Promise<TripDetails | null> {
-  const stops = await getDayLocations(executor, range);
+  const [stops, outline] = await Promise.all([
+    getDayLocations(executor, range),
+    getAssetListOutline(executor, range),
+  ]);
   const trip = summarizeTrip(stops);
-  const [assetCount = 0] = await countAssetsByRange(executor, [range]);
-  return trip && { ...trip, assetCount, stops };
+  return trip && { ...trip, assetCount: outline.count, stops };
 }
 
 async function getDayLocations(executor: SqlExecutor, range: DayRange): Promise<DayLocation[]> {
@@ -48,17 +61,4 @@ async function getDayLocations(executor: SqlExecutor, range: DayRange): Promise<
       JOIN geo_totals USING (geo_key) LEFT JOIN place_cache USING (geo_key)`,
   );
   return JSON.parse(row?.json ?? '[]') as DayLocation[];
-}
-
-async function countAssetsByRange(
-  executor: SqlExecutor,
-  ranges: readonly DayRange[],
-): Promise<number[]> {
-  const dayPairs = ranges.map(({ fromDay, toDay }): Day[] => [fromDay, toDay]);
-  const rows = await executor.getAll<{ count: number }>(
-    sql`SELECT (SELECT total(asset_count) FROM day_counts
-        WHERE day BETWEEN value ->> 0 AND value ->> 1) AS count
-      FROM json_each(${JSON.stringify(dayPairs)}) ORDER BY key`,
-  );
-  return rows.map(({ count }) => count);
 }

@@ -9,6 +9,6 @@ export interface FakePlaceServices extends PlaceServices {
   network: FakeNetworkState;
 }
 
-export function createFakePlaceServices(_photoLibrary?: FakePhotoLibrary): FakePlaceServices {
+export function createFakePlaceServices(_photoLibrary: FakePhotoLibrary): FakePlaceServices {
   return { placeLookup: new FakePlaceLookup(), network: new FakeNetworkState(), mapProvider: null };
 }
