@@ -6,6 +6,7 @@ import { openBurstResults, openCompare, pressButton, startRun } from '../culling
 import type { Scene } from '../Scene';
 
 const path = '/culling';
+const ANALYSIS_DELAY_MS = 1500;
 
 async function openPicker(
   page: Page,
@@ -17,6 +18,20 @@ async function openPicker(
   await page.getByRole('heading', { name: /\d{4}/ }).first().waitFor();
 }
 
+/** Slows the analyser, so that the run is still under way at the screenshot. */
+async function startSlowRun(page: Page, t: Translate): Promise<void> {
+  await page.evaluate((delayMs) => {
+    const { readPixels } = window.devContext;
+    window.devContext.readPixels = async (...parameters) => {
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+      return readPixels(...parameters);
+    };
+  }, ANALYSIS_DELAY_MS);
+  await page.getByRole('tab', { name: t('culling.granularity.month') }).click();
+  await startRun(page);
+  await page.locator('[role=progressbar]:not([aria-valuenow="0"])').waitFor();
+}
+
 export const scenes: Scene[] = [
   {
     name: 'idle',
@@ -25,6 +40,16 @@ export const scenes: Scene[] = [
   },
   { name: 'weekPicker', path, prepare: (page, t) => openPicker(page, t, 'week') },
   { name: 'monthPicker', path, prepare: (page, t) => openPicker(page, t, 'month') },
+  { name: 'running', path, prepare: startSlowRun },
+  {
+    name: 'cancelled',
+    path,
+    async prepare(page, t) {
+      await startSlowRun(page, t);
+      await pressButton(page, t('common.cancel'));
+      await page.getByText(t('culling.run.cancelled.title')).waitFor();
+    },
+  },
   { name: 'results', path, prepare: openBurstResults },
   {
     name: 'queued',

@@ -27,7 +27,7 @@ export function ComparePane(props: ComparePaneProps): ReactNode {
   const { asset, verdict, score, parts, reasons } = member;
   return (
     <Card flex={1} padding={0} overflow="hidden">
-      <View flex={1} backgroundColor="$black">
+      <View flex={1} minHeight={80} backgroundColor="$black">
         {children}
         <VerdictBadge verdict={verdict} />
         {asset.isPending && (

@@ -32,11 +32,10 @@ export function CompareView({ group, comparedMembers }: CompareViewProps): React
   const { width } = useWindowDimensions();
   const [viewports, setViewports] = useState<Partial<Record<PaneName, Size>>>({});
   const [sheet, setSheet] = useState({ paneName: 'first' as PaneName, isOpen: false });
-  const [faceIndex, setFaceIndex] = useState(-1);
   const facePairs = useFacePairs(comparedMembers.first.assetId, comparedMembers.second.assetId);
-  const zoomControls = useSharedZoom(getPaneLayout('first'));
+  const zoomControls = useSharedZoom(getPaneLayout('first'), facePairs);
+  const { faceIndex, showNextFace } = zoomControls;
   const members = sortBy(group.members, [({ asset }) => asset.createdAt, 'assetId']);
-  const isFaceShown = faceIndex >= 0 && faceIndex < facePairs.length;
 
   function getPaneLayout(paneName: PaneName): PaneLayout {
     const viewport = viewports[paneName] ?? { width, height: width / 2 };
@@ -44,19 +43,12 @@ export function CompareView({ group, comparedMembers }: CompareViewProps): React
     return { viewport, frame: { width: frameWidth, height }, isSecond: paneName === 'second' };
   }
 
-  /** After the last face it shows the whole photos again. */
-  function showNextFace(): void {
-    const nextIndex = isFaceShown ? faceIndex + 1 : 0;
-    setFaceIndex(nextIndex);
-    zoomControls.showFace(facePairs[nextIndex]);
-  }
-
   return (
     <>
       <ScreenHeader
         title={t('culling.compare.title')}
         subtitle={
-          isFaceShown && zoomControls.isZoomed
+          faceIndex !== null
             ? t('culling.compare.facePosition', { number: faceIndex + 1, total: facePairs.length })
             : t(`similar.groupTitle.${group.kind}`, { count: members.length })
         }

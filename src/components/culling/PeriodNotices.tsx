@@ -5,7 +5,6 @@ import { SkippedAssetsSheet } from '@/components/analysis/SkippedAssetsSheet';
 import { Banner } from '@/components/ui';
 import type { PeriodSummary } from '@/domain/culling/cullRun';
 import type { Period } from '@/domain/culling/period';
-import { useAnalysisProgress } from '@/hooks/analysis/useAnalysisProgress';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -23,9 +22,7 @@ export function PeriodNotices({
   const { cullRunner } = useRuntime();
   const runAction = useAction();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const libraryProgress = useAnalysisProgress();
-  const { failedCount, cloudOnlyCount } = summary;
-  const skippedCount = failedCount + cloudOnlyCount;
+  const skippedCount = summary.failedCount + summary.cloudOnlyCount;
   return (
     <YStack paddingHorizontal={SCREEN_GUTTER}>
       {summary.changedCount > 0 && (
@@ -47,13 +44,11 @@ export function PeriodNotices({
           marginBottom="$md"
         />
       )}
-      {libraryProgress && (
-        <SkippedAssetsSheet
-          progress={{ ...libraryProgress, failedCount, cloudOnlyCount }}
-          isOpen={isSheetOpen}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      <SkippedAssetsSheet
+        progress={summary}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </YStack>
   );
 }

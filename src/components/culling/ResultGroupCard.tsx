@@ -55,12 +55,16 @@ export function ResultGroupCard({
       <AssetThumbnail asset={best.asset} size="full" onPress={openAsset} style={styles.hero}>
         <VerdictBadge verdict={best.verdict} score={best.score} />
       </AssetThumbnail>
-      <YStack paddingBottom="$md">
+      <YStack paddingBottom="$xs">
         <VerdictCaption
           member={best}
           onPress={() => onOpenVerdict({ groupId, assetId: best.assetId })}
         >
-          {best.parts && <ScorePartBars parts={best.parts} />}
+          {best.parts && (
+            <YStack paddingTop="$xs">
+              <ScorePartBars parts={best.parts} />
+            </YStack>
+          )}
         </VerdictCaption>
       </YStack>
       <MemberStrip

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { View } from 'tamagui';
 
-import { ErrorState, SectionTitle, Text } from '@/components/ui';
+import { EmptyState, ErrorState, SectionTitle, Text } from '@/components/ui';
 import type { PeriodSummary } from '@/domain/culling/cullRun';
 import type { Period } from '@/domain/culling/period';
 import { buildResultRows, type ResultRow } from '@/domain/culling/resultRows';
@@ -81,11 +81,18 @@ export function ResultList({
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => <View paddingHorizontal={SCREEN_GUTTER}>{renderRow(item)}</View>}
         ListHeaderComponent={<PeriodNotices period={period} summary={summary} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="eye-off-outline"
+            title={t('culling.unscoredTitle')}
+            message={t('culling.unscoredMessage')}
+          />
+        }
         initialNumToRender={5}
         maxToRenderPerBatch={4}
         windowSize={5}
         style={{ flex: 1 }}
-        contentContainerStyle={{ paddingVertical: SPACE.xs }}
+        contentContainerStyle={{ flexGrow: 1, paddingVertical: SPACE.xs }}
       />
       <QueueSuggestedBar range={range} />
       {sheet && <VerdictSheet {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}

@@ -11,9 +11,9 @@ const PART_NAMES = ['sharpness', 'exposure', 'composition', 'aesthetics', 'eyesO
 export function ScorePartBars({ parts }: { parts: ScoreParts }): ReactNode {
   const { t } = useLocale();
   return (
-    <XStack gap="$sm">
+    <XStack gap={6}>
       {PART_NAMES.map((name) => (
-        <YStack key={name} flexGrow={1} flexShrink={1} minWidth="14%" gap={3}>
+        <YStack key={name} flexGrow={1} flexShrink={1} minWidth="17%" gap={3}>
           <Text variant="caption" color="$textHint" numberOfLines={1}>
             {t(`culling.part.${name}`)}
           </Text>

@@ -9,7 +9,7 @@ import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 
 interface VerdictCaptionProps {
   member: GroupMember;
-  /** Shows only the first reason. */
+  /** Shows only the first reason, on a line of its own. */
   isCompact?: boolean;
   onPress(): void;
   children?: ReactNode;
@@ -34,19 +34,16 @@ export function VerdictCaption({
       label={t('culling.openVerdict', { time: formatTime(asset.createdAt), summary })}
       onPress={onPress}
       minHeight={MIN_TOUCH_SIZE}
-      paddingTop={6}
-      gap={6}
+      paddingTop="$xs"
+      paddingBottom="$sm"
     >
-      <XStack gap={2}>
+      <XStack gap={2} alignItems="center">
         <View flex={1}>
-          <ReasonLabel
-            score={score}
-            reasons={isCompact ? reasons.slice(0, 1) : reasons}
-            numberOfLines={2}
-          />
+          <ReasonLabel score={score} reasons={isCompact ? [] : reasons} numberOfLines={2} />
         </View>
-        <Icon name="ellipsis-vertical" size={13} color="$textHint" style={{ marginTop: 3 }} />
+        <Icon name="ellipsis-horizontal" size={15} color="$textHint" />
       </XStack>
+      {isCompact && <ReasonLabel reasons={reasons.slice(0, 1)} numberOfLines={2} />}
       {children}
     </Touchable>
   );

@@ -6,11 +6,12 @@ import { VerdictBadge } from '@/components/groups/VerdictBadge';
 import { Skeleton } from '@/components/ui';
 import type { AssetRef } from '@/domain/asset';
 import type { GroupMember } from '@/domain/groups/photoGroup';
-import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/metrics';
+import { RADIUS } from '@/theme/metrics';
 
 import { VerdictCaption } from './VerdictCaption';
 
 const ASPECT_RATIO = 6 / 5;
+const CAPTION_HEIGHT = 46;
 
 interface VerdictTileProps {
   member: GroupMember;
@@ -31,7 +32,7 @@ export function VerdictTile({ member, onOpenAsset, onOpenVerdict }: VerdictTileP
 }
 
 export function VerdictTileSkeleton(): ReactNode {
-  return <Skeleton aspectRatio={ASPECT_RATIO} marginBottom={MIN_TOUCH_SIZE} />;
+  return <Skeleton aspectRatio={ASPECT_RATIO} marginBottom={CAPTION_HEIGHT} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,8 @@ import { MAX_SCALE, type PaneLayout, type SharedZoom } from './sharedZoom';
 
 /** The share of the pane that a face fills after a jump to it. */
 const FACE_FILL_RATIO = 0.7;
+/** Above 1, so that a jump to a face that fills the photo still counts as zoomed. */
+const MIN_FACE_SCALE = 1.2;
 /** Between box centres, normalised. A face that is further away is taken for another person. */
 const MAX_FACE_DISTANCE = 0.25;
 
@@ -33,7 +35,7 @@ export function getFaceZoom([firstBox, secondBox]: FacePair, firstPane: PaneLayo
   const firstCenter = getCenter(firstBox);
   const secondCenter = getCenter(secondBox);
   return {
-    scale: clamp(fillScale * FACE_FILL_RATIO, 1, MAX_SCALE),
+    scale: clamp(fillScale * FACE_FILL_RATIO, MIN_FACE_SCALE, MAX_SCALE),
     centerX: firstCenter.x,
     centerY: firstCenter.y,
     offsetX: secondCenter.x - firstCenter.x,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import {
   useAnimatedReaction,
   useSharedValue,
@@ -26,24 +26,40 @@ export interface ZoomControls {
   scaleBy(factor: number): void;
   /** Reveals more of the images in `direction`, a unit vector. */
   panToward(direction: Point): void;
-  /** Shows the whole images when `facePair` is undefined. */
-  showFace(facePair: FacePair | undefined): void;
+  /** The index in `facePairs` of the last jump. Null once the whole images show. */
+  faceIndex: number | null;
+  /** After the last face it shows the whole images. */
+  showNextFace(): void;
 }
 
-/** The zoom of both panes, with the button equivalents of the gestures. */
-export function useSharedZoom(firstPane: PaneLayout): ZoomControls {
+/** The zoom of both panes, with the button equivalents of the gestures. Memoise `facePairs`. */
+export function useSharedZoom(firstPane: PaneLayout, facePairs: readonly FacePair[]): ZoomControls {
   const zoom = useSharedValue(FIT_ZOOM);
   const [isZoomed, setIsZoomed] = useState(false);
+  const [faceIndex, setFaceIndex] = useState<number | null>(null);
+  const facePair = faceIndex === null ? undefined : facePairs[faceIndex];
   const { width, height } = firstPane.viewport;
+
+  const animateTo = (target: SharedZoom): void => zoom.set(withTiming(target));
+
+  function updateIsZoomed(isZoomedNow: boolean): void {
+    setIsZoomed(isZoomedNow);
+    if (!isZoomedNow) setFaceIndex(null);
+  }
 
   useAnimatedReaction(
     () => zoom.get().scale > 1,
     (isZoomedNow, wasZoomed) => {
-      if (isZoomedNow !== wasZoomed) scheduleOnRN(setIsZoomed, isZoomedNow);
+      if (isZoomedNow !== wasZoomed) scheduleOnRN(updateIsZoomed, isZoomedNow);
     },
   );
 
-  const animateTo = (target: SharedZoom): void => zoom.set(withTiming(target));
+  // An effect, so that the panes align again when one of them shows another photo.
+  const showFace = useEffectEvent((pair: FacePair) => animateTo(getFaceZoom(pair, firstPane)));
+  useEffect(() => {
+    if (facePair) showFace(facePair);
+  }, [facePair]);
+
   return {
     zoom,
     isZoomed,
@@ -56,6 +72,12 @@ export function useSharedZoom(firstPane: PaneLayout): ZoomControls {
           y: -y * height * PAN_STEP_RATIO,
         }),
       ),
-    showFace: (facePair) => animateTo(facePair ? getFaceZoom(facePair, firstPane) : FIT_ZOOM),
+    faceIndex: facePair ? faceIndex : null,
+    showNextFace() {
+      const nextIndex = faceIndex === null ? 0 : faceIndex + 1;
+      const hasNextFace = nextIndex < facePairs.length;
+      setFaceIndex(hasNextFace ? nextIndex : null);
+      if (!hasNextFace) animateTo(FIT_ZOOM);
+    },
   };
 }

@@ -41,6 +41,9 @@ export const culling = {
     other: '%{count} photos skipped. They’re never suggested.',
   },
   skippedDetails: 'Why?',
+  unscoredTitle: 'No scores to show',
+  unscoredMessage:
+    'None of the photos from these dates has been scored. The notice above says why.',
   section: { blurry: 'Blurry', lone: 'Single photos' },
   queueSuggested: 'Queue %{count} suggested · %{size}',
   nothingSuggested: 'Nothing to queue here',

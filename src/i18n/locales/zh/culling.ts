@@ -35,6 +35,8 @@ export const culling: typeof english = {
     other: '已跳过 %{count} 张，不会建议删除。',
   },
   skippedDetails: '原因',
+  unscoredTitle: '没有可显示的评分',
+  unscoredMessage: '这段时间的照片都还没有评分，原因见上方提示。',
   section: { blurry: '模糊照片', lone: '单张照片' },
   queueSuggested: '%{count} 张加入待删除 · %{size}',
   nothingSuggested: '没有需要加入待删除的照片',
