@@ -16,7 +16,7 @@ export async function loadSampleScene(
   const { assets } = await photoLibrary.listAssets(null, SEARCHED_ASSET_COUNT);
   const asset = assets.find(({ id }) => {
     const { faces, labels, salientBox } = getCannedRecognition(id);
-    if (lens === 'front') return faces.length === 1 && labels.includes('Smile');
+    if (lens === 'front') return faces.length === 1 && labels.includes('Desk');
     return salientBox !== null && sceneName.split(',').every((label) => labels.includes(label));
   });
   if (!asset) return drawSunScene(canvas, lens);
