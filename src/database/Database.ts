@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import type { SqlConnection } from '@/platform/SqlConnection';
 
+import { classifyFailure } from './classifyFailure';
 import type { SqlQuery } from './sql';
 
 /** What a repository function receives: the database, or an open transaction. */
@@ -16,12 +17,16 @@ export interface SqlExecutor {
 export interface Database extends SqlExecutor {
   /** `task` must use its `transaction` argument: a call on the database would wait for it forever. */
   runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
+  /** Resolves with the first error that shows a damaged file. SQLite finds damage only on reading it. */
+  waitForDamage(): Promise<unknown>;
   close(): Promise<void>;
 }
 
 /** Serialises all work on one connection, so that no statement joins another caller's transaction. */
 export function createDatabase(connection: SqlConnection): Database {
   const mutex = new Mutex();
+  let reportDamage: (error: unknown) => void;
+  const damage = new Promise((resolve) => (reportDamage = resolve));
   const executor: SqlExecutor = {
     run: async ({ text, params }) => (await connection.runAsync(text, params)).changes,
     getAll: ({ text, params }) => connection.getAllAsync(text, params),
@@ -45,12 +50,22 @@ export function createDatabase(connection: SqlConnection): Database {
     }
   }
 
+  async function runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
+    try {
+      return await mutex.runExclusive(task);
+    } catch (error) {
+      if (classifyFailure(error) === 'damaged') reportDamage(error);
+      throw error;
+    }
+  }
+
   return {
-    run: (query) => mutex.runExclusive(() => executor.run(query)),
-    getAll: <Row>(query: SqlQuery) => mutex.runExclusive(() => executor.getAll<Row>(query)),
-    getFirst: <Row>(query: SqlQuery) => mutex.runExclusive(() => executor.getFirst<Row>(query)),
-    executeScript: (script) => mutex.runExclusive(() => executor.executeScript(script)),
-    runTransaction: (task) => mutex.runExclusive(() => runTransaction(task)),
-    close: () => mutex.runExclusive(() => connection.closeAsync()),
+    run: (query) => runExclusive(() => executor.run(query)),
+    getAll: <Row>(query: SqlQuery) => runExclusive(() => executor.getAll<Row>(query)),
+    getFirst: <Row>(query: SqlQuery) => runExclusive(() => executor.getFirst<Row>(query)),
+    executeScript: (script) => runExclusive(() => executor.executeScript(script)),
+    runTransaction: (task) => runExclusive(() => runTransaction(task)),
+    waitForDamage: () => damage,
+    close: () => runExclusive(() => connection.closeAsync()),
   };
 }

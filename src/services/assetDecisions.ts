@@ -6,6 +6,7 @@ import {
 } from '@/database/assetDecisionRepository';
 import type { PendingSource } from '@/domain/asset';
 
+import { runMetadataEdit } from './analysis/runMetadataEdit';
 import type { WorkflowContext } from './workflow';
 
 /** Returns the ids that became pending. Nothing is deleted here. */
@@ -38,11 +39,14 @@ export async function setAssetsReviewed(
 
 /** Writes to the system library first, so that a refusal leaves the index unchanged. */
 export async function setAssetsFavorite(
-  { services, database, changes }: WorkflowContext<'photoLibrary'>,
+  context: WorkflowContext<'photoLibrary'>,
   assetIds: readonly string[],
   isFavorite: boolean,
 ): Promise<void> {
-  await services.photoLibrary.setFavorite(assetIds, isFavorite);
+  const { services, database, changes } = context;
+  await runMetadataEdit(context, assetIds, () =>
+    services.photoLibrary.setFavorite(assetIds, isFavorite),
+  );
   await setFavoriteFlags(database, assetIds, isFavorite);
   changes.publish('favorites');
 }

@@ -2,8 +2,16 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EmptyState, Screen, ScreenScrollView } from '@/components/ui';
-import { classifyFailure } from '@/database/classifyFailure';
+import type { IconName } from '@/components/ui/Icon';
+import { classifyFailure, type FailureCause } from '@/database/classifyFailure';
 import { useLocale } from '@/i18n/LocaleProvider';
+
+const ICONS: Record<FailureCause, IconName> = {
+  diskFull: 'server-outline',
+  damaged: 'bandage-outline',
+  newerVersion: 'arrow-up-circle-outline',
+  unknown: 'alert-circle-outline',
+};
 
 export function FailureScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useLocale();
@@ -12,7 +20,7 @@ export function FailureScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
     <Screen>
       <ScreenScrollView>
         <EmptyState
-          icon="alert-circle-outline"
+          icon={ICONS[cause]}
           title={t(`common.failure.${cause}.title`)}
           message={t(`common.failure.${cause}.message`)}
           action={{ title: t('common.retry'), onPress: () => void retry() }}

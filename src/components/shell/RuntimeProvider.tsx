@@ -2,21 +2,17 @@ import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'rea
 
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { useServices } from '@/hooks/useServices';
-import { openRuntime, type Runtime } from '@/services/runtime';
+import { holdRuntime, type RuntimeResult } from '@/services/holdRuntime';
 
-/** Opens the database. A failure is thrown to the root error boundary, whose retry mounts this again. */
+/**
+ * Opens the database. A failure to open it, or damage found later, is thrown to the root error
+ * boundary, whose retry mounts this again.
+ */
 export function RuntimeProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
-  const [result, setResult] = useState<{ runtime: Runtime } | { error: unknown } | null>(null);
+  const [result, setResult] = useState<RuntimeResult | null>(null);
 
-  useEffect(() => {
-    const opening = openRuntime(services);
-    opening.then(
-      (runtime) => setResult({ runtime }),
-      (error: unknown) => setResult({ error }),
-    );
-    return () => void opening.then((runtime) => runtime.close()).catch(() => undefined);
-  }, [services]);
+  useEffect(() => holdRuntime(services, setResult), [services]);
 
   if (!result) return null;
   if ('error' in result) throw result.error;

@@ -1,7 +1,8 @@
 import { openNodeConnection } from '@test/openNodeConnection';
 
+import { NewerDatabaseError } from '../classifyFailure';
 import { MIGRATIONS } from '../migrations';
-import { NewerDatabaseError, openDatabase } from '../openDatabase';
+import { openDatabase } from '../openDatabase';
 import { sql } from '../sql';
 
 describe('openDatabase', () => {

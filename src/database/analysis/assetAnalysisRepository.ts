@@ -48,6 +48,24 @@ export async function saveAnalysisResult(
       labels = excluded.labels, text_blocks = excluded.text_blocks`);
 }
 
+/** A change of an asset's modification time that left its pixels as they were. */
+export interface MetadataEdit {
+  id: string;
+  previousModifiedAt: number | null;
+  modifiedAt: number | null;
+}
+
+/** Lets each result survive its edit, unless it was already outdated at `previousModifiedAt`. */
+export async function retainAnalyses(
+  executor: SqlExecutor,
+  edits: readonly MetadataEdit[],
+): Promise<void> {
+  await executor.run(sql`
+    UPDATE asset_analyses SET retained_modified_at = value ->> 'modifiedAt'
+    FROM json_each(${JSON.stringify(edits)}) CROSS JOIN assets ON assets.id = value ->> 'id'
+    WHERE asset_id = assets.id AND value ->> 'previousModifiedAt' IN (modified_at, retained_modified_at)`);
+}
+
 /** Null unless both passes have finished for the asset. */
 export async function getAssetAnalysis(
   executor: SqlExecutor,

@@ -33,14 +33,20 @@ export const CREATE_ANALYSIS = `
     -- JSON arrays, NULL until status is 'done'.
     faces TEXT,
     labels TEXT,
-    text_blocks TEXT
+    text_blocks TEXT,
+    -- A later modification time of the asset that is known to have left its pixels unchanged.
+    retained_modified_at INTEGER
   );
 
   CREATE INDEX asset_analyses_by_version ON asset_analyses (version);
 
-  CREATE TRIGGER analysis_after_asset_edit AFTER UPDATE OF modified_at ON assets
-    WHEN NEW.modified_at > OLD.modified_at
-    BEGIN DELETE FROM asset_analyses WHERE asset_id = NEW.id; END;
+  -- An id that was reused for another asset can have any modification time.
+  CREATE TRIGGER analysis_after_asset_edit AFTER UPDATE OF modified_at, created_at ON assets
+    WHEN NEW.modified_at <> OLD.modified_at OR NEW.created_at <> OLD.created_at BEGIN
+    DELETE FROM asset_analyses WHERE asset_id = NEW.id
+      AND (retained_modified_at IS NOT NEW.modified_at OR NEW.created_at <> OLD.created_at);
+    ${buildBacklogRefresh('NEW.id')}
+  END;
 
   -- The accessible assets that are not done, kept by triggers so that the queue never scans the library.
   CREATE TABLE analysis_backlog (

@@ -27,6 +27,14 @@ export const CREATE_GROUPS = `
     picked_at INTEGER
   ) WITHOUT ROWID;
 
+  -- Another time and another filename mean that the id was reused. Another time alone is probably
+  -- a corrected date, and only the decisions that protect the photo survive that doubt.
+  CREATE TRIGGER decisions_after_asset_replaced AFTER UPDATE OF created_at ON assets
+    WHEN NEW.created_at <> OLD.created_at BEGIN
+    DELETE FROM photo_decisions WHERE asset_id = NEW.id
+      AND (NEW.filename <> OLD.filename OR override <> 'keep');
+  END;
+
   CREATE VIEW groupable_photos AS
     SELECT id, created_at, d_hash, file_size FROM assets JOIN asset_analyses ON asset_id = id
     WHERE is_accessible AND kind IN ('photo', 'live') AND status IN ('hashed', 'done');

@@ -25,7 +25,8 @@ function toListingRow(asset: LibraryAsset): unknown[] {
 
 /**
  * Inserts new assets and updates changed ones in place, so that dependent rows survive. An asset
- * with no time at all keeps the time of its first indexing. Returns the number of rows written.
+ * with no time at all keeps the time of its first indexing. An id with both another time and
+ * another filename names another asset, which is not reviewed. Returns the number of rows written.
  */
 export function upsertAssets(
   executor: SqlExecutor,
@@ -42,6 +43,7 @@ export function upsertAssets(
     FROM json_each(${JSON.stringify(assets.map(toListingRow))}) WHERE true
     ON CONFLICT (id) DO UPDATE SET
       has_details = has_details AND modified_at = excluded.modified_at AND created_at = excluded.created_at,
+      is_reviewed = is_reviewed AND (created_at = excluded.created_at OR filename = excluded.filename),
       (filename, media_type, is_screenshot, created_at, day, has_capture_time, modified_at,
         width, height, duration, is_favorite, is_accessible) = ${LISTED_VALUES}
     WHERE (filename, media_type, is_screenshot, created_at, day, has_capture_time, modified_at,

@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '../Database';
+import { sql } from '../sql';
 import { getStoredValue, setStoredValue } from '../storedValueRepository';
 
 const CHECKPOINT_KEY = 'librarySync.checkpoint';
@@ -20,10 +21,14 @@ export function getSyncCheckpoint(executor: SqlExecutor): Promise<SyncCheckpoint
   return getStoredValue<SyncCheckpoint>(executor, CHECKPOINT_KEY);
 }
 
-/** Null makes the next sync a full scan. */
 export function setSyncCheckpoint(
   executor: SqlExecutor,
-  checkpoint: SyncCheckpoint | null,
+  checkpoint: SyncCheckpoint,
 ): Promise<void> {
   return setStoredValue(executor, CHECKPOINT_KEY, checkpoint);
+}
+
+/** Makes the next sync a full scan. Without a checkpoint it writes nothing, so it needs no disk space. */
+export async function clearSyncCheckpoint(executor: SqlExecutor): Promise<void> {
+  await executor.run(sql`DELETE FROM stored_values WHERE key = ${CHECKPOINT_KEY}`);
 }

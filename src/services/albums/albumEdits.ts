@@ -6,6 +6,7 @@ import {
 } from '@/database/albums/albumRepository';
 import { getStaleAlbumIds, refreshSummary } from '@/database/albums/albumSummaryRepository';
 
+import { runMetadataEdit } from '../analysis/runMetadataEdit';
 import type { AlbumContext } from './mirrorAlbums';
 import { moveAssets } from './moveAssets';
 
@@ -51,7 +52,10 @@ async function writeMembers(
   const isMove = services.photoLibrary.albumModel === 'directory';
   const { albumId, assetIds } = isMove
     ? await moveAssets(context, requestedIds, writeToLibrary)
-    : { albumId: await writeToLibrary(), assetIds: requestedIds };
+    : {
+        albumId: await runMetadataEdit(context, requestedIds, writeToLibrary),
+        assetIds: requestedIds,
+      };
 
   await database.runTransaction(async (transaction) => {
     await upsertAlbums(transaction, [{ id: albumId, title, origin: 'user' }]);

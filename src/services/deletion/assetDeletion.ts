@@ -1,9 +1,9 @@
 import { chunk, difference } from 'es-toolkit';
 
-import type { Database } from '@/database/Database';
-import { addFreedSpace, getPendingAssets } from '@/database/deletion/deletionRepository';
+import type { Database, SqlExecutor } from '@/database/Database';
+import { addFreedSpace, getUnchangedPendingAssets } from '@/database/deletion/deletionRepository';
 import { hideAssets, removeAssets, upsertAssets } from '@/database/sync/assetIndexRepository';
-import { setSyncCheckpoint } from '@/database/sync/syncCheckpointRepository';
+import { clearSyncCheckpoint } from '@/database/sync/syncCheckpointRepository';
 import {
   summarizeDeletion,
   type DeletionSummary,
@@ -14,10 +14,17 @@ import type { WorkflowContext } from '../workflow';
 
 type DeletionContext = WorkflowContext<'photoLibrary'>;
 
+interface DeletionRun extends DeletionContext {
+  /** Never rejects: a full disk must not stop the deletion that frees it. */
+  updateIndex(task: (transaction: SqlExecutor) => Promise<void>): Promise<void>;
+}
+
 export interface DeletionResult {
   /** False when the user declined, a call failed, or an asset survived. The rest stay pending. */
   isComplete: boolean;
   deleted: DeletionSummary;
+  /** Why the index could not be updated, or null. It then lists deleted assets until a sync succeeds. */
+  saveError: unknown;
 }
 
 const activeDeletions = new WeakSet<Database>();
@@ -36,18 +43,30 @@ export async function deletePendingAssets(
   activeDeletions.add(database);
 
   const deletedBatches: PendingAsset[][] = [];
+  let saveError: unknown = null;
+  const run: DeletionRun = {
+    ...context,
+    updateIndex: (task) =>
+      database.runTransaction(task).catch((error: unknown) => {
+        saveError = error;
+      }),
+  };
   const createResult = (isComplete: boolean): DeletionResult => ({
     isComplete,
     deleted: summarizeDeletion(deletedBatches.flat()),
+    saveError,
   });
+
   try {
-    const assets = await findDeletableAssets(context, confirmedIds);
-    if (assets.length === 0) return createResult(true);
-    const batchSize = Math.min(services.photoLibrary.maxDeletionBatchSize, assets.length);
-    for (const batch of chunk(assets, batchSize)) {
-      const deletedAssets = await deleteBatch(context, batch);
+    if (confirmedIds.length === 0) return createResult(true);
+    const batchSize = Math.min(services.photoLibrary.maxDeletionBatchSize, confirmedIds.length);
+    for (const ids of chunk(confirmedIds, batchSize)) {
+      // Checked per request, because the previous system dialog can stay open for any time.
+      const assets = await findDeletableAssets(run, ids);
+      if (assets.length === 0) continue;
+      const deletedAssets = await deleteBatch(run, assets);
       deletedBatches.push(deletedAssets);
-      if (deletedAssets.length < batch.length) return createResult(false);
+      if (deletedAssets.length < assets.length) return createResult(false);
     }
     return createResult(true);
   } catch {
@@ -58,33 +77,33 @@ export async function deletePendingAssets(
   }
 }
 
-/** Refreshes the index from the library, which drops the pending entries of missing or reused ids. */
+/** Also refreshes the index from the library, which drops the pending entries of missing or reused ids. */
 async function findDeletableAssets(
-  { services: { photoLibrary }, database }: DeletionContext,
+  { services: { photoLibrary }, database, updateIndex }: DeletionRun,
   ids: readonly string[],
 ): Promise<PendingAsset[]> {
-  if (ids.length === 0) return [];
+  const accessBefore = await photoLibrary.getAccess();
   const libraryAssets = await photoLibrary.getAssets(ids);
-  const access = await photoLibrary.getAccess();
-  const foundIds = new Set(libraryAssets.map(({ id }) => id));
-  const missingIds = ids.filter((id) => !foundIds.has(id));
+  const hasFullAccess = accessBefore === 'all' && (await photoLibrary.getAccess()) === 'all';
+  const foundIds = libraryAssets.map(({ id }) => id);
+  const missingIds = difference(ids, foundIds);
 
-  return database.runTransaction(async (transaction) => {
+  await updateIndex(async (transaction) => {
     await upsertAssets(transaction, libraryAssets);
-    if (access === 'all') {
+    if (hasFullAccess) {
       await removeAssets(transaction, missingIds);
     } else {
       // Without full access a missing asset may only be unselected. A full scan reveals it again.
       await hideAssets(transaction, missingIds);
-      await setSyncCheckpoint(transaction, null);
+      await clearSyncCheckpoint(transaction);
     }
-    return (await getPendingAssets(transaction)).filter(({ id }) => foundIds.has(id));
   });
+  return getUnchangedPendingAssets(database, libraryAssets);
 }
 
 /** Makes one system request. No platform reports what it deleted, so a second query decides. */
 async function deleteBatch(
-  { services: { photoLibrary }, database }: DeletionContext,
+  { services: { photoLibrary }, updateIndex }: DeletionRun,
   assets: readonly PendingAsset[],
 ): Promise<PendingAsset[]> {
   const ids = assets.map(({ id }) => id);
@@ -92,15 +111,14 @@ async function deleteBatch(
     () => true,
     () => false,
   );
-  const survivingIds = (await photoLibrary.getAssets(ids)).map(({ id }) => id);
+  const survivingIds = new Set((await photoLibrary.getAssets(ids)).map(({ id }) => id));
   const access = await photoLibrary.getAccess();
   const isAbsenceProof = access === 'all' || (access === 'limited' && isApproved);
-  if (!isAbsenceProof) return [];
+  const deletedAssets = isAbsenceProof ? assets.filter(({ id }) => !survivingIds.has(id)) : [];
+  if (deletedAssets.length === 0) return [];
 
-  const deletedIds = new Set(difference(ids, survivingIds));
-  const deletedAssets = assets.filter(({ id }) => deletedIds.has(id));
   const { assetIds, byteCount } = summarizeDeletion(deletedAssets);
-  await database.runTransaction(async (transaction) => {
+  await updateIndex(async (transaction) => {
     await removeAssets(transaction, assetIds);
     await addFreedSpace(transaction, { assetCount: assetIds.length, byteCount });
   });

@@ -66,8 +66,9 @@ export function createLibrarySync(context: WorkflowContext<'photoLibrary'>): Lib
     async stop() {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
       unsubscribers = [];
-      await Promise.all([listingTask.cancel(), detailsTask.cancel()]);
+      // Before the wait, which also covers any run that a restart requests meanwhile.
       status.setState({ isSelectionApplied: false });
+      await Promise.all([listingTask.cancel(), detailsTask.cancel()]);
     },
   };
 }

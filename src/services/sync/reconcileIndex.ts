@@ -7,7 +7,7 @@ import {
   removeAssetsExcept,
   upsertAssets,
 } from '@/database/sync/assetIndexRepository';
-import { setSyncCheckpoint } from '@/database/sync/syncCheckpointRepository';
+import { clearSyncCheckpoint } from '@/database/sync/syncCheckpointRepository';
 
 import { PAGE_SIZE, publishAssetChanges, type SyncRun } from './syncRun';
 
@@ -31,7 +31,7 @@ export async function hideInaccessibleAssets(
   accessibleIds: readonly string[],
 ): Promise<void> {
   const hiddenCount = await run.database.runTransaction(async (transaction) => {
-    await setSyncCheckpoint(transaction, null);
+    await clearSyncCheckpoint(transaction);
     return hideAssetsExcept(transaction, accessibleIds);
   });
   publishAssetChanges(run, hiddenCount);

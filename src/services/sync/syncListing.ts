@@ -25,7 +25,7 @@ export async function syncListing(run: SyncRun): Promise<void> {
 async function syncLimitedSelection(run: SyncRun): Promise<void> {
   const ids = await run.services.photoLibrary.listAssetIds();
   await hideInaccessibleAssets(run, ids);
-  run.status.setState({ isSelectionApplied: true });
+  run.status.setState({ isSelectionApplied: !run.signal.aborted });
   await syncDays(run);
   await indexAssets(run, ids);
   run.status.setState({ isIndexReady: true });

@@ -29,6 +29,7 @@ export const common = {
   loadErrorTitle: 'This didn’t load',
   loadErrorMessage: 'Your photos are safe. Try again in a moment.',
   saveError: 'That change couldn’t be saved. Try again.',
+  diskFullError: 'Your phone is out of space, so that change wasn’t saved.',
   failure: {
     diskFull: {
       title: 'Your phone is out of space',

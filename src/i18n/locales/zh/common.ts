@@ -25,6 +25,7 @@ export const common: typeof english = {
   loadErrorTitle: '加载失败',
   loadErrorMessage: '你的照片没有受到影响，请稍后重试。',
   saveError: '更改未能保存，请重试。',
+  diskFullError: '手机存储空间已满，更改未能保存。',
   failure: {
     diskFull: {
       title: '手机存储空间已满',
