@@ -17,10 +17,18 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function invalidateTopics(queryClient: QueryClient, topics: readonly ChangeTopic[]): void {
+/** Lets running loads finish first, so that steady background changes cannot starve a slow one. */
+export async function invalidateTopics(
+  queryClient: QueryClient,
+  topics: readonly ChangeTopic[],
+): Promise<void> {
   const predicate = (query: Query): boolean =>
     query.meta?.topics.some((topic) => topics.includes(topic)) ?? false;
-  // A first load that began before the change is not restarted by invalidation, and would keep its stale result.
+  const runningQueries = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' });
+  await Promise.allSettled(runningQueries.map((query) => query.promise));
+  // Invalidation alone does not restart a first load, which may have read another query's stale data.
   void queryClient.cancelQueries({ predicate });
-  void queryClient.invalidateQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate });
 }

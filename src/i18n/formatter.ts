@@ -71,6 +71,7 @@ export function createFormatter(
   }
 
   function formatTotalSize({ byteCount, unsizedCount }: SizeTotals): string {
+    if (byteCount === 0 && unsizedCount > 0) return t('common.sizeCounting');
     const size = formatBytes(byteCount);
     return unsizedCount > 0 ? t('common.sizeStillCounting', { size }) : size;
   }

@@ -9,8 +9,8 @@ describe('Discover', () => {
     const assets = [buildAsset(), buildAsset(), buildAsset({ mediaType: 'video' })];
     await renderApp(createTestServices({ assets }), '/discover');
 
-    expect(screen.getByRole('button', { name: /^Photos\s*2$/ })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Videos\s*1$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Photos, 2' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Videos, 1' })).toBeOnTheScreen();
   });
 });
 

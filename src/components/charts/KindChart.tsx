@@ -91,6 +91,7 @@ export function KindChart({ kinds, measure }: KindChartProps): ReactNode {
         {kinds.map((totals) => (
           <Touchable
             key={totals.kind}
+            label={`${t(`common.kinds.${totals.kind}`)}, ${formatValue(totals)}`}
             onPress={() => openSegment({ kind: totals.kind })}
             minHeight="$touch"
             flexDirection="row"

@@ -67,6 +67,7 @@ export function ReviewDeck({ session }: { session: ReviewSession }): ReactNode {
             key={decision}
             {...style}
             title={t(`review.decisions.${decision}`)}
+            isDisabled={!topAsset}
             onPress={() => decideTopCard(decision)}
           />
         ))}

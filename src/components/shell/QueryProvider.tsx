@@ -22,7 +22,7 @@ export function QueryProvider({ children }: PropsWithChildren): ReactNode {
   }));
 
   useEffect(
-    () => changes.subscribe((topics) => invalidateTopics(queryClient, topics)),
+    () => changes.subscribe((topics) => void invalidateTopics(queryClient, topics)),
     [changes, queryClient],
   );
 

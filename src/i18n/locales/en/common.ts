@@ -16,6 +16,7 @@ export const common = {
   photoCount: { one: '%{count} photo', other: '%{count} photos' },
   videoCount: { one: '%{count} video', other: '%{count} videos' },
   sizeUnknown: 'Size unknown',
+  sizeCounting: 'Counting size…',
   sizeStillCounting: '%{size}, still counting',
   kind: { photo: 'Photo', video: 'Video', live: 'Live Photo', screenshot: 'Screenshot' },
   kinds: { photo: 'Photos', video: 'Videos', live: 'Live Photos', screenshot: 'Screenshots' },

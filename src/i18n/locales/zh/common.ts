@@ -18,6 +18,7 @@ export const common: typeof english = {
   photoCount: { one: '%{count} 张照片', other: '%{count} 张照片' },
   videoCount: { one: '%{count} 个视频', other: '%{count} 个视频' },
   sizeUnknown: '大小未知',
+  sizeCounting: '正在统计大小…',
   sizeStillCounting: '%{size}，仍在统计',
   kind: { photo: '照片', video: '视频', live: '实况照片', screenshot: '截图' },
   kinds: { photo: '照片', video: '视频', live: '实况照片', screenshot: '截图' },
