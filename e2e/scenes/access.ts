@@ -23,7 +23,7 @@ export const scenes: Scene[] = [
   {
     name: 'syncError',
     settings: { failures: ['libraryCalls'] },
-    prepare: (page, t) => page.getByText(t('access.syncError')).waitFor(),
+    prepare: (page, t) => page.getByText(t('common.loadErrorTitle')).waitFor(),
   },
   {
     name: 'syncProgress',

@@ -1,3 +1,4 @@
+import { relaunchWithLibrarySize } from '../librarySize';
 import type { Scene } from '../Scene';
 
 const MODES = ['year', 'month', 'day', 'journal', 'expanded'] as const;
@@ -20,6 +21,24 @@ export const scenes: Scene[] = [
       const tiles = page.getByTestId(/^tile-/);
       await tiles.nth(1).click({ delay: 600 });
       await tiles.nth(3).click();
+    },
+  },
+  {
+    name: 'journalSelection',
+    async prepare(page, t) {
+      await page.getByRole('tab', { name: t('home.modes.journal') }).click();
+      await page
+        .getByTestId(/^tile-/)
+        .nth(1)
+        .click({ delay: 600 });
+    },
+  },
+  {
+    name: 'empty',
+    settings: { access: 'denied' },
+    async prepare(page, t) {
+      await relaunchWithLibrarySize(page, 0);
+      await page.getByText(t('home.emptyTitle')).waitFor();
     },
   },
   {

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 
+import { getTileIds } from '../deletionSteps';
+import { relaunchWithLibrarySize } from '../librarySize';
 import { setUpBrowser } from '../setUpBrowser';
-import { withDevServer } from '../withDevServer';
 
 const MAX_RENDERED_TILE_COUNT = 200;
 const SYNC_TIMEOUT_MS = 600_000;
@@ -30,6 +31,29 @@ async function dragScrubber(page: Page, targetY: number): Promise<void> {
   await page.mouse.up();
 }
 
+async function selectMode(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name, exact: true }).click();
+  await page.getByRole('tab', { name, exact: true, selected: true }).waitFor();
+}
+
+async function getTopTile(page: Page): Promise<Locator> {
+  const testId = await page.getByTestId('asset-grid').evaluate((grid) => {
+    const gridTop = grid.getBoundingClientRect().top;
+    return [...grid.querySelectorAll('[data-testid^="tile-"]')]
+      .find((tile) => tile.getBoundingClientRect().bottom > gridTop + 1)
+      ?.getAttribute('data-testid');
+  });
+  assert.ok(testId, 'No tile reaches into the viewport');
+  return page.getByTestId(testId);
+}
+
+async function scrollPastFirstTile(page: Page): Promise<void> {
+  const [firstId] = await getTileIds(page);
+  await page.getByTestId('asset-grid').evaluate((grid) => (grid.scrollTop = 2000));
+  await page.getByTestId(`tile-${firstId}`).waitFor({ state: 'detached' });
+  await waitForFilledViewport(page);
+}
+
 void describe('the timeline', () => {
   const launchApp = setUpBrowser();
 
@@ -48,29 +72,37 @@ void describe('the timeline', () => {
     assert.equal(await tiles.and(page.locator('[aria-checked=true]')).count(), 5);
   });
 
-  void it('scrubs through 100,000 assets without blank rows, holding a window of them', async () => {
-    await withDevServer(
-      async (origin) => {
-        const { page } = await launchApp({ origin });
-        await page
-          .getByTestId(/^tile-/)
-          .first()
-          .waitFor();
-        await page.getByRole('progressbar').waitFor({ state: 'hidden', timeout: SYNC_TIMEOUT_MS });
+  void it('keeps the top asset on top when the mode changes', async () => {
+    const { page } = await launchApp();
+    await scrollPastFirstTile(page);
+    const expectedId = await (await getTopTile(page)).getAttribute('data-testid');
 
-        for (const mode of ['Month', 'Day', 'Expanded']) {
-          await page.getByRole('tab', { name: mode, exact: true }).click();
-          const months = new Set<string | null>();
-          for (const targetY of [640, 320, 500]) {
-            await dragScrubber(page, targetY);
-            await waitForFilledViewport(page);
-            months.add(await page.getByRole('slider').getAttribute('aria-valuetext'));
-            assert.ok((await page.getByTestId(/^tile-/).count()) < MAX_RENDERED_TILE_COUNT);
-          }
-          assert.equal(months.size, 3);
-        }
-      },
-      { LIBRARY_SIZE: '100000' },
-    );
+    await selectMode(page, 'Expanded');
+
+    await waitForFilledViewport(page);
+    assert.equal(await (await getTopTile(page)).getAttribute('data-testid'), expectedId);
+  });
+
+  void it('scrubs through 100,000 assets without blank rows, holding a window of them', async () => {
+    const { page } = await launchApp({ settings: { access: 'denied' } });
+    await relaunchWithLibrarySize(page, 100_000);
+    // Sizes and locations follow the listing, and move no row.
+    await page.getByText(/^Adding sizes and places/).waitFor({ timeout: SYNC_TIMEOUT_MS });
+
+    for (const mode of ['Month', 'Day', 'Expanded']) {
+      await selectMode(page, mode);
+      const months = new Set<string>();
+      for (const targetY of [640, 320, 500]) {
+        await dragScrubber(page, targetY);
+        await waitForFilledViewport(page);
+        const month = (await page.getByRole('slider').getAttribute('aria-valuetext')) ?? '';
+        const topLabel = (await (await getTopTile(page)).getAttribute('aria-label')) ?? '';
+        months.add(month);
+        // The slider says "Sep 2025", and the tile "September 3, 2025".
+        assert.match(topLabel, new RegExp(month.replace(' ', '\\w* \\d+, ')));
+        assert.ok((await page.getByTestId(/^tile-/).count()) < MAX_RENDERED_TILE_COUNT);
+      }
+      assert.equal(months.size, 3);
+    }
   });
 });

@@ -97,23 +97,6 @@ export async function getFirstAssets(
   return getAssetRange(executor, filter, buildOutline([]), { startIndex: 0, count: limit });
 }
 
-/** Null when the asset is not in the list. */
-export async function findAssetIndex(
-  executor: SqlExecutor,
-  filter: AssetFilter,
-  outline: AssetListOutline,
-  assetId: string,
-): Promise<number | null> {
-  const [asset] = await getFirstAssets(executor, { ids: [assetId] }, 1);
-  if (!asset) return null;
-  const range = outline.days.find(({ day }) => day === asset.day) ?? {
-    startIndex: 0,
-    count: filter.order === 'largest' ? outline.count : 0,
-  };
-  const offset = (await getAssetIdRange(executor, filter, outline, range)).indexOf(assetId);
-  return offset === -1 ? null : range.startIndex + offset;
-}
-
 export function getAllAssetIds(executor: SqlExecutor, filter: AssetFilter): Promise<string[]> {
   // SQLite reads a negative LIMIT as no limit.
   return getAssetIdRange(executor, filter, buildOutline([]), { startIndex: 0, count: -1 });

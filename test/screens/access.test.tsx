@@ -91,7 +91,18 @@ describe('the banners on Home', () => {
     await pressButton('Try again');
 
     expect(await screen.findByTestId('tile-photo-0')).toBeOnTheScreen();
-    expect(screen.queryByText('Your library couldn’t be read in full.')).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
+
+  it('report a failed sync above the photos that are already indexed', async () => {
+    const services = createTestServices({ assets });
+    await renderApp(services);
+    jest.spyOn(services.photoLibrary, 'countAssets').mockRejectedValue(new Error());
+
+    await relaunchApp(services);
+
+    expect(screen.getByText('Your library couldn’t be read in full.')).toBeOnTheScreen();
+    expect(screen.getByTestId('tile-photo-0')).toBeOnTheScreen();
   });
 
   it('show the progress of a long scan', async () => {

@@ -31,6 +31,16 @@ describe('the timeline', () => {
     expect(screen.getByRole('button', { name: 'Take a photo' })).toBeOnTheScreen();
   });
 
+  it('shows an error in place of the skeleton when the first sync fails', async () => {
+    const services = createTestServices({ assets: buildAssets(3) });
+    jest.spyOn(services.photoLibrary, 'listAssets').mockRejectedValue(new Error());
+
+    await renderApp(services);
+
+    expect(screen.getByText('This didn’t load')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Loading')).toBeNull();
+  });
+
   it('renders only the rows near the viewport', async () => {
     await renderApp(createTestServices({ assets: buildAssets(200, DAY_MS) }));
 
@@ -122,6 +132,39 @@ describe('the selection', () => {
     );
 
     expect(await screen.findByText('5 selected')).toBeOnTheScreen();
+  });
+
+  it('takes a whole day from a long press on its header', async () => {
+    await renderApp(createTestServices({ assets: buildAssets(9) }));
+
+    act(() =>
+      fireGestureHandler(getByGestureTestId('drag-selection'), [
+        { state: State.ACTIVE, x: 300, y: 20 },
+        { state: State.END },
+      ]),
+    );
+
+    expect(await screen.findByText('9 selected')).toBeOnTheScreen();
+  });
+
+  it('takes the pictures of a journal card', async () => {
+    await renderApp(createTestServices({ assets: buildAssets(3) }));
+    fireEvent.press(screen.getByRole('tab', { name: 'Journal' }));
+
+    fireEvent(await screen.findByTestId('tile-photo-0'), 'longPress');
+    fireEvent.press(screen.getByTestId('tile-photo-2'));
+
+    expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+  });
+
+  it('takes a whole day from the heading of its journal card', async () => {
+    await renderApp(createTestServices({ assets: buildAssets(9) }));
+    fireEvent.press(screen.getByRole('tab', { name: 'Journal' }));
+    fireEvent(await screen.findByTestId('tile-photo-0'), 'longPress');
+
+    fireEvent.press(screen.getByRole('checkbox', { name: /^Select all from/ }));
+
+    expect(await screen.findByText('9 selected')).toBeOnTheScreen();
   });
 
   it('is restored by Undo after it was queued', async () => {

@@ -5,6 +5,7 @@ import { AssetGrid } from '@/components/assets/AssetGrid';
 import { EmptyLibraryState } from '@/components/assets/EmptyLibraryState';
 import { GridSkeleton } from '@/components/assets/grid/GridSkeleton';
 import { OnThisDayRow } from '@/components/review/OnThisDayRow';
+import { ErrorState } from '@/components/ui';
 import { setStoredValue } from '@/database/storedValueRepository';
 import type { TimelineMode } from '@/domain/grid/gridMetrics';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -19,8 +20,7 @@ interface HomeTimelineProps {
 }
 
 export function HomeTimeline({ mode, onModeChange }: HomeTimelineProps): ReactNode {
-  const { database, librarySync } = useRuntime();
-  const isIndexReady = useStore(librarySync.status, (status) => status.isIndexReady);
+  const { database } = useRuntime();
   const [savedOffset] = useStoredValue(SCROLL_OFFSET_KEY, 0);
   // Written past the hook, so that scrolling renders nothing and a lost position raises no toast.
   const saveOffset = useCallback(
@@ -38,7 +38,15 @@ export function HomeTimeline({ mode, onModeChange }: HomeTimelineProps): ReactNo
       initialOffset={savedOffset}
       onScrollSettle={saveOffset}
       header={<OnThisDayRow />}
-      empty={isIndexReady ? <EmptyLibraryState /> : <GridSkeleton mode={mode} />}
+      empty={<TimelinePlaceholder mode={mode} />}
     />
   );
+}
+
+/** An empty index means an empty library only after a sync has succeeded. */
+function TimelinePlaceholder({ mode }: { mode: TimelineMode }): ReactNode {
+  const { librarySync } = useRuntime();
+  const { error, isIndexReady } = useStore(librarySync.status);
+  if (error) return <ErrorState onRetry={() => void librarySync.requestSync()} />;
+  return isIndexReady ? <EmptyLibraryState /> : <GridSkeleton mode={mode} />;
 }

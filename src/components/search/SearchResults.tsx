@@ -3,8 +3,9 @@ import { Keyboard } from 'react-native';
 import { XStack } from 'tamagui';
 
 import { AssetGrid } from '@/components/assets/AssetGrid';
+import { GridSkeleton } from '@/components/assets/grid/GridSkeleton';
 import { SelectButton } from '@/components/assets/SelectButton';
-import { ErrorState, Text } from '@/components/ui';
+import { ErrorState, Skeleton, Text } from '@/components/ui';
 import { useRecentSearches } from '@/hooks/search/useRecentSearches';
 import { useResolvedQuery } from '@/hooks/search/useSearchQueries';
 import { useAssetOutline } from '@/hooks/useAssetList';
@@ -29,7 +30,21 @@ interface SearchResultsProps {
 export function SearchResults(props: SearchResultsProps): ReactNode {
   const { data, isError, refetch } = useResolvedQuery(props.query);
   if (isError) return <ErrorState onRetry={() => void refetch()} />;
-  return data && <ResolvedResults {...props} {...data} />;
+  return data ? <ResolvedResults {...props} {...data} /> : <ResultsSkeleton />;
+}
+
+function ResultsSkeleton(): ReactNode {
+  return (
+    <>
+      <XStack height={MIN_TOUCH_SIZE} paddingLeft="$lg" alignItems="center">
+        <Skeleton width={96} height={34} borderRadius="$full" />
+      </XStack>
+      <XStack height={MIN_TOUCH_SIZE} paddingLeft="$lg" alignItems="center">
+        <Skeleton width={120} height={18} />
+      </XStack>
+      <GridSkeleton mode="flat" />
+    </>
+  );
 }
 
 function ResolvedResults(props: SearchResultsProps & ResolvedQuery): ReactNode {

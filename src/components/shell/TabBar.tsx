@@ -15,12 +15,13 @@ const TABS = [
   { name: 'discover', icon: 'compass' },
 ] as const;
 
-/** Below this window width the active tab has room for its label only. */
-const MIN_WIDTH_FOR_ACTIVE_ICON = 350;
+/** Below this window width the active tab has room for its icon beside a short title only. */
+const MIN_REGULAR_WIDTH = 350;
+const MAX_SHORT_TITLE_LENGTH = 6;
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useLocale();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ACTIVE_ICON;
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const isSelecting = useSelectionStore((selection) => selection.isActive);
   if (isSelecting) return null;
 
@@ -31,6 +32,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
         if (!route) return null;
         const isActive = route === state.routes[state.index];
         const title = t(`common.tabs.${name}`);
+        const hasRoomForIcon = !isNarrow || title.length <= MAX_SHORT_TITLE_LENGTH;
         return (
           <Touchable
             key={name}
@@ -46,7 +48,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
             flexDirection="row"
             alignItems="center"
             justifyContent="center"
-            gap={6}
+            gap={isNarrow ? 4 : 6}
             height={MIN_TOUCH_SIZE}
             minWidth={MIN_TOUCH_SIZE}
             paddingHorizontal={isActive ? (isNarrow ? '$sm' : 14) : 0}
@@ -54,7 +56,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
             backgroundColor={isActive ? '$accent' : 'transparent'}
           >
             {!isActive && <Icon name={`${icon}-outline`} color="$textSecondary" />}
-            {isActive && !isNarrow && <Icon name={icon} color="$onAccent" />}
+            {isActive && hasRoomForIcon && (
+              <Icon name={icon} size={isNarrow ? 18 : undefined} color="$onAccent" />
+            )}
             {isActive && (
               <Text
                 variant="label"

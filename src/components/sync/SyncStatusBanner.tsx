@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui';
+import { useAssetOutline } from '@/hooks/useAssetList';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { PAGE_SIZE } from '@/services/sync/syncRun';
@@ -10,7 +11,10 @@ export function SyncStatusBanner(): ReactNode {
   const { t } = useLocale();
   const { librarySync } = useRuntime();
   const { phase, indexedCount, totalCount, error } = useStore(librarySync.status);
+  const hasAssets = Boolean(useAssetOutline({}).data?.count);
 
+  // Without assets, the timeline shows the error in their place.
+  if (error && !hasAssets) return null;
   if (error) {
     return (
       <Banner

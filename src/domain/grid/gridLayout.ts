@@ -141,6 +141,21 @@ export function getAssetIndexAt(layout: GridLayout, offset: number, xFraction = 
   return section.startIndex + Math.min(indexInSection, section.count - 1);
 }
 
+/** The header or the asset exactly under a point; null in an empty cell and outside the list. */
+export function findTargetAt(
+  layout: GridLayout,
+  offset: number,
+  xFraction: number,
+): { section: GridSection } | { assetIndex: number } | null {
+  const row = getVisibleRows(layout, offset, offset).find(
+    ({ top, height }) => offset >= top && offset < top + height,
+  );
+  if (!row) return null;
+  if (row.count === 0) return { section: row.section };
+  const column = Math.floor(xFraction * layout.metrics.columnCount);
+  return column < row.count ? { assetIndex: row.startIndex + column } : null;
+}
+
 /** The offset that puts an asset's row on top, beneath its header when it is the first row. */
 export function getAssetOffset({ sections, metrics }: GridLayout, assetIndex: number): number {
   const section =

@@ -24,6 +24,7 @@ const DAY_OF_MONTH = '(?<day>\\d\\d?)(?:st|nd|rd|th)?';
 const DATE_PATTERNS = [
   `${YEAR}(?: ?年)?`,
   `${YEAR} (?<month>\\d\\d?)(?: ${DAY_OF_MONTH})?`,
+  `${YEAR}(?<month>\\d\\d)(?<day>\\d\\d)`,
   `${YEAR} ${MONTH_NAME}`,
   `${MONTH_NAME} ${YEAR}`,
   `${MONTH_NAME} ${DAY_OF_MONTH}(?: ${YEAR})?`,
@@ -34,10 +35,12 @@ const DATE_PATTERNS = [
 const RELATIVE_DATES: readonly [RegExp, (today: Date) => string][] = [
   [/^(today|今天)$/, (today) => getDay(today)],
   [/^(yesterday|昨天)$/, (today) => getDay(subDays(today, 1))],
+  [/^前天$/, (today) => getDay(subDays(today, 2))],
   [/^(this month|本月|这个月)$/, (today) => `${getMonth(getDay(today))}-*`],
   [/^(last month|上月|上个月)$/, (today) => `${getMonth(getDay(subMonths(today, 1)))}-*`],
   [/^(this year|今年)$/, (today) => `${getYear(getDay(today))}-*-*`],
   [/^(last year|去年)$/, (today) => `${getYear(getDay(subYears(today, 1)))}-*-*`],
+  [/^前年$/, (today) => `${getYear(getDay(subYears(today, 2)))}-*-*`],
 ];
 
 /** The glob over `YYYY-MM-DD` that `phraseKey` stands for, such as `2025-05-*`, or null. */
@@ -45,12 +48,21 @@ export function parseDatePhrase(phraseKey: string, today: Day): string | null {
   for (const [pattern, getGlob] of RELATIVE_DATES) {
     if (pattern.test(phraseKey)) return getGlob(parseISO(today));
   }
+  const lastMonthName = /^last ([a-z]+)$/.exec(phraseKey)?.[1];
+  if (lastMonthName) return getPastMonthGlob(parseMonthNumber(lastMonthName), parseISO(today));
   const parts = DATE_PATTERNS.map((pattern) => pattern.exec(phraseKey)?.groups).find(Boolean);
   if (!parts) return null;
   const month = parts.month ? parseMonthNumber(parts.month) : undefined;
   const day = parts.day ? Number(parts.day) : undefined;
   if (!isExists(Number(parts.year ?? LEAP_YEAR), (month ?? 1) - 1, day ?? 1)) return null;
   return `${parts.year ?? '*'}-${formatDatePart(month)}-${formatDatePart(day)}`;
+}
+
+/** The latest month numbered `month` that ended before `today`; null when `month` is 0. */
+function getPastMonthGlob(month: number, today: Date): string | null {
+  if (month === 0) return null;
+  const year = today.getFullYear() - (month <= today.getMonth() ? 0 : 1);
+  return `${year}-${formatDatePart(month)}-*`;
 }
 
 /** 1–12, or 0 when `text` is no month. */

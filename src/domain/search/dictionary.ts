@@ -10,19 +10,21 @@ import { getWordForms } from './wordForms';
 
 const KIND_NAMES: Record<SearchKind, string[]> = {
   photo: ['photo', 'picture', '照片', '图片', '相片'],
-  video: ['video', '视频', '影片', '录像'],
+  video: ['video', 'movie', '视频', '影片', '录像'],
   live: ['live photo', 'livephoto', '实况', '实况照片', '动态照片', '原况照片'],
   screenshot: ['screenshot', 'screen shot', '截图', '截屏', '屏幕截图', '屏幕快照', '萤幕截图'],
-  favorite: ['favorite', 'favourite', '收藏', '个人收藏', '最爱', '喜欢'],
+  favorite: ['favorite', 'favourite', 'fav', 'fave', 'starred', '收藏', '个人收藏', '最爱', '喜欢'],
 };
 
 /** Ignored beside other terms, so that 海边的狗 and "photos of my dog" work. */
-const FILLER_WORDS = new Set(
-  `a an and at from in my of on our the with taken photo photos picture pictures pic pics image images
+const FILLER_WORDS = new Set([
+  'show me',
+  ...`a an and at from in my of on our the with taken photo photos picture pictures pic pics image images
+  all any by during find for i me near search some to took we 去 请 吗 呢 吧 有没有
   的 了 和 与 及 跟 在 里 有 是 我 找 搜 看 拍 们 我们 我的 我家 上的 中的 里的 下的 里面 上面 带有 还有 以及
   一只 一条 一个 一张 一朵 一些 这个 那个 那些 那张 所有 全部 关于 有关 包含 拍的 拍摄 搜索 查找 帮我 给我
   旁边 附近 找一下 看看 显示 一起 正在 时候 照片 图片 相片`.split(/\s+/),
-);
+]);
 
 export const KIND_ENTITIES = Object.keys(KIND_NAMES).map((id): Entity => ({
   type: 'kind',

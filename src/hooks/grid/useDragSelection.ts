@@ -1,9 +1,10 @@
+import * as Haptics from 'expo-haptics';
 import { useEffect, useMemo, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 
 import type { IndexRange } from '@/database/assetListRepository';
 import type { Point, Size } from '@/domain/geometry';
-import { getAssetIndexAt, type GridLayout } from '@/domain/grid/gridLayout';
+import { findTargetAt, getAssetIndexAt, type GridLayout } from '@/domain/grid/gridLayout';
 import { setDragRange, useSelectionStore } from '@/store/selectionStore';
 
 import type { ScrollWindow } from './useScrollWindow';
@@ -66,9 +67,17 @@ function createDragController(initialOptions: DragSelectionOptions): DragControl
       options = nextOptions;
     },
     start(point) {
-      if (options.offsetStore.getState() + point.y < options.headerHeight) return;
+      const { layout, offsetStore, headerHeight, viewport } = options;
+      const offset = offsetStore.getState() + point.y - headerHeight;
+      const target = findTargetAt(layout, offset, point.x / viewport.width);
+      if (!target) return;
+      if ('section' in target) {
+        void Haptics.selectionAsync();
+        options.selectRange(target.section);
+        return;
+      }
       drag = {
-        anchorIndex: getIndexAt(point),
+        anchorIndex: target.assetIndex,
         point,
         timer: setInterval(scrollNearEdges, AUTO_SCROLL_INTERVAL_MS),
       };
@@ -87,7 +96,10 @@ function createDragController(initialOptions: DragSelectionOptions): DragControl
   };
 }
 
-/** After a long press, selects every asset between the pressed one and the finger. */
+/**
+ * After a long press on an asset, selects every asset between it and the finger. A long press on a
+ * header selects its section.
+ */
 export function useDragSelection(options: DragSelectionOptions): PanGesture {
   const [controller] = useState(() => createDragController(options));
   useEffect(() => controller.setOptions(options));

@@ -19,17 +19,22 @@ interface GridItem {
 
 /** The asset at `index` of the enclosing grid, and the handlers that open or select it. */
 export function useGridItem(index: number): GridItem {
+  const asset = useAssetAt(useGridContext().filter, index);
+  const isInDragRange = useSelectionStore(
+    ({ dragRange }) =>
+      dragRange !== null && index >= dragRange.firstIndex && index <= dragRange.lastIndex,
+  );
+  return useAssetItem(asset, isInDragRange);
+}
+
+/** The handlers that open or select an asset of the enclosing grid. */
+export function useAssetItem(asset: AssetRef | undefined, isInDragRange = false): GridItem {
   const { t } = useLocale();
-  const { filter, openAsset } = useGridContext();
-  const asset = useAssetAt(filter, index);
+  const { openAsset } = useGridContext();
   const label = useAssetLabel(asset);
-  const isSelected = useSelectionStore(({ isActive, assetIds, dragRange }) => {
-    if (!isActive || !asset) return undefined;
-    return (
-      assetIds.has(asset.id) ||
-      (dragRange !== null && index >= dragRange.firstIndex && index <= dragRange.lastIndex)
-    );
-  });
+  const isSelected = useSelectionStore(({ isActive, assetIds }) =>
+    isActive && asset ? isInDragRange || assetIds.has(asset.id) : undefined,
+  );
   if (!asset)
     return { asset, isSelected, pressableProps: { accessible: false, testID: 'loading-tile' } };
 

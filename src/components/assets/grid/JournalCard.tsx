@@ -18,6 +18,7 @@ import {
 import { useAssetRecognition } from '@/hooks/analysis/useAssetRecognition';
 import { useGridContext } from '@/hooks/grid/useGridContext';
 import { usePeriodAssets } from '@/hooks/grid/usePeriodAssets';
+import { useSectionSelection } from '@/hooks/grid/useSectionSelection';
 import { useDayCity } from '@/hooks/places/usePlaceName';
 import { useLabelNames } from '@/hooks/search/useLabelNames';
 import { useAssetNavigation } from '@/hooks/useAssetNavigation';
@@ -25,6 +26,8 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { RADIUS } from '@/theme/metrics';
 
 import { AssetThumbnail } from '../AssetThumbnail';
+import { JournalPicture } from './JournalPicture';
+import { SelectionMark } from './SelectionMark';
 
 const CAPTION_LABEL_COUNT = 3;
 
@@ -36,17 +39,25 @@ export function JournalCard({
   width: number;
 }): ReactNode {
   const { t, formatDate, formatCount } = useLocale();
-  const { filter, openAsset } = useGridContext();
+  const { filter } = useGridContext();
+  const { isSelecting, isSelected, toggleSection } = useSectionSelection(section);
   const { openAssetList } = useAssetNavigation();
   const { period: day, count } = section;
   const city = useDayCity(filter, day);
   const [lead, ...stripAssets] = pickCoverAssets(usePeriodAssets(day), 1 + JOURNAL_STRIP_LENGTH);
   const { leadHeight, stripSize } = getJournalSizes(width);
-  const stripLength = Math.min(count - 1, JOURNAL_STRIP_LENGTH);
+  const stripStyle = { width: stripSize, height: Math.round(stripSize), borderRadius: RADIUS.sm };
   const hasOverflow = count > 1 + JOURNAL_STRIP_LENGTH;
+  const stripPictureCount = hasOverflow ? JOURNAL_STRIP_LENGTH - 1 : count - 1;
   const title = formatDate(day, 'longDate');
   const details = [formatDate(day, 'weekday'), city, t('common.itemCount', { count })];
-  const openDay = (): void => openAssetList(narrowToPeriod(filter, day), title);
+  const selectDayLabel = t('grid.selectSection', { title });
+
+  // Opening the day would end the selection.
+  function pressDay(): void {
+    if (isSelecting) toggleSection();
+    else openAssetList(narrowToPeriod(filter, day), title);
+  }
 
   return (
     <Card
@@ -56,7 +67,15 @@ export function JournalCard({
       padding={JOURNAL_PADDING}
       paddingTop={0}
     >
-      <Touchable onPress={openDay} flex={1} flexDirection="row" alignItems="center" gap={10}>
+      <Touchable
+        {...(isSelecting && { role: 'checkbox', label: selectDayLabel, isChecked: isSelected })}
+        onPress={pressDay}
+        onLongPress={toggleSection}
+        flex={1}
+        flexDirection="row"
+        alignItems="center"
+        gap={10}
+      >
         <View width={3} height={36} marginLeft={2} borderRadius="$full" backgroundColor="$accent" />
         <YStack flex={1}>
           <Text weight={700} numberOfLines={1}>
@@ -66,42 +85,34 @@ export function JournalCard({
             {details.filter(Boolean).join(' · ')}
           </Text>
         </YStack>
+        {isSelecting && <SelectionMark isSelected={isSelected} />}
       </Touchable>
-      <AssetThumbnail
+      <JournalPicture
         asset={lead}
         size="full"
-        onPress={({ id }) => openAsset(id)}
         style={{ height: leadHeight, borderRadius: RADIUS.md }}
       >
         {lead && <LeadCaption asset={lead} />}
-      </AssetThumbnail>
-      {stripLength > 0 && (
+      </JournalPicture>
+      {count > 1 && (
         <XStack gap={JOURNAL_STRIP_GAP} marginTop={JOURNAL_STRIP_GAP}>
-          {range(stripLength).map((index) => {
-            const isOverflowTile = hasOverflow && index === stripLength - 1;
-            return (
-              <AssetThumbnail
-                key={index}
-                asset={stripAssets[index]}
-                label={isOverflowTile ? t('grid.showAll', { count }) : undefined}
-                onPress={({ id }) => (isOverflowTile ? openDay() : openAsset(id))}
-                style={{ width: stripSize, height: Math.round(stripSize), borderRadius: RADIUS.sm }}
-              >
-                {isOverflowTile && (
-                  <View
-                    flex={1}
-                    alignItems="center"
-                    justifyContent="center"
-                    backgroundColor="$overlay"
-                  >
-                    <Text weight={700} color="$white" numberOfLines={1} adjustsFontSizeToFit>
-                      +{formatCount(count - JOURNAL_STRIP_LENGTH)}
-                    </Text>
-                  </View>
-                )}
-              </AssetThumbnail>
-            );
-          })}
+          {range(stripPictureCount).map((index) => (
+            <JournalPicture key={index} asset={stripAssets[index]} style={stripStyle} />
+          ))}
+          {hasOverflow && (
+            <AssetThumbnail
+              asset={stripAssets[stripPictureCount]}
+              label={isSelecting ? selectDayLabel : t('grid.showAll', { count })}
+              onPress={pressDay}
+              style={stripStyle}
+            >
+              <View flex={1} alignItems="center" justifyContent="center" backgroundColor="$overlay">
+                <Text weight={700} color="$white" numberOfLines={1} adjustsFontSizeToFit>
+                  +{formatCount(count - JOURNAL_STRIP_LENGTH)}
+                </Text>
+              </View>
+            </AssetThumbnail>
+          )}
         </XStack>
       )}
     </Card>

@@ -4,14 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
 import { narrowToPeriod } from '@/domain/assetFilter';
 import type { GridSection } from '@/domain/grid/gridLayout';
-import { getFilterTopics } from '@/hooks/getFilterTopics';
 import { useGridContext } from '@/hooks/grid/useGridContext';
+import { useSectionSelection } from '@/hooks/grid/useSectionSelection';
 import { useDayCity } from '@/hooks/places/usePlaceName';
-import { useAction } from '@/hooks/useAction';
 import { useAssetTotals } from '@/hooks/useAssetTotals';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { setAssetsSelected, useSelectionStore } from '@/store/selectionStore';
 import { SCREEN_GUTTER, SPACE } from '@/theme/metrics';
 
 import { SelectionMark } from './SelectionMark';
@@ -60,18 +57,7 @@ interface SectionHeaderProps {
 
 function SectionHeader({ section, title, detail }: SectionHeaderProps): ReactNode {
   const { t } = useLocale();
-  const { filter, loadAssetIds } = useGridContext();
-  const runAction = useAction();
-  const isSelecting = useSelectionStore((selection) => selection.isActive);
-  const { data: sectionIds } = useDatabaseQuery({
-    queryKey: ['sectionAssetIds', filter, section],
-    topics: getFilterTopics(filter),
-    load: () => loadAssetIds(section),
-    isEnabled: isSelecting,
-  });
-  const isSelected = useSelectionStore(
-    ({ assetIds }) => sectionIds?.every((id) => assetIds.has(id)) ?? false,
-  );
+  const { isSelecting, isSelected, toggleSection } = useSectionSelection(section);
 
   return (
     <View style={styles.header}>
@@ -87,9 +73,7 @@ function SectionHeader({ section, title, detail }: SectionHeaderProps): ReactNod
         role="checkbox"
         label={t('grid.selectSection', { title })}
         isChecked={isSelected}
-        onPress={() =>
-          runAction(async () => setAssetsSelected(await loadAssetIds(section), !isSelected))
-        }
+        onPress={toggleSection}
         width="$touch"
         height="$touch"
         alignItems="center"

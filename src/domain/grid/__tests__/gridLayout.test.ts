@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { buildOutline } from '../../assetListOutline';
 import {
   buildGridLayout,
+  findTargetAt,
   getAssetIndexAt,
   getAssetOffset,
   getVisibleRows,
@@ -81,6 +82,26 @@ describe('getAssetIndexAt', () => {
 
   it('picks the last asset of a day for the empty part of its last row', () => {
     expect(getAssetIndexAt(layout, 250, 0.9)).toBe(6);
+  });
+});
+
+describe('findTargetAt', () => {
+  const layout = buildGridLayout(OUTLINE, DAY_METRICS);
+
+  it('finds the tile under a point', () => {
+    expect(findTargetAt(layout, 150, 0.5)).toEqual({ assetIndex: 4 });
+  });
+
+  it('finds the section of a header', () => {
+    expect(findTargetAt(layout, 350, 0.5)).toMatchObject({ section: { period: '2026-05-01' } });
+  });
+
+  it('finds nothing in the empty part of a row', () => {
+    expect(findTargetAt(layout, 250, 0.9)).toBeNull();
+  });
+
+  it.each([-10, 630])('finds nothing at offset %i, outside the list', (offset) => {
+    expect(findTargetAt(layout, offset, 0.1)).toBeNull();
   });
 });
 

@@ -13,11 +13,19 @@ it.each([
   ['yesterday', '2025-12-31'],
   ['上个月', '2025-12-*'],
   ['去年', '2025-*-*'],
+  ['前天', '2025-12-30'],
+  ['前年', '2024-*-*'],
+  ['20250501', '2025-05-01'],
+  ['last january', '2025-01-*'],
 ])('reads %s as %s', (phrase, expectedGlob) => {
   expect(parseDatePhrase(phrase, TODAY)).toBe(expectedGlob);
 });
 
-it.each(['1234', '13月', 'beach 2025', 'may 32', '2025 02 29', 'market 2025'])(
+it('reads last May as this year once May has ended', () => {
+  expect(parseDatePhrase('last may', '2026-06-01')).toBe('2026-05-*');
+});
+
+it.each(['last supper', '1234', '13月', 'beach 2025', 'may 32', '2025 02 29', 'market 2025'])(
   'reads %s as no date',
   (phrase) => {
     expect(parseDatePhrase(phrase, TODAY)).toBeNull();

@@ -24,7 +24,7 @@ describe('subjects', () => {
   });
   const CAT_IDS = ['cat', 'kitten', 'visionCat'];
 
-  it.each(['cat', '猫', '猫咪', '小猫', '貓咪', '🐱', 'adult_cat'])(
+  it.each(['cat', '猫', '猫咪', '小猫', '小猫咪', '貓咪', '🐱', 'adult_cat'])(
     'finds cats and kittens, and no cathedral, for %s',
     async (query) => expect(await library.search(query)).toEqual(CAT_IDS),
   );
@@ -55,6 +55,9 @@ describe('subjects', () => {
     'photos of my dog at the beach',
     '帮我找一下在海边拍的小狗照片',
     'beach的狗',
+    'show me all dogs near the beach',
+    'find photos I took of the dog by the beach',
+    '有没有狗去海边的照片呢',
   ])('requires every term and ignores filler words in %s', async (query) =>
     expect(await library.search(query)).toEqual(['beachDog']),
   );
