@@ -8,7 +8,6 @@ const TRANSPILED_PACKAGES = [
   'tamagui',
   '@tamagui',
   '@likashefqet',
-  '@legendapp',
   'supercluster',
   'kdbush',
   'geojson-vt',
