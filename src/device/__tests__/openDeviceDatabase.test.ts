@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { openDeviceDatabase } from '../openDeviceDatabase';
 
-const mockConnection = {};
+const mockConnection = { execAsync: jest.fn() };
 const mockExcludeDirectory = jest.fn();
 
 jest.mock('expo-sqlite', () => ({
@@ -21,6 +21,11 @@ beforeEach(() => jest.clearAllMocks());
 
 it("returns expo-sqlite's connection", async () => {
   expect(await openDeviceDatabase()).toBe(mockConnection);
+});
+
+it('locks the database exclusively', async () => {
+  await openDeviceDatabase();
+  expect(mockConnection.execAsync).toHaveBeenCalledWith('PRAGMA locking_mode = EXCLUSIVE');
 });
 
 it('excludes the database directory from backups on iOS only', async () => {

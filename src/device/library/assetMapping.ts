@@ -13,7 +13,7 @@ export function toLibraryAsset(record: AssetRecord): LibraryAsset {
     filename: record.filename,
     mediaType: getMediaType(record),
     capturedAt: record.capturedAt,
-    modifiedAt: record.modifiedAt,
+    modifiedAt: getModificationTime(record),
     addedAt: record.addedAt ?? null,
     width: isQuarterTurned ? record.height : record.width,
     height: isQuarterTurned ? record.width : record.height,
@@ -41,6 +41,18 @@ export function isScreenshotDirectory(relativePath: string): boolean {
 function getMediaType({ isVideo, isLivePhoto }: AssetRecord): MediaType {
   if (isVideo) return 'video';
   return isLivePhoto ? 'live' : 'photo';
+}
+
+/**
+ * A new `modifiedAt` discards the analysis and the cached picture, and PhotoKit also moves it for a
+ * favourite. So an unedited asset reports none, unless it needs it in place of a capture time.
+ */
+function getModificationTime({
+  hasAdjustments,
+  capturedAt,
+  modifiedAt,
+}: AssetRecord): number | null {
+  return hasAdjustments === false && capturedAt !== null ? null : modifiedAt;
 }
 
 /** Android has no screenshot flag. Some vendors keep screen recordings in the same directory. */

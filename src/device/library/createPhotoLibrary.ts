@@ -89,8 +89,9 @@ export function createPhotoLibrary(): PhotoLibrary {
       await addBatches(new Album(albumId), await listRequestBatches(assetIds));
     },
 
-    // expo-image resolves both `ph://` and `content://` at the size of the view.
-    getImageUri: (id) => id,
+    // expo-image loads an id at the size of the view and caches it by URI: Android ignores its
+    // `cacheKey` for `content://`. PhotoKit's loader and MediaStore both ignore the query.
+    getImageUri: (id, _size, version?: number) => (version ? `${id}?version=${version}` : id),
     getVideoUri: platform.getVideoUri,
   };
 }

@@ -24,6 +24,18 @@ describe('toLibraryAsset', () => {
     expect(toLibraryAsset(buildAssetRecord({ capturedAt: null })).capturedAt).toBeNull();
   });
 
+  it('reports no modification time for an unedited iOS asset, so that a favourite is no edit', () => {
+    expect(toLibraryAsset(buildAssetRecord({ hasAdjustments: false })).modifiedAt).toBeNull();
+  });
+
+  it.each([
+    ['an edited iOS asset', { hasAdjustments: true }],
+    ['an undated iOS asset', { hasAdjustments: false, capturedAt: null }],
+    ['an Android asset', { hasAdjustments: undefined }],
+  ])('reports the modification time of %s', (_description, fields) => {
+    expect(toLibraryAsset(buildAssetRecord(fields)).modifiedAt).toBe(2000);
+  });
+
   it("trusts the platform's screenshot flag over the filename", () => {
     const record = buildAssetRecord({ isScreenshot: false, filename: 'Screenshot_1.png' });
     expect(toLibraryAsset(record).isScreenshot).toBe(false);
