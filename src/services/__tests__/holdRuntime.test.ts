@@ -1,0 +1,39 @@
+import { delay } from 'es-toolkit';
+
+import { sql } from '@/database/sql';
+import type { Services } from '@/platform/Services';
+import { createTestServices } from '@test/createTestServices';
+
+import { holdRuntime } from '../holdRuntime';
+import type { Runtime } from '../runtime';
+
+function waitForRuntime(services: Services): Promise<{ runtime: Runtime; release(): void }> {
+  return new Promise((resolve, reject) => {
+    const release = holdRuntime(services, (result) =>
+      'error' in result ? reject(result.error) : resolve({ runtime: result.runtime, release }),
+    );
+  });
+}
+
+describe('holdRuntime', () => {
+  it('reopens a shared connection only after the previous transaction has ended', async () => {
+    const services = createTestServices();
+    const { runtime, release } = await waitForRuntime(services);
+    void runtime.database.runTransaction(() => delay(20));
+
+    release();
+    const reopened = await waitForRuntime(services);
+
+    expect(await reopened.runtime.database.getFirst(sql`SELECT 1 AS one`)).toEqual({ one: 1 });
+  });
+
+  it('reports no runtime that was released while it opened', async () => {
+    const services = createTestServices();
+    const onResult = jest.fn();
+
+    holdRuntime(services, onResult)();
+    await waitForRuntime(services);
+
+    expect(onResult).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,43 @@
+import type { SqlConnection } from '@/platform/SqlConnection';
+import type { Services } from '@/platform/Services';
+
+const WRITE_STATEMENT = /\b(INSERT|UPDATE|DELETE|REPLACE|CREATE|COMMIT)\b/;
+
+/**
+ * Runs `task` and kills it just before its write number `writeIndex`, counted from 0. As in a dead
+ * process, no `catch` or `finally` runs, and an open transaction is rolled back. Resolves with
+ * false if `task` finished first.
+ */
+export async function runWithKill(
+  services: Services,
+  writeIndex: number,
+  task: (services: Services) => Promise<unknown>,
+): Promise<boolean> {
+  const connection = await services.openDatabase();
+  let writeCount = 0;
+  let isInTransaction = false;
+
+  const wasKilled = await new Promise<boolean>((resolve, reject) => {
+    function runStatement<Result>(source: string, run: () => Promise<Result>): Promise<Result> {
+      if (WRITE_STATEMENT.test(source)) writeCount++;
+      if (writeCount > writeIndex) {
+        resolve(true);
+        return new Promise(() => undefined);
+      }
+      if (/^(BEGIN|COMMIT|ROLLBACK)/.test(source)) isInTransaction = source.startsWith('BEGIN');
+      return run();
+    }
+    const killableConnection: SqlConnection = {
+      ...connection,
+      execAsync: (source) => runStatement(source, () => connection.execAsync(source)),
+      runAsync: (source, params) => runStatement(source, () => connection.runAsync(source, params)),
+      getAllAsync: (source, params) =>
+        runStatement(source, () => connection.getAllAsync(source, params)),
+    };
+    const killableServices = { ...services, openDatabase: async () => killableConnection };
+    task(killableServices).then(() => resolve(false), reject);
+  });
+
+  if (isInTransaction) await connection.execAsync('ROLLBACK');
+  return wasKilled;
+}
