@@ -29,7 +29,7 @@ async function startSlowRun(page: Page, t: Translate): Promise<void> {
   }, ANALYSIS_DELAY_MS);
   await page.getByRole('tab', { name: t('culling.granularity.month') }).click();
   await startRun(page);
-  await page.locator('[role=progressbar]:not([aria-valuenow="0"])').waitFor();
+  await page.locator('[aria-valuenow]:not([aria-valuenow="0"])').waitFor();
 }
 
 export const scenes: Scene[] = [

@@ -53,7 +53,7 @@ describe('choosing a period', () => {
 
     await pressButton('Earlier photos');
 
-    expect(screen.getByText('March 2025 · 1 photo')).toBeOnTheScreen();
+    expect(screen.getByText('Mar 2025 · 1 photo')).toBeOnTheScreen();
   });
 
   it('opens the week of a day chosen in the calendar', async () => {

@@ -25,9 +25,10 @@ export function PeriodBar({
 }: PeriodBarProps): ReactNode {
   const { t } = useLocale();
   const periodTitle = usePeriodTitle(period);
-  const title = summary
-    ? `${periodTitle} · ${t('common.photoCount', { count: summary.photoCount })}`
-    : periodTitle;
+  // With a no-break space, a long title wraps before the count rather than inside it.
+  const countText =
+    summary && t('common.photoCount', { count: summary.photoCount }).replace(' ', '\u00A0');
+  const title = countText ? `${periodTitle} · ${countText}` : periodTitle;
   const { previousDay, nextDay } = summary ?? {};
   return (
     <XStack paddingTop="$xs" paddingHorizontal="$sm" alignItems="center">

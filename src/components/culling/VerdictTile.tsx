@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { View } from 'tamagui';
 
 import { AssetThumbnail } from '@/components/assets/AssetThumbnail';
 import { VerdictBadge } from '@/components/groups/VerdictBadge';
@@ -24,7 +25,12 @@ export function VerdictTile({ member, onOpenAsset, onOpenVerdict }: VerdictTileP
   return (
     <>
       <AssetThumbnail asset={member.asset} onPress={onOpenAsset} style={styles.picture}>
-        {!member.asset.isPending && <VerdictBadge verdict={member.verdict} />}
+        {!member.asset.isPending && (
+          // Wider than the tile, so that the longest badge fits on a 320 pt screen.
+          <View position="absolute" top={-2} left={-2} right={-4}>
+            <VerdictBadge verdict={member.verdict} />
+          </View>
+        )}
       </AssetThumbnail>
       <VerdictCaption member={member} isCompact onPress={onOpenVerdict} />
     </>

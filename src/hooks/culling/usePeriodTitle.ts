@@ -4,12 +4,12 @@ import type { Period } from '@/domain/culling/period';
 import { getDay, getYear } from '@/domain/day';
 import { useLocale } from '@/i18n/LocaleProvider';
 
-/** "Sat, Jan 9", "Jan 3 – Jan 9" or "January 2027". A day or week of another year names it. */
+/** "Sat, Jan 9", "Jan 3 – Jan 9" or "Jan 2027". A day or week of another year names it. */
 export function usePeriodTitle({ granularity, fromDay, toDay }: Period): string {
   const { t, formatDate, formatRelativeDay } = useLocale();
   const [currentYear] = useState(() => getYear(getDay(Date.now())));
   if (granularity === 'day') return formatRelativeDay(fromDay);
-  if (granularity === 'month') return formatDate(fromDay, 'longMonth');
+  if (granularity === 'month') return formatDate(fromDay, 'shortMonth');
 
   const [fromYear, toYear] = [getYear(fromDay), getYear(toDay)];
   const style = fromYear === toYear ? 'monthDay' : 'shortDate';
