@@ -113,6 +113,7 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+    './plugins/withoutBarcodeDownload',
     './plugins/withoutDataExtraction',
     './plugins/withoutMlKitMetrics',
   ],

@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import { existsSync, readdirSync } from 'node:fs';
 import { test } from 'node:test';
 
-import { dependencies } from '../../package.json';
+import { dependencies, expo } from '../../package.json';
 import { getGeneratedPath, readGeneratedFile } from './generatedFiles';
 
 const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
@@ -80,6 +80,19 @@ void test("removes ML Kit's metrics transport", async () => {
 void test('leaves the barcode scanner out of the Android build', () => {
   const properties = readGeneratedFile('android/gradle.properties');
   assert.match(properties, /^expo\.camera\.barcode-scanner-enabled=false$/m);
+});
+
+void test('builds expo-camera from source, since its prebuilt artifact has the scanner', () => {
+  assert.deepEqual(expo.autolinking.android.buildFromSource, ['expo-camera']);
+});
+
+void test("removes the request to download Google Play's code scanner", async () => {
+  const { 'meta-data': items = [] } = await readApplication();
+  const request = items.find(({ $ }) => $['android:name'].endsWith('mlkit.vision.DEPENDENCIES'));
+  assert.deepEqual(request?.$, {
+    'android:name': 'com.google.mlkit.vision.DEPENDENCIES',
+    'tools:node': 'remove',
+  });
 });
 
 void test('requires API 30, the first with a system confirmation for deletion', () => {

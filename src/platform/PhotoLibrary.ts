@@ -88,8 +88,8 @@ export interface PhotoLibrary {
   createAlbum(title: string, assetIds: readonly string[]): Promise<string>;
   addToAlbum(albumId: string, assetIds: readonly string[]): Promise<void>;
 
-  /** A source for expo-image; for a video, its poster frame. */
-  getImageUri(id: string, size: ImageSize): string;
+  /** A source for expo-image; for a video, its poster frame. A new `version` bypasses its cache. */
+  getImageUri(id: string, size: ImageSize, version?: number): string;
   /** A source for expo-video's `replaceAsync`. */
   getVideoUri(id: string): Promise<string>;
 }

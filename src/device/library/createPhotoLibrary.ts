@@ -91,7 +91,7 @@ export function createPhotoLibrary(): PhotoLibrary {
 
     // expo-image loads an id at the size of the view and caches it by URI: Android ignores its
     // `cacheKey` for `content://`. PhotoKit's loader and MediaStore both ignore the query.
-    getImageUri: (id, _size, version?: number) => (version ? `${id}?version=${version}` : id),
+    getImageUri: (id, _size, version) => (version ? `${id}?version=${version}` : id),
     getVideoUri: platform.getVideoUri,
   };
 }

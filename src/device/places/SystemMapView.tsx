@@ -14,36 +14,38 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 /** Apple Maps on iOS and Google Maps on Android. */
 export function SystemMapView(props: MapViewProps): ReactNode {
+  // Google Maps reads userInterfaceStyle only when the view is created.
+  return <NativeMap key={props.colorScheme} {...props} />;
+}
+
+function NativeMap(props: MapViewProps): ReactNode {
   const { frame, colorScheme, targetCamera, onCameraChange, pins, isMovable } = props;
   const mapRef = useRef<MapView>(null);
-  const isReadyRef = useRef(false);
+  const [isReady, setIsReady] = useState(false);
+  const hasMovedRef = useRef(false);
   const isMotionReduced = useReducedMotion();
+  // Keeps the provider's logo and legal link clear of the sheet.
+  const padding = { top: frame.topInset, bottom: frame.bottomInset, left: 0, right: 0 };
 
-  function moveCamera(camera: MapCamera, duration: number): void {
-    if (!isReadyRef.current) return;
+  const moveCamera = useEffectEvent((camera: MapCamera) => {
+    // The first move only corrects initialRegion, which was applied without the padding.
+    const duration = hasMovedRef.current && !isMotionReduced ? MOVE_DURATION_MS : 0;
+    hasMovedRef.current = true;
     mapRef.current?.animateToRegion(toRegion(camera, frame), duration);
-  }
-
-  const animateCamera = useEffectEvent((camera: MapCamera) =>
-    moveCamera(camera, isMotionReduced ? 0 : MOVE_DURATION_MS),
-  );
-  useEffect(() => animateCamera(targetCamera), [targetCamera]);
+  });
+  useEffect(() => {
+    if (isReady) moveCamera(targetCamera);
+  }, [isReady, targetCamera]);
 
   return (
     <MapView
-      // Google Maps reads userInterfaceStyle only when the view is created.
-      key={colorScheme}
       ref={mapRef}
       style={StyleSheet.absoluteFill}
       userInterfaceStyle={colorScheme}
       initialRegion={toRegion(targetCamera, frame)}
-      // Keeps the provider's logo and legal link clear of the sheet.
-      mapPadding={{ top: frame.topInset, bottom: frame.bottomInset, left: 0, right: 0 }}
-      onMapReady={() => {
-        // initialRegion may have been applied before mapPadding.
-        isReadyRef.current = true;
-        moveCamera(targetCamera, 0);
-      }}
+      // On Android, a change of mapPadding before the map is ready throws a NullPointerException.
+      mapPadding={isReady ? padding : undefined}
+      onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={(region) => onCameraChange(toCamera(region, frame))}
       scrollEnabled={isMovable}
       zoomEnabled={isMovable}

@@ -135,6 +135,10 @@ it('shares the exported file, since expo-sharing accepts no asset id', async () 
   expect(sharing.shareAsync).toHaveBeenCalledWith('file:///cache/export/IMG_0001.JPG', {});
 });
 
+it('puts the version into an image URI, since expo-image caches by URI', () => {
+  expect(library.getImageUri(toAssetId(1), 'full', 1700)).toBe(`${toAssetId(1)}?version=1700`);
+});
+
 describe('albums', () => {
   beforeEach(() => mediaLibrary.Album.create.mockResolvedValue(new mediaLibrary.Album('album')));
 

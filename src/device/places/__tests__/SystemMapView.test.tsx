@@ -49,6 +49,34 @@ it('sends no camera command before the map is ready', () => {
   expect(mockAnimateToRegion).not.toHaveBeenCalled();
 });
 
+it('sets no padding before the map is ready', () => {
+  renderMap();
+
+  expect(screen.getByTestId('map').props.mapPadding).toBeUndefined();
+});
+
+it('pads a ready map by the insets of its frame', () => {
+  renderMap();
+
+  fireEvent(screen.getByTestId('map'), 'mapReady');
+
+  expect(screen.getByTestId('map')).toHaveProp('mapPadding', {
+    top: 100,
+    bottom: 400,
+    left: 0,
+    right: 0,
+  });
+});
+
+it('sets no padding on the map that a new colour scheme creates', () => {
+  const props = renderMap();
+  fireEvent(screen.getByTestId('map'), 'mapReady');
+
+  screen.rerender(<SystemMapView {...props} colorScheme="dark" />);
+
+  expect(screen.getByTestId('map').props.mapPadding).toBeUndefined();
+});
+
 it('animates to a new targetCamera', () => {
   const props = renderMap();
   fireEvent(screen.getByTestId('map'), 'mapReady');
