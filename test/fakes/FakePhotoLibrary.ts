@@ -20,6 +20,8 @@ export interface FakeLibraryOptions {
   access?: LibraryAccess;
   assets?: readonly FakeAsset[];
   albums?: readonly FakeAlbum[];
+  /** A token from another history is invalid, as an expired one is. Random by default. */
+  historyId?: string;
 }
 
 /** An in-memory system library that keeps each platform's differences. */
@@ -43,8 +45,7 @@ export class FakePhotoLibrary implements PhotoLibrary {
   private readonly assetsById = new Map<string, FakeAsset>();
   private sortedAssets: FakeAsset[] | null = null;
   private readonly changeLog: string[] = [];
-  /** Makes the tokens of another instance invalid, as an expired history does. */
-  private readonly historyId = Math.random().toString(36);
+  private readonly historyId: string;
   private readonly listeners = new Set<() => void>();
 
   constructor({
@@ -52,12 +53,14 @@ export class FakePhotoLibrary implements PhotoLibrary {
     access = 'all',
     assets = [],
     albums = [],
+    historyId = Math.random().toString(36),
   }: FakeLibraryOptions = {}) {
     this.platform = platform;
     this.deletionEffect = platform === 'ios' ? 'recoverable' : 'permanent';
     this.maxDeletionBatchSize = platform === 'ios' ? Infinity : 2000;
     this.albumModel = platform === 'ios' ? 'collection' : 'directory';
     this.access = access;
+    this.historyId = historyId;
     this.albums = [...albums];
     assets.forEach((asset) => this.assetsById.set(asset.id, asset));
   }

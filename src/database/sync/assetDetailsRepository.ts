@@ -2,7 +2,7 @@ import { getGeoKey, toValidCoordinates } from '@/domain/places/geoKey';
 import type { AssetDetails } from '@/platform/PhotoLibrary';
 
 import type { SqlExecutor } from '../Database';
-import { sql } from '../sql';
+import { sql, sqlList } from '../sql';
 
 const LACKS_DETAILS = sql`is_accessible AND NOT has_details`;
 
@@ -22,6 +22,16 @@ export async function getIdsWithoutDetails(
     SELECT json_group_array(id) AS json
     FROM (SELECT id FROM assets WHERE ${LACKS_DETAILS} ORDER BY created_at DESC LIMIT ${limit})`);
   return JSON.parse(row?.json ?? '[]') as string[];
+}
+
+/** The stored size and location stay in use until they are read again. */
+export async function invalidateAssetDetails(
+  executor: SqlExecutor,
+  ids: readonly string[],
+): Promise<void> {
+  await executor.run(
+    sql`UPDATE assets SET has_details = 0 WHERE id IN ${sqlList(ids)} AND has_details`,
+  );
 }
 
 function toDetailsRow({ id, fileSize, lat, lon }: AssetDetails): unknown[] {

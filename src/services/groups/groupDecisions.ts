@@ -55,7 +55,8 @@ export function choosePick(
   groupId: string,
   assetId: string,
 ): Promise<DecisionUndo> {
-  return updateDecisions(context, groupId, (decision) => {
+  const isKept = (memberId: string): boolean => memberId === assetId;
+  return updateDecisions(context, groupId, isKept, (decision) => {
     if (decision.assetId === assetId) {
       const override = decision.override === 'keep' ? 'keep' : null;
       return { assetId, override, pickedAt: Date.now() };
@@ -65,13 +66,21 @@ export function choosePick(
 }
 
 export function keepGroup(context: WorkflowContext, groupId: string): Promise<DecisionUndo> {
-  return updateDecisions(context, groupId, (decision) => ({ ...decision, override: 'keep' }));
+  return updateDecisions(
+    context,
+    groupId,
+    () => true,
+    (decision) => ({ ...decision, override: 'keep' }),
+  );
 }
 
 /** Lets the rules judge every member again. A chosen pick stays. */
 export function clearOverrides(context: WorkflowContext, groupId: string): Promise<DecisionUndo> {
-  return updateDecisions(context, groupId, (decision) =>
-    decision.override === null ? null : { ...decision, override: null },
+  return updateDecisions(
+    context,
+    groupId,
+    () => false,
+    (decision) => (decision.override === null ? null : { ...decision, override: null }),
   );
 }
 
@@ -82,8 +91,11 @@ export function overrideVerdict(
   assetId: string,
   override: VerdictOverride | null,
 ): Promise<DecisionUndo> {
-  return updateDecisions(context, groupId, (decision) =>
-    decision.assetId === assetId ? { assetId, override, pickedAt: null } : null,
+  return updateDecisions(
+    context,
+    groupId,
+    () => override === 'keep',
+    (decision) => (decision.assetId === assetId ? { assetId, override, pickedAt: null } : null),
   );
 }
 
@@ -98,19 +110,21 @@ export async function undoDecision(
   changes.publish('groups', 'pending');
 }
 
-/** `getNextDecision` returns null for a member that stays as it is. */
+/**
+ * `getNextDecision` returns null for a member that stays as it is. A changed member for which
+ * `isKept` is true leaves the pending list.
+ */
 async function updateDecisions(
   { database, changes }: WorkflowContext,
   groupId: string,
+  isKept: (assetId: string) => boolean,
   getNextDecision: (decision: PhotoDecision) => PhotoDecision | null,
 ): Promise<DecisionUndo> {
   const undo = await database.runTransaction(async (transaction) => {
     const previousDecisions = await getGroupDecisions(transaction, groupId);
     if (previousDecisions.length === 0) throw new Error(`Group ${groupId} no longer exists`);
     const decisions = previousDecisions.flatMap((decision) => getNextDecision(decision) ?? []);
-    const keptIds = decisions
-      .filter(({ override, pickedAt }) => override === 'keep' || pickedAt !== null)
-      .map(({ assetId }) => assetId);
+    const keptIds = decisions.map(({ assetId }) => assetId).filter(isKept);
     const restoredIds = await filterPendingIds(transaction, keptIds);
     await removePendingItems(transaction, restoredIds);
     await saveAndRegroup(transaction, decisions);

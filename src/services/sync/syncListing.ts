@@ -1,4 +1,5 @@
 import { getLibraryTotals } from '@/database/assetTotalsRepository';
+import { invalidateAssetDetails } from '@/database/sync/assetDetailsRepository';
 import { removeAssets, upsertAssets } from '@/database/sync/assetIndexRepository';
 import {
   getSyncCheckpoint,
@@ -95,6 +96,8 @@ async function applyChanges(run: SyncRun, changeToken: string): Promise<boolean>
 
   if (deletedIds?.length) publishAssetChanges(run, await removeAssets(database, deletedIds));
   await indexAssets(run, changedIds);
+  // A location can change while every listed field stays the same.
+  if (changedIds.length > 0) await invalidateAssetDetails(database, changedIds);
 
   // Every insertion is now indexed, so an unreported removal shows as a difference in count.
   const { assetCount } = await getLibraryTotals(database);

@@ -160,6 +160,20 @@ describe('deletePendingAssets', () => {
     expect(await getPendingIds(context)).toHaveLength(2500);
   });
 
+  it('spares an id that is reused while an earlier system dialog is open', async () => {
+    const context = await openPendingContext();
+    const { photoLibrary } = context.services;
+    Object.assign(photoLibrary, { maxDeletionBatchSize: 1 });
+    photoLibrary.answerDeletionRequest = async () => {
+      photoLibrary.putAssets([buildAsset({ id: 'photo-1', capturedAt: 1e12 })]);
+      return true;
+    };
+
+    await deletePendingAssets(context, PENDING_IDS);
+
+    expect(photoLibrary.deletionRequests).toEqual([['photo-0']]);
+  });
+
   it('accumulates the freed space over several deletions', async () => {
     const context = await openPendingContext();
 

@@ -4,6 +4,7 @@ import { deleteAllAnalyses } from '@/database/analysis/assetAnalysisRepository';
 import { getSuggestionTotals, type SuggestionScope } from '@/database/groups/suggestionRepository';
 import { sql, sqlList } from '@/database/sql';
 import { openGroupedLibrary, type PhotoSpec } from '@test/fakes/groups/openGroupedLibrary';
+import { getIndexedIds } from '@test/indexQueries';
 
 import { queueAssets, setAssetsFavorite } from '../../assetDecisions';
 import {
@@ -109,6 +110,17 @@ describe('user decisions', () => {
 
     const [group] = await library.listGroups();
     expect(group?.best.asset).toMatchObject({ id: 'weak', isPending: false });
+  });
+
+  it('leaves the previous pick pending when it was queued after being kept', async () => {
+    const library = await openGroupedLibrary(PHOTOS);
+    await keepGroup(library, GROUP_ID);
+    await choosePick(library, GROUP_ID, 'weak');
+    await queueAssets(library, ['weak'], 'manual');
+
+    await choosePick(library, GROUP_ID, 'close');
+
+    expect(await getIndexedIds(library, { isPending: true })).toEqual(['weak']);
   });
 
   it('queues nothing from a kept group, also after re-analysis', async () => {

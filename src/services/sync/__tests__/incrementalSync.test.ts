@@ -10,7 +10,7 @@ import {
 } from '@test/indexQueries';
 import { openSyncedContext, type SyncedContext } from '@test/openSyncedContext';
 
-import { queueAssets } from '../../assetDecisions';
+import { queueAssets, setAssetsReviewed } from '../../assetDecisions';
 import { createLibrarySync } from '../librarySync';
 
 const PHOTO = buildAsset({ id: 'photo' });
@@ -82,6 +82,25 @@ describe.each(['ios', 'android'] as const)('a later sync on %s', (platform) => {
     await context.librarySync.requestSync();
 
     expect(await getIndexedAssets(context)).toMatchObject([{ fileSize: 5, isPending: true }]);
+  });
+
+  it('reads a location that changed without a new modification time', async () => {
+    const context = await openSyncedContext({ platform, assets: [PHOTO] });
+    context.services.photoLibrary.putAssets([{ ...PHOTO, lat: 35, lon: 135 }]);
+
+    await context.librarySync.requestSync();
+
+    expect(await getIndexedAssets(context)).toMatchObject([{ lat: 35, lon: 135 }]);
+  });
+
+  it('keeps the review mark of a photo whose date was corrected', async () => {
+    const context = await openSyncedContext({ platform, assets: [PHOTO] });
+    await setAssetsReviewed(context, ['photo'], true);
+    context.services.photoLibrary.putAssets([{ ...PHOTO, capturedAt: LATER_TIME }]);
+
+    await context.librarySync.requestSync();
+
+    expect(await getIndexedIds(context, { isReviewed: true })).toEqual(['photo']);
   });
 
   it('drops the pending entry of an id that now has another capture time', async () => {

@@ -27,6 +27,17 @@ describe('sync under limited access', () => {
     expect(await getLibraryTotals(database)).toMatchObject({ assetCount: 5, reviewedCount: 0 });
   });
 
+  it('applies the selection when the sync restarts before its stop has settled', async () => {
+    const { librarySync } = await openLimitedContext();
+    librarySync.start();
+
+    const stopping = librarySync.stop();
+    librarySync.start();
+    await stopping;
+
+    expect(librarySync.status.getState().isSelectionApplied).toBe(true);
+  });
+
   it('follows a change of the selection', async () => {
     const context = await openLimitedContext();
     context.services.photoLibrary.setAccess('limited', ['photo-4', 'photo-50']);
