@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { TextBlock } from '@/domain/analysis/assetAnalysis';
+import type { LuminanceImage } from '@/domain/analysis/luminanceImage';
 import type { Rect, Size } from '@/domain/geometry';
 import type { FakePhotoLibrary } from '@test/fakes/FakePhotoLibrary';
 
@@ -32,8 +33,8 @@ export interface HeadlessDevContext {
   settings: StoreApi<DevSettings>;
   /** Empty for an asset that `library.json` does not describe. */
   getCannedRecognition(assetId: string): CannedRecognition;
-  /** Upright, with neither side above `maxSize`. Rejects when the file cannot be decoded. */
-  readPixels(assetId: string, maxSize: number): Promise<RgbaImage>;
+  /** The analyser's thumbnail. Rejects when the file cannot be decoded. */
+  readPixels(assetId: string): Promise<LuminanceImage>;
 }
 
 /** What the dev entry hands to each stand-in. */

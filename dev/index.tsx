@@ -9,9 +9,9 @@ import { createDevContext, createDevServices } from './browser/createDevServices
 import { DevControl } from './browser/DevControl';
 import { devSettingsStore } from './browser/devSettingsStore';
 import { fetchManifest } from './browser/mediaClient';
-import { eraseOtherLibrary } from './browser/phoneStorage';
+import { eraseOtherLibrary, importPhoneDatabase } from './browser/phoneStorage';
 import { SystemDialogHost } from './browser/SystemDialogHost';
-import type { DevSettings } from './devSettings';
+import { LIBRARY_SET_UP_MEASURE, type DevSettings } from './devSettings';
 
 function applySettingsChange(settings: DevSettings, previous: DevSettings): void {
   if (settings.platform !== previous.platform || settings.appVersion !== previous.appVersion) {
@@ -27,7 +27,15 @@ async function startApp(): Promise<void> {
   // The app's stores read localStorage on import, so an erasure requires a fresh page.
   if (await eraseOtherLibrary(manifest.libraryId)) return location.reload();
 
+  const databaseUrl = new URLSearchParams(location.search).get('database');
+  if (databaseUrl) await importPhoneDatabase(databaseUrl);
+
+  const setUpStartTime = performance.now();
   window.devContext = createDevContext(manifest);
+  // The stand-in sorts its assets on the first call, which a phone's library has already done.
+  await window.devContext.photoLibrary.countAssets();
+  performance.measure(LIBRARY_SET_UP_MEASURE, { start: setUpStartTime });
+
   const services = createDevServices(window.devContext);
   devSettingsStore.subscribe(applySettingsChange);
   registerRootComponent(() => (

@@ -1,13 +1,11 @@
 import { spawn } from 'node:child_process';
 
-import { startOfToday } from 'date-fns/startOfToday';
 import { z } from 'zod';
 
-import { getCacheKey } from './cache';
-import type { LibraryManifest } from './library/libraryManifest';
-import { readLibraryDirectory } from './library/readLibraryDirectory';
+import { createManifest } from './library/createManifest';
 import { runCommand } from './runCommand';
 import { prepareSampleLibrary } from './samples/prepareSampleLibrary';
+import { readCachedPixels } from './server/imageCache';
 import { startMediaServer } from './server/startMediaServer';
 
 const environmentSchema = z.object({
@@ -15,13 +13,6 @@ const environmentSchema = z.object({
   LIBRARY_DIRECTORY: z.string().min(1).optional(),
   LIBRARY_SIZE: z.coerce.number().int().nonnegative().optional(),
 });
-
-async function createManifest(directory: string, assetCount?: number): Promise<LibraryManifest> {
-  const contents = await readLibraryDirectory(directory);
-  const generation =
-    assetCount === undefined ? null : { assetCount, endTime: startOfToday().getTime() };
-  return { ...contents, generation, libraryId: getCacheKey([contents, generation]) };
-}
 
 function startMetro(port: number, mediaOrigin: string): void {
   const metro = spawn(
@@ -51,4 +42,6 @@ runCommand(async () => {
   const appOrigin = `http://localhost:${PORT}`;
   startMetro(PORT, await startMediaServer(manifest, appOrigin));
   console.log(`Serving ${LIBRARY_SIZE ?? manifest.entries.length} assets. Open ${appOrigin}`);
+  // Decodes the samples while Metro starts, so that analysis does not wait for them one by one.
+  if (!LIBRARY_DIRECTORY) await Promise.all(manifest.entries.map(readCachedPixels));
 });

@@ -23,8 +23,7 @@ export function createDevContext(manifest: LibraryManifest): DevContext {
     settings: devSettingsStore,
     showSystemDialog,
     getCannedRecognition: (assetId) => getEntry(entriesByAssetId, assetId).recognition,
-    readPixels: async (assetId, maxSize) =>
-      fetchPixels(getEntry(entriesByAssetId, assetId), maxSize),
+    readPixels: async (assetId) => fetchPixels(getEntry(entriesByAssetId, assetId)),
     getLiveVideoUri(assetId) {
       const entry = getEntry(entriesByAssetId, assetId);
       return entry.asset.mediaType === 'live' ? getMediaUrl('video', entry) : null;

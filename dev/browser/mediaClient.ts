@@ -1,4 +1,5 @@
-import type { RgbaImage } from '../DevContext';
+import type { LuminanceImage } from '@/domain/analysis/luminanceImage';
+
 import type { LibraryEntry, LibraryManifest } from '../library/libraryManifest';
 
 const MEDIA_ORIGIN = process.env.EXPO_PUBLIC_MEDIA_ORIGIN;
@@ -12,12 +13,12 @@ export async function fetchManifest(): Promise<LibraryManifest> {
   return (await fetchSuccessfully(`${MEDIA_ORIGIN}/manifest`)).json();
 }
 
-export async function fetchPixels(entry: LibraryEntry, maxSize: number): Promise<RgbaImage> {
-  const response = await fetchSuccessfully(getMediaUrl(`pixels/${maxSize}`, entry));
+export async function fetchPixels(entry: LibraryEntry): Promise<LuminanceImage> {
+  const response = await fetchSuccessfully(getMediaUrl('pixels', entry));
   return {
     width: Number(response.headers.get('Image-Width')),
     height: Number(response.headers.get('Image-Height')),
-    data: new Uint8Array(await response.arrayBuffer()),
+    pixels: new Uint8Array(await response.arrayBuffer()),
   };
 }
 

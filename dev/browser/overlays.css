@@ -93,3 +93,8 @@
   gap: 12px;
   margin-bottom: 4px;
 }
+
+/* Page zoom would otherwise take the pinch gestures. */
+html {
+  touch-action: pan-x pan-y;
+}

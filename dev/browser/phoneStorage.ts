@@ -1,4 +1,9 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import {
+  backupDatabaseAsync,
+  deleteDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync,
+} from 'expo-sqlite';
 
 import type { SqlConnection } from '@/platform/SqlConnection';
 import type { FakeAlbum } from '@test/fakes/FakePhotoLibrary';
@@ -30,8 +35,22 @@ export function saveLibraryEdits(edits: LibraryEdits): void {
   localStorage.setItem(LIBRARY_EDITS_KEY, JSON.stringify(edits));
 }
 
-export function openPhoneDatabase(): Promise<SqlConnection> {
-  return openDatabaseAsync(DATABASE_NAME);
+export async function openPhoneDatabase(): Promise<SqlConnection> {
+  const connection = await openDatabaseAsync(DATABASE_NAME);
+  // The browser build has no shared memory, and supports WAL only under an exclusive lock.
+  await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+  return connection;
+}
+
+/** Replaces the app's database with the SQLite file at `url`, which must not be in WAL mode. */
+export async function importPhoneDatabase(url: string): Promise<void> {
+  const response = await fetch(url);
+  const sourceDatabase = await deserializeDatabaseAsync(
+    new Uint8Array(await response.arrayBuffer()),
+  );
+  const destDatabase = await openDatabaseAsync(DATABASE_NAME);
+  await backupDatabaseAsync({ sourceDatabase, destDatabase });
+  await Promise.all([sourceDatabase.closeAsync(), destDatabase.closeAsync()]);
 }
 
 /** Erases what was stored for another library, and then resolves with true. Keeps the dev settings. */

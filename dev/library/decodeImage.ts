@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 
-import type { RgbaImage } from '../DevContext';
+import { THUMBNAIL_SIZE, type LuminanceImage } from '@/domain/analysis/luminanceImage';
+
+import { toLuminanceImage } from '../standIns/analysis/toLuminanceImage';
 
 /** Upright and opaque, with neither side above `maxSize`. */
 export function resizeImage(imagePath: string, maxSize: number): ReturnType<typeof sharp> {
@@ -10,10 +12,10 @@ export function resizeImage(imagePath: string, maxSize: number): ReturnType<type
     .toColourspace('srgb');
 }
 
-export async function decodePixels(imagePath: string, maxSize: number): Promise<RgbaImage> {
-  const { data, info } = await resizeImage(imagePath, maxSize)
+export async function decodePixels(imagePath: string): Promise<LuminanceImage> {
+  const { data, info } = await resizeImage(imagePath, THUMBNAIL_SIZE)
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return { width: info.width, height: info.height, data };
+  return toLuminanceImage({ width: info.width, height: info.height, data });
 }

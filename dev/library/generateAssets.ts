@@ -46,11 +46,11 @@ export function generateAssets({
   return shots.map((shot, index) => createAsset(shot, assetCount - index, shape, random));
 }
 
-/** `oneDay` fits distinct scenes into the previous local day; `timeLapse` repeats one every 2 s. */
+/** `oneDay` fits distinct scenes into the previous local day; `timeLapse` repeats one every 190 ms. */
 function generateEvenShots(count: number, endTime: number, shape: 'oneDay' | 'timeLapse'): Shot[] {
   const isTimeLapse = shape === 'timeLapse';
   const lastTime = new Date(endTime).setHours(0, 0, 0, 0) - 2 * HOUR;
-  const interval = isTimeLapse ? 2 * SECOND : (20 * HOUR) / count;
+  const interval = isTimeLapse ? 190 : (20 * HOUR) / count;
   return Array.from({ length: count }, (_, index) => ({
     time: Math.round(lastTime - index * interval),
     sceneIndex: isTimeLapse ? 0 : index,

@@ -41,8 +41,7 @@ export function createReportServices({ entries, albums }: LibraryContents): Repo
       photoLibrary,
       settings: createStore(() => DEFAULT_DEV_SETTINGS),
       getCannedRecognition: (assetId) => getEntry(entriesById, assetId).recognition,
-      readPixels: async (assetId, maxSize) =>
-        decodePixels(getImagePath(getEntry(entriesById, assetId)), maxSize),
+      readPixels: async (assetId) => decodePixels(getImagePath(getEntry(entriesById, assetId))),
     }),
   };
 }

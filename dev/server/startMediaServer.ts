@@ -1,69 +1,67 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
-import express, { type ErrorRequestHandler } from 'express';
+import express, { type ErrorRequestHandler, type Express, type Router } from 'express';
 
-import { CACHE_DIRECTORY, getCacheKey } from '../cache';
-import { decodePixels, resizeImage } from '../library/decodeImage';
-import {
-  getEntry,
-  getImagePath,
-  indexEntries,
-  type LibraryEntry,
-  type LibraryManifest,
-} from '../library/libraryManifest';
+import { CACHE_DIRECTORY } from '../cache';
+import { getEntry, indexEntries, type LibraryManifest } from '../library/libraryManifest';
 import { readLibraryDirectory, readLibraryEntry } from '../library/readLibraryDirectory';
+import { cacheImage, readCachedPixels } from './imageCache';
 
-const IMAGE_DIRECTORY = path.join(CACHE_DIRECTORY, 'resized');
 const SAVED_DIRECTORY = path.join(CACHE_DIRECTORY, 'saved');
 const SEND_OPTIONS = { dotfiles: 'allow', maxAge: '1h' } as const;
 
-/**
- * Serves the files of `manifest` on a free loopback port, and resolves with its origin.
- * A request names an entry and never a path, and only scripts from `appOrigin` can read a response.
- */
+/** Serves the files of `manifest` to scripts from `appOrigin` only, and resolves with its own origin. */
 export async function startMediaServer(
   manifest: LibraryManifest,
   appOrigin: string,
 ): Promise<string> {
-  await mkdir(IMAGE_DIRECTORY, { recursive: true });
-  await mkdir(SAVED_DIRECTORY, { recursive: true });
-  const { entries: savedEntries } = await readLibraryDirectory(SAVED_DIRECTORY);
-  const entriesById = indexEntries([...savedEntries, ...manifest.entries]);
-
   const app = express();
   app.use((_request, response, next) => {
     response.set('Access-Control-Allow-Origin', appOrigin);
     response.set('Access-Control-Expose-Headers', 'Image-Width, Image-Height');
     next();
   });
-  app.get('/manifest', (_request, response) => {
+  app.use(await createMediaRouter(manifest));
+  return listenOnLoopback(app);
+}
+
+/** Resolves with the origin, whose port is a free one. */
+export async function listenOnLoopback(app: Express): Promise<string> {
+  const server = app.listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
+
+/** A request names an entry of `manifest`, and never a path. */
+export async function createMediaRouter(manifest: LibraryManifest): Promise<Router> {
+  await mkdir(SAVED_DIRECTORY, { recursive: true });
+  const { entries: savedEntries } = await readLibraryDirectory(SAVED_DIRECTORY);
+  const entriesById = indexEntries([...savedEntries, ...manifest.entries]);
+
+  const router = express.Router();
+  router.get('/manifest', (_request, response) => {
     response.json(manifest);
   });
-  app.get('/image/:maxSize/:id', async ({ params }, response) => {
+  router.get('/image/:maxSize/:id', async ({ params }, response) => {
     response.sendFile(
       await cacheImage(getEntry(entriesById, params.id), Number(params.maxSize)),
       SEND_OPTIONS,
     );
   });
-  app.get('/pixels/:maxSize/:id', async ({ params }, response) => {
-    const image = await decodePixels(
-      getImagePath(getEntry(entriesById, params.id)),
-      Number(params.maxSize),
-    );
-    response.set({ 'Image-Width': image.width, 'Image-Height': image.height });
-    response.set('Cache-Control', 'max-age=3600').send(image.data);
+  router.get('/pixels/:id', async ({ params }, response) => {
+    const { width, height, pixels } = await readCachedPixels(getEntry(entriesById, params.id));
+    response.set({ 'Image-Width': width, 'Image-Height': height });
+    response.set('Cache-Control', 'max-age=3600').send(pixels);
   });
-  app.get('/video/:id', ({ params }, response) => {
+  router.get('/video/:id', ({ params }, response) => {
     const { videoPath } = getEntry(entriesById, params.id);
     if (!videoPath) throw new Error(`Entry "${params.id}" has no video`);
     response.sendFile(videoPath, SEND_OPTIONS);
   });
-  app.post(
+  router.post(
     '/saved',
     express.raw({ type: () => true, limit: '50mb' }),
     async (request, response) => {
@@ -74,27 +72,11 @@ export async function startMediaServer(
       response.json(entry);
     },
   );
-  app.use(sendError);
-
-  const server = app.listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  router.use(sendError);
+  return router;
 }
 
 /** A missing or undecodable file is an ordinary answer, for which the app draws a placeholder. */
 const sendError: ErrorRequestHandler = (error, _request, response, _next) => {
   if (!response.headersSent) response.status(404).type('text').send(String(error));
 };
-
-async function cacheImage(entry: LibraryEntry, maxSize: number): Promise<string> {
-  const { id, modifiedAt, fileSize } = entry.asset;
-  const cacheKey = getCacheKey([id, modifiedAt, fileSize, maxSize]);
-  const cachedPath = path.join(IMAGE_DIRECTORY, `${cacheKey}.jpg`);
-  if (!existsSync(cachedPath)) {
-    // The rename keeps a concurrent request from reading a partial file.
-    const partialPath = `${cachedPath}.${randomUUID()}`;
-    await resizeImage(getImagePath(entry), maxSize).jpeg({ quality: 85 }).toFile(partialPath);
-    await rename(partialPath, cachedPath);
-  }
-  return cachedPath;
-}

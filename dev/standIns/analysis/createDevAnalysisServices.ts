@@ -1,11 +1,9 @@
-import { THUMBNAIL_SIZE, type LuminanceImage } from '@/domain/analysis/luminanceImage';
+import type { LuminanceImage } from '@/domain/analysis/luminanceImage';
 import type { Observations } from '@/domain/analysis/observations';
 import type { AnalysisServices } from '@/platform/AnalysisServices';
 import { buildFace, buildObservations } from '@test/fakes/analysis/FakeAnalyzer';
 
 import type { HeadlessDevContext } from '../../DevContext';
-
-import { toLuminanceImage } from './toLuminanceImage';
 
 /** Real pixels, with the labels, text and faces of `library.json`. */
 export function createDevAnalysisServices(context: HeadlessDevContext): AnalysisServices {
@@ -13,7 +11,7 @@ export function createDevAnalysisServices(context: HeadlessDevContext): Analysis
     if (context.settings.getState().failures.includes('analysis')) {
       throw new Error(`Simulated analysis failure for asset ${assetId}`);
     }
-    return toLuminanceImage(await context.readPixels(assetId, THUMBNAIL_SIZE));
+    return context.readPixels(assetId);
   }
 
   async function analyze(assetId: string): Promise<Observations> {

@@ -3,11 +3,13 @@ import { AppState, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/hooks/useRuntime';
+import { useTouchPause } from '@/hooks/useTouchPause';
 
 /** Runs the workflows while the library is readable, and pauses them in the background and under a finger. */
 export function WorkflowHost({ children }: PropsWithChildren): ReactNode {
   const runtime = useRuntime();
   const { scheduler, librarySync, albumSync } = runtime;
+  const touchHandlers = useTouchPause(scheduler);
   const isReadable = useStore(
     runtime.libraryAccess,
     (access) => access === 'all' || access === 'limited',
@@ -22,7 +24,6 @@ export function WorkflowHost({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
       scheduler.setPaused('background', state === 'background');
-      scheduler.setPaused('touch', false);
       if (state !== 'active' || !isReadable) return;
       void librarySync.requestSync();
       void albumSync.requestSync();
@@ -30,17 +31,11 @@ export function WorkflowHost({ children }: PropsWithChildren): ReactNode {
     return () => {
       subscription.remove();
       scheduler.setPaused('background', false);
-      scheduler.setPaused('touch', false);
     };
   }, [albumSync, isReadable, librarySync, scheduler]);
 
   return (
-    <View
-      style={{ flex: 1 }}
-      onTouchStart={() => scheduler.setPaused('touch', true)}
-      onTouchEnd={() => scheduler.setPaused('touch', false)}
-      onTouchCancel={() => scheduler.setPaused('touch', false)}
-    >
+    <View style={{ flex: 1 }} {...touchHandlers}>
       {children}
     </View>
   );
