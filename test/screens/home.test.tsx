@@ -41,6 +41,17 @@ describe('the timeline', () => {
     expect(screen.queryByLabelText('Loading')).toBeNull();
   });
 
+  it('names a full disk as the reason that the first sync failed', async () => {
+    const services = createTestServices({ assets: buildAssets(3) });
+    jest
+      .spyOn(services.photoLibrary, 'listAssets')
+      .mockRejectedValue(new Error('database or disk is full'));
+
+    await renderApp(services);
+
+    expect(screen.getByText('Your phone is out of space')).toBeOnTheScreen();
+  });
+
   it('renders only the rows near the viewport', async () => {
     await renderApp(createTestServices({ assets: buildAssets(200, DAY_MS) }));
 

@@ -37,6 +37,17 @@ describe('the Pending deletion screen', () => {
     expect(screen.getByText('2 items · 2.0 MB, still counting')).toBeOnTheScreen();
   });
 
+  it('says that deleted items stay listed while the index cannot be saved', async () => {
+    const services = await openPendingScreen();
+    await (await services.openDatabase()).execAsync('PRAGMA query_only = ON');
+
+    await confirmDeleteAll();
+
+    expect(
+      screen.getByText('Deleted. This list will catch up once it can be saved.'),
+    ).toBeOnTheScreen();
+  });
+
   it('restores one item', async () => {
     await openPendingScreen();
 

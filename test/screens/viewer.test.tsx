@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -252,3 +253,16 @@ describe('a video', () => {
     expect(screen.getByText('This can’t be shown')).toBeOnTheScreen();
   });
 });
+
+if (Platform.OS === 'android') {
+  it('closes the menu, and not Detail, on the back button', async () => {
+    await openViewer('newest');
+    await pressButton('More');
+
+    act(() => void DeviceEventEmitter.emit('hardwareBackPress'));
+    await advanceTime(200);
+
+    expect(screen.queryByText('Add to album')).toBeNull();
+    expectOpenAsset('newest');
+  });
+}

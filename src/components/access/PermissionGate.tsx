@@ -3,7 +3,8 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { GridSkeleton } from '@/components/assets/grid/GridSkeleton';
-import { ErrorState, Screen } from '@/components/ui';
+import { SyncErrorState } from '@/components/sync/SyncErrorState';
+import { Screen } from '@/components/ui';
 import { useAccessActions } from '@/hooks/access/useAccessActions';
 import { useRuntime } from '@/hooks/useRuntime';
 
@@ -15,7 +16,7 @@ export function PermissionGate({ children }: PropsWithChildren): ReactNode {
   const { refreshAccess } = useAccessActions();
   const access = useStore(libraryAccess);
   const isSelectionApplied = useStore(librarySync.status, (status) => status.isSelectionApplied);
-  const hasSyncFailed = useStore(librarySync.status, (status) => status.error !== null);
+  const syncError = useStore(librarySync.status, (status) => status.error);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
@@ -29,11 +30,7 @@ export function PermissionGate({ children }: PropsWithChildren): ReactNode {
   if (access === 'all' || isSelectionApplied) return children;
   return (
     <Screen>
-      {hasSyncFailed ? (
-        <ErrorState onRetry={() => void librarySync.requestSync()} />
-      ) : (
-        <GridSkeleton mode="day" />
-      )}
+      {syncError ? <SyncErrorState error={syncError} /> : <GridSkeleton mode="day" />}
     </Screen>
   );
 }

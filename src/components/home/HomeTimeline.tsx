@@ -5,7 +5,7 @@ import { AssetGrid } from '@/components/assets/AssetGrid';
 import { EmptyLibraryState } from '@/components/assets/EmptyLibraryState';
 import { GridSkeleton } from '@/components/assets/grid/GridSkeleton';
 import { OnThisDayRow } from '@/components/review/OnThisDayRow';
-import { ErrorState } from '@/components/ui';
+import { SyncErrorState } from '@/components/sync/SyncErrorState';
 import { setStoredValue } from '@/database/storedValueRepository';
 import type { TimelineMode } from '@/domain/grid/gridMetrics';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -47,6 +47,6 @@ export function HomeTimeline({ mode, onModeChange }: HomeTimelineProps): ReactNo
 function TimelinePlaceholder({ mode }: { mode: TimelineMode }): ReactNode {
   const { librarySync } = useRuntime();
   const { error, isIndexReady } = useStore(librarySync.status);
-  if (error) return <ErrorState onRetry={() => void librarySync.requestSync()} />;
+  if (error) return <SyncErrorState error={error} />;
   return isIndexReady ? <EmptyLibraryState /> : <GridSkeleton mode={mode} />;
 }

@@ -5,7 +5,7 @@ import { XStack } from 'tamagui';
 import { AssetGrid } from '@/components/assets/AssetGrid';
 import { GridSkeleton } from '@/components/assets/grid/GridSkeleton';
 import { SelectButton } from '@/components/assets/SelectButton';
-import { ErrorState, Skeleton, Text } from '@/components/ui';
+import { ErrorState, ScreenScrollView, Skeleton, Text } from '@/components/ui';
 import { useRecentSearches } from '@/hooks/search/useRecentSearches';
 import { useResolvedQuery } from '@/hooks/search/useSearchQueries';
 import { useAssetOutline } from '@/hooks/useAssetList';
@@ -29,7 +29,13 @@ interface SearchResultsProps {
 
 export function SearchResults(props: SearchResultsProps): ReactNode {
   const { data, isError, refetch } = useResolvedQuery(props.query);
-  if (isError) return <ErrorState onRetry={() => void refetch()} />;
+  if (isError) {
+    return (
+      <ScreenScrollView>
+        <ErrorState onRetry={() => void refetch()} />
+      </ScreenScrollView>
+    );
+  }
   return data ? <ResolvedResults {...props} {...data} /> : <ResultsSkeleton />;
 }
 

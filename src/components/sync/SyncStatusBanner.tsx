@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui';
+import { classifyFailure } from '@/database/classifyFailure';
 import { useAssetOutline } from '@/hooks/useAssetList';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -19,7 +20,9 @@ export function SyncStatusBanner(): ReactNode {
     return (
       <Banner
         icon="alert-circle-outline"
-        message={t('access.syncError')}
+        message={t(
+          classifyFailure(error) === 'diskFull' ? 'access.syncDiskFull' : 'access.syncError',
+        )}
         action={{ title: t('common.retry'), onPress: () => void librarySync.requestSync() }}
         marginHorizontal="$lg"
       />

@@ -4,6 +4,7 @@ import { View } from 'tamagui';
 import { Icon, ListGroup, ListRow, Touchable, type IconName } from '@/components/ui';
 import type { AssetRef } from '@/domain/asset';
 import { useAssetNavigation } from '@/hooks/useAssetNavigation';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 const MENU_WIDTH = 250;
@@ -29,6 +30,7 @@ export function MoreMenu({
   const { t, formatDate } = useLocale();
   const { openAssetList } = useAssetNavigation();
   const { day } = asset;
+  useBackHandler(true, onClose);
 
   function renderItem(title: string, icon: IconName, action: () => void): ReactNode {
     return (

@@ -7,6 +7,7 @@ import type { AssetRef } from '@/domain/asset';
 import type { Point, Size } from '@/domain/geometry';
 import { findTextBlockAt, getImageFrame } from '@/domain/viewer/imageGeometry';
 import { useAssetRecognition } from '@/hooks/analysis/useAssetRecognition';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useServices } from '@/hooks/useServices';
 import { useHoldGesture } from '@/hooks/viewer/useHoldGesture';
 import { useLivePlayback } from '@/hooks/viewer/useLivePlayback';
@@ -57,6 +58,8 @@ export function PhotoPage({
     onModeChange(mode);
     return () => onModeChange('normal');
   }, [isOpen, mode, onModeChange]);
+
+  useBackHandler(isOpen && isTextShown, () => setIsTextShown(false));
 
   function startHoldAction(point: Point): void {
     const frame = zoomRef?.current?.getFrame();

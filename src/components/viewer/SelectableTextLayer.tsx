@@ -40,5 +40,6 @@ function SelectableBlock({ text, frame }: { text: string; frame: Rect }): ReactN
 
 const styles = StyleSheet.create({
   block: { position: 'absolute', alignItems: 'flex-start', pointerEvents: 'box-none' },
-  text: { color: 'transparent', includeFontPadding: false, transformOrigin: 'left' },
+  // Android reads transparent black as an unset colour, and draws the text in black.
+  text: { color: 'rgba(255, 255, 255, 0)', includeFontPadding: false, transformOrigin: 'left' },
 });

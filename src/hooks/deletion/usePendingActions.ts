@@ -36,11 +36,13 @@ export function usePendingActions(): PendingActions {
     return summarizeDeletion(await getPendingAssets(runtime.database));
   }
 
-  function reportDeletion({ isComplete, deleted }: DeletionResult): void {
+  function reportDeletion({ isComplete, deleted, saveError }: DeletionResult): void {
     const count = deleted.assetIds.length;
     if (!isComplete) {
       const message = count > 0 ? t('pending.partlyDeleted', { count }) : t('pending.notDeleted');
       showToast(message, { icon: 'alert-circle-outline' });
+    } else if (saveError) {
+      showToast(t('pending.deletedButListed'), { icon: 'alert-circle-outline' });
     } else if (count > 0) {
       showToast(t('pending.deleted', { count }), { icon: 'checkmark-circle-outline' });
       if (navigation.isFocused()) goBack();

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
 import { clearSelection, useSelectionStore } from '@/store/selectionStore';
 
@@ -10,15 +10,7 @@ export function useSelectionLifetime(): boolean {
   const isSelecting = useSelectionStore((selection) => selection.isActive) && isFocused;
 
   useEffect(() => (isFocused ? clearSelection : undefined), [isFocused]);
-
-  useEffect(() => {
-    if (!isSelecting || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      clearSelection();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isSelecting]);
+  useBackHandler(isSelecting, clearSelection);
 
   return isSelecting;
 }

@@ -17,4 +17,6 @@ export const access = {
     details: 'Adding sizes and places · %{done} of %{total}',
   },
   syncError: 'Your library couldn’t be read in full.',
+  syncDiskFull:
+    'Your phone is out of space, so recent changes aren’t shown. You can still delete what’s pending.',
 };

@@ -25,6 +25,7 @@ export const pending = {
   photosAndVideos: '%{photos}, %{videos}',
   favoriteCount: { one: 'Includes %{count} favorite', other: 'Includes %{count} favorites' },
   deleted: { one: 'Deleted %{count} item', other: 'Deleted %{count} items' },
+  deletedButListed: 'Deleted. This list will catch up once it can be saved.',
   notDeleted: 'Nothing was deleted. Your items are still pending.',
   partlyDeleted: {
     one: 'Deleted %{count} item. The rest are still pending.',

@@ -19,4 +19,5 @@ export const access: typeof english = {
     details: '正在补充大小和地点 · %{done} / %{total}',
   },
   syncError: '未能完整读取图库。',
+  syncDiskFull: '手机存储空间已满，最近的变化暂未显示。你仍可以删除待删除的项目。',
 };
