@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { YStack } from 'tamagui';
 
 import { LimitedAccessBanner } from '@/components/access/LimitedAccessBanner';
+import { UnsavedPhotosBanner } from '@/components/camera/UnsavedPhotosBanner';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeTimeline } from '@/components/home/HomeTimeline';
 import { ShortcutChips } from '@/components/home/ShortcutChips';
@@ -27,6 +28,7 @@ export default function HomeScreen(): ReactNode {
         <ShortcutChips />
         <LimitedAccessBanner />
         <SyncStatusBanner />
+        <UnsavedPhotosBanner marginHorizontal="$lg" />
       </YStack>
       <HomeTimeline mode={mode} onModeChange={setMode} />
     </Screen>

@@ -6,6 +6,7 @@ import type { Locator, Page } from 'playwright-core';
 import { getTileIds } from '../deletionSteps';
 import { relaunchWithLibrarySize } from '../librarySize';
 import { setUpBrowser } from '../setUpBrowser';
+import { startTouch } from '../viewerActions';
 
 const MAX_RENDERED_TILE_COUNT = 200;
 const SYNC_TIMEOUT_MS = 600_000;
@@ -72,13 +73,16 @@ void describe('the timeline', () => {
     assert.equal(await tiles.and(page.locator('[aria-checked=true]')).count(), 5);
   });
 
-  void it('keeps the top asset on top when the mode changes', async () => {
+  void it('keeps the top asset on top when a pinch changes the mode', async () => {
     const { page } = await launchApp();
     await scrollPastFirstTile(page);
     const expectedId = await (await getTopTile(page)).getAttribute('data-testid');
 
-    await selectMode(page, 'Expanded');
+    const touch = await startTouch(page, { x: 160, y: 500 }, { x: 230, y: 500 });
+    await touch.moveTo({ x: 90, y: 500 }, { x: 300, y: 500 });
+    await touch.release();
 
+    await page.getByRole('tab', { name: 'Expanded', selected: true }).waitFor();
     await waitForFilledViewport(page);
     assert.equal(await (await getTopTile(page)).getAttribute('data-testid'), expectedId);
   });

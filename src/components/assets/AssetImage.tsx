@@ -36,7 +36,7 @@ export function AssetImage({
       {failedKey === imageKey && <Icon name="image-outline" size={26} color="$textHint" />}
       {assetId !== undefined && failedKey !== imageKey && (
         <Image
-          source={{ uri: photoLibrary.getImageUri(assetId, size) }}
+          source={{ uri: photoLibrary.getImageUri(assetId, size, version) }}
           recyclingKey={imageKey}
           // The library already holds the file: a disk cache would copy private photos.
           cachePolicy="memory"

@@ -19,7 +19,14 @@ const CARD = { position: 'absolute', width: 84, height: 104, borderRadius: 20 } 
 /** Fills and centres itself in the space that its parent has left. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
   return (
-    <YStack flexGrow={1} padding="$xxxl" gap="$sm" alignItems="center" justifyContent="center">
+    <YStack
+      flexGrow={1}
+      paddingHorizontal="$xxxl"
+      paddingVertical="$lg"
+      gap="$sm"
+      alignItems="center"
+      justifyContent="center"
+    >
       <View width={170} height={120} marginBottom="$md" alignItems="center" justifyContent="center">
         <View {...CARD} x={-34} y={6} rotate="-12deg" scale={0.88} backgroundColor="$fill" />
         <View {...CARD} x={34} y={6} rotate="12deg" scale={0.88} backgroundColor="$accentTint" />

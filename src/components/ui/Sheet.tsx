@@ -99,7 +99,7 @@ function SheetContent({
           role="button"
           aria-label={t('common.close')}
           onPress={onClose}
-          style={styles.root}
+          style={styles.backdrop}
         />
       </Animated.View>
       <Animated.View
@@ -144,6 +144,7 @@ function SheetContent({
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
+  backdrop: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   container: { flex: 1, justifyContent: 'flex-end' },
   closing: { pointerEvents: 'none' },
   panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.hero, borderTopRightRadius: RADIUS.hero },

@@ -29,12 +29,21 @@ export function Text({
 }: TextProps): ReactNode {
   const { language } = useLocale();
   const { fontSize, lineHeight, weight: defaultWeight, maxScale } = TEXT_VARIANTS[variant];
+  // iOS shrinks the font but never a fixed line, so text that is a pixel too tall would collapse.
+  const fixedLineHeight = props.adjustsFontSizeToFit ? undefined : lineHeight;
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
       style={[
         getFontStyle(language, weight ?? defaultWeight),
-        { color: useColor(color), fontSize, lineHeight, textAlign, flex, flexShrink },
+        {
+          color: useColor(color),
+          fontSize,
+          lineHeight: fixedLineHeight,
+          textAlign,
+          flex,
+          flexShrink,
+        },
         fontSize >= 17 && { letterSpacing: -0.3 },
         style,
       ]}

@@ -7,6 +7,8 @@ import { useServices } from '@/hooks/useServices';
 
 interface FullImageProps {
   assetId: string;
+  /** The asset's `modifiedAt`, so that an edit replaces the cached picture. */
+  version?: number;
   onLoad?(size: Size): void;
   onError?(): void;
 }
@@ -15,14 +17,14 @@ interface FullImageProps {
  * Fills its parent with a photo or a poster frame, uncropped. It has no `placeholder`, because on
  * iOS expo-image loads a library placeholder at full size and copies it to its disk cache.
  */
-export function FullImage({ assetId, onLoad, onError }: FullImageProps): ReactNode {
+export function FullImage({ assetId, version, onLoad, onError }: FullImageProps): ReactNode {
   const { photoLibrary } = useServices();
   const [isLoading, setIsLoading] = useState(true);
   return (
     <>
       {isLoading && <ActivityIndicator color="white" style={styles.layer} />}
       <Image
-        source={{ uri: photoLibrary.getImageUri(assetId, 'full') }}
+        source={{ uri: photoLibrary.getImageUri(assetId, 'full', version) }}
         contentFit="contain"
         cachePolicy="memory"
         priority="high"

@@ -92,11 +92,16 @@ export function PhotoPage({
           >
             {(size) => (
               <>
-                <FullImage assetId={asset.id} onLoad={setLoadedSize} onError={onError} />
+                <FullImage
+                  assetId={asset.id}
+                  version={asset.modifiedAt}
+                  onLoad={setLoadedSize}
+                  onError={onError}
+                />
                 <PictureAccessibility asset={asset} onActivate={stage.toggleChrome} />
                 {isOpen && hasText && (
                   <TextSelectionLayer
-                    imageUri={photoLibrary.getImageUri(asset.id, 'full')}
+                    imageUri={photoLibrary.getImageUri(asset.id, 'full', asset.modifiedAt)}
                     size={size}
                     textBlocks={textBlocks}
                   />

@@ -23,7 +23,7 @@ interface VideoPageProps {
 export function VideoPage(props: VideoPageProps): ReactNode {
   return (
     <>
-      <FullImage assetId={props.asset.id} />
+      <FullImage assetId={props.asset.id} version={props.asset.modifiedAt} />
       {props.isOpen && <OpenVideo {...props} />}
     </>
   );

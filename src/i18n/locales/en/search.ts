@@ -7,8 +7,8 @@ export const search = {
   placesTitle: 'Places',
   examplesTitle: 'Try searching for',
   examples: {
-    subject: { query: 'dog at the beach', hint: 'What’s in the picture, in English or Chinese' },
-    text: { query: 'invoice screenshots', hint: 'Any word on a sign, page or screen' },
+    subject: { query: 'sunset at the beach', hint: 'What’s in the picture, in English or Chinese' },
+    text: { query: 'boarding pass', hint: 'Any word on a sign, page or screen' },
     date: { query: 'videos last year', hint: 'Dates, places and albums, in any mix' },
   },
   privacyNote: 'Photos are recognized on this phone. Nothing is uploaded.',

@@ -9,8 +9,8 @@ export const search: typeof english = {
   placesTitle: '地点',
   examplesTitle: '试试这样搜',
   examples: {
-    subject: { query: '海边的狗', hint: '画面里的内容，中英文都可以' },
-    text: { query: '发票 截图', hint: '招牌、纸张或屏幕上的任何文字' },
+    subject: { query: '海边的日落', hint: '画面里的内容，中英文都可以' },
+    text: { query: '车票 截图', hint: '招牌、纸张或屏幕上的任何文字' },
     date: { query: '去年的视频', hint: '日期、地点和相册，可任意组合' },
   },
   privacyNote: '识别只在这部手机上进行，不会上传任何内容。',
