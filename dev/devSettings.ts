@@ -8,6 +8,8 @@ export const FAILURE_NAMES = [
   'geocoder',
   'cameraPermission',
   'save',
+  'diskSpace',
+  'databaseFile',
 ] as const;
 export type FailureName = (typeof FAILURE_NAMES)[number];
 

@@ -5,6 +5,7 @@ import { expandManifest } from '../library/expandManifest';
 import { getEntry, type LibraryManifest } from '../library/libraryManifest';
 import { createDevAnalysisServices } from '../standIns/analysis/createDevAnalysisServices';
 import { createDevCameraServices } from '../standIns/camera/createDevCameraServices';
+import { addDatabaseFailures } from '../standIns/faults/addDatabaseFailures';
 import { createDevPlaceServices } from '../standIns/places/createDevPlaceServices';
 import { createDevViewerServices } from '../standIns/viewer/createDevViewerServices';
 import { DevPhotoLibrary } from './DevPhotoLibrary';
@@ -36,7 +37,7 @@ export function createDevServices(context: DevContext): Services {
   return {
     appVersion: settings.getState().appVersion,
     photoLibrary,
-    openDatabase: openPhoneDatabase,
+    openDatabase: async () => addDatabaseFailures(await openPhoneDatabase(), context),
     async openSystemSettings() {
       settings.setState({ access: await showAccessDialog('Settings › Keeplight › Photos') });
     },

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildAsset } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
-import { renderApp } from '@test/renderApp';
+import { advanceTime, relaunchApp, renderApp } from '@test/renderApp';
 
 beforeEach(() => {
   // React logs each error that a boundary catches.
@@ -29,5 +30,37 @@ describe('the failure screen', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
     expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+  });
+
+  it('replaces the app when background work meets a damaged page', async () => {
+    const services = createTestServices();
+    await renderApp(services);
+    jest
+      .spyOn(await services.openDatabase(), 'runAsync')
+      .mockRejectedValue(new Error('database disk image is malformed'));
+
+    services.photoLibrary.putAssets([buildAsset()]);
+    await advanceTime(500);
+
+    expect(screen.getByText('Keeplight’s data is damaged')).toBeOnTheScreen();
+  });
+});
+
+describe('a failed save', () => {
+  it('names a full disk as its cause', async () => {
+    const services = createTestServices({ assets: [buildAsset({ id: 'photo' })] });
+    const connection = await services.openDatabase();
+    await renderApp(services);
+    await connection.execAsync(`INSERT INTO pending_items SELECT id, created_at, 0, 'manual' FROM assets;
+      CREATE TEMP TRIGGER forbid_restore AFTER DELETE ON pending_items
+      BEGIN SELECT RAISE(ROLLBACK, 'database or disk is full'); END`);
+    await relaunchApp(services, '/pending');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Restore all' }));
+    await advanceTime(500);
+
+    expect(
+      screen.getByText('Your phone is out of space, so that change wasn’t saved.'),
+    ).toBeOnTheScreen();
   });
 });

@@ -1,0 +1,28 @@
+import type { SqlConnection } from '@/platform/SqlConnection';
+
+import type { DevContext } from '../../DevContext';
+
+const WRITE_STATEMENT = /\b(INSERT|UPDATE|DELETE|REPLACE|CREATE)\b/;
+
+/** Fails statements with SQLite's own messages, as `settings.failures` asks. The file stays intact. */
+export function addDatabaseFailures(
+  connection: SqlConnection,
+  { settings }: DevContext,
+): SqlConnection {
+  async function runStatement<Result>(source: string, run: () => Promise<Result>): Promise<Result> {
+    const { failures } = settings.getState();
+    if (failures.includes('databaseFile')) throw new Error('database disk image is malformed');
+    if (failures.includes('diskSpace') && WRITE_STATEMENT.test(source)) {
+      throw new Error('database or disk is full');
+    }
+    return run();
+  }
+
+  return {
+    execAsync: (source) => runStatement(source, () => connection.execAsync(source)),
+    runAsync: (source, params) => runStatement(source, () => connection.runAsync(source, params)),
+    getAllAsync: (source, params) =>
+      runStatement(source, () => connection.getAllAsync(source, params)),
+    closeAsync: () => connection.closeAsync(),
+  };
+}
