@@ -18,7 +18,7 @@ export default function ReviewScreen(): ReactNode {
   }
 
   return (
-    <Screen>
+    <Screen overflow="hidden">
       {/* iOS's swipe to go back would take over the swipe that keeps a photo. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
       {month && months ? (

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { LimitedAccessBanner } from '@/components/access/LimitedAccessBanner';
 import { LibraryCharts } from '@/components/charts/LibraryCharts';
 import { SummaryCard } from '@/components/discover/SummaryCard';
 import { VersionFooter } from '@/components/discover/VersionFooter';
@@ -31,6 +32,7 @@ export default function DiscoverScreen(): ReactNode {
           />
         }
       />
+      <LimitedAccessBanner />
       <ScreenScrollView>
         <SummaryCard />
         <ListGroup>

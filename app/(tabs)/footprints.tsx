@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { LimitedAccessBanner } from '@/components/access/LimitedAccessBanner';
 import { FootprintsView } from '@/components/places/FootprintsView';
 import { SyncStatusBanner } from '@/components/sync/SyncStatusBanner';
 import { EmptyState, ErrorState, Screen, ScreenScrollView, TabHeader } from '@/components/ui';
@@ -17,6 +18,7 @@ export default function FootprintsScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t('common.tabs.footprints')} />
+      <LimitedAccessBanner />
       <SyncStatusBanner />
       <ScreenScrollView>
         {isError ? <ErrorState onRetry={() => void refetch()} /> : <NoPlacesState />}

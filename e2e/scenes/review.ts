@@ -25,13 +25,10 @@ export const scenes: Scene[] = [
     name: 'swiping',
     path: '/review',
     async prepare(page) {
-      await page
-        .getByTestId(/^review-card-/)
-        .last()
-        .getByText(/\d [KM]B/)
-        .hover();
+      await page.getByText(/\d [KM]B/).waitFor();
+      await page.mouse.move(220, 280);
       await page.mouse.down();
-      await page.mouse.move(40, 420, { steps: 6 });
+      await page.mouse.move(110, 290, { steps: 6 });
     },
   },
   { name: 'months', path: '/review', prepare: (page, t) => pressButton(page, t('review.months')) },

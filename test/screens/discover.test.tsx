@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { access } from '@/i18n/locales/en/access';
 import { buildAsset } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import { advanceTime, renderApp } from '@test/renderApp';
@@ -11,6 +12,15 @@ describe('Discover', () => {
 
     expect(screen.getByRole('button', { name: 'Photos, 2' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Videos, 1' })).toBeOnTheScreen();
+  });
+
+  it('offers to change the selection under limited access', async () => {
+    const services = createTestServices({ assets: [buildAsset({ id: 'shared' }), buildAsset()] });
+    services.photoLibrary.setAccess('limited', ['shared']);
+
+    await renderApp(services, '/discover');
+
+    expect(screen.getByRole('button', { name: access.changeSelection })).toBeOnTheScreen();
   });
 });
 

@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { buildAsset, parseLocalTime } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/createTestServices';
+import { confirmDeleteAll } from '@test/deletionSteps';
 import { advanceTime, relaunchApp, renderApp } from '@test/renderApp';
 
 function createServices(): TestServices {
@@ -86,6 +87,18 @@ describe('swipe review', () => {
     expect(screen.getByTestId('review-card-april-second')).toBeOnTheScreen();
   });
 
+  it('includes earlier sessions in the month’s progress', async () => {
+    const services = createServices();
+    await renderApp(services, '/review');
+    await pressButton('Keep');
+
+    await relaunchApp(services, '/review');
+
+    expect(screen.getByLabelText('Progress through this month')).toHaveAccessibilityValue({
+      now: 50,
+    });
+  });
+
   it('brings the card back when the system refuses to favourite it', async () => {
     const services = createServices();
     jest
@@ -94,6 +107,42 @@ describe('swipe review', () => {
     await renderApp(services, '/review');
 
     await pressButton('Favorite');
+
+    expect(screen.getByTestId('review-card-first')).toBeOnTheScreen();
+  });
+});
+
+describe('the review summary', () => {
+  async function queueSecondAndOpenPending(): Promise<void> {
+    await renderApp(createServices(), '/review');
+    await pressButton('Keep');
+    await pressButton('Queue');
+    await pressButton('Open Pending deletion · 1');
+  }
+
+  it('counts an item that was restored as kept', async () => {
+    await queueSecondAndOpenPending();
+
+    await pressButton('Restore all');
+    await pressButton('Back');
+
+    expect(await screen.findByText('2')).toBeOnTheScreen();
+  });
+
+  it('reports an item that was deleted', async () => {
+    await queueSecondAndOpenPending();
+
+    await confirmDeleteAll();
+
+    expect(await screen.findByText('Deleted')).toBeOnTheScreen();
+    expect(screen.queryByText('Queued for deletion')).toBeNull();
+  });
+
+  it('skips a deleted item on undo', async () => {
+    await queueSecondAndOpenPending();
+    await confirmDeleteAll();
+
+    await pressButton('Undo the last one');
 
     expect(screen.getByTestId('review-card-first')).toBeOnTheScreen();
   });

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
@@ -9,8 +10,9 @@ import { useChartFormat } from '@/hooks/charts/useChartFormat';
 import { useOpenSegment } from '@/hooks/charts/useOpenSegment';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { SPACE } from '@/theme/metrics';
+import { useColors } from '@/theme/useColors';
 
-const BAR_WIDTH = 38;
+const BAR_WIDTH = 32;
 const MAX_BAR_HEIGHT = 120;
 const MIN_BAR_HEIGHT = 3;
 
@@ -25,27 +27,46 @@ export function YearChart({ years, measure }: YearChartProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const maxValue = Math.max(1, ...years.map((totals) => totals[measure]));
   return (
-    <Card paddingHorizontal={0} paddingBottom={0} gap="$lg">
+    <Card paddingHorizontal={0} paddingBottom={0} overflow="hidden" gap="$lg">
       <Text role="heading" weight={600} style={styles.title}>
         {t('cleanup.byYear')}
       </Text>
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
-        contentContainerStyle={styles.bars}
-      >
-        {years.map((totals) => (
-          <YearBar
-            key={totals.year}
-            totals={totals}
-            measure={measure}
-            height={Math.max(MIN_BAR_HEIGHT, (totals[measure] / maxValue) * MAX_BAR_HEIGHT)}
-          />
-        ))}
-      </ScrollView>
+      <View position="relative">
+        <ScrollView
+          ref={scrollViewRef}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+          contentContainerStyle={styles.bars}
+        >
+          {years.map((totals) => (
+            <YearBar
+              key={totals.year}
+              totals={totals}
+              measure={measure}
+              height={Math.max(MIN_BAR_HEIGHT, (totals[measure] / maxValue) * MAX_BAR_HEIGHT)}
+            />
+          ))}
+        </ScrollView>
+        <EdgeFade edge="left" />
+        <EdgeFade edge="right" />
+      </View>
     </Card>
+  );
+}
+
+/** Covers the padding, so that only a bar that scrolls out of view fades. */
+function EdgeFade({ edge }: { edge: 'left' | 'right' }): ReactNode {
+  const { surface } = useColors();
+  const edgeX = edge === 'left' ? 0 : 1;
+  return (
+    <LinearGradient
+      colors={[surface, `${surface}00`]}
+      locations={[0.3, 1]}
+      start={{ x: edgeX, y: 0 }}
+      end={{ x: 1 - edgeX, y: 0 }}
+      style={[styles.fade, { [edge]: 0 }]}
+    />
   );
 }
 
@@ -66,7 +87,7 @@ function YearBar({ totals, measure, height }: YearBarProps): ReactNode {
     height: (end - start) * height,
   }));
   return (
-    <YStack minWidth={52} paddingHorizontal={2} alignItems="center">
+    <YStack alignItems="center">
       <Text aria-hidden variant="caption" weight={600} style={styles.value}>
         {formatValue(totals)}
       </Text>
@@ -114,9 +135,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'flex-end',
     justifyContent: 'space-around',
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
   },
-  value: { fontSize: 11, marginBottom: SPACE.xs },
+  fade: { position: 'absolute', top: 0, bottom: 0, width: SPACE.lg, pointerEvents: 'none' },
+  value: { fontSize: 11, marginBottom: SPACE.xs, marginHorizontal: SPACE.xs },
   segment: { position: 'absolute', left: 0, right: 0 },
   pressed: { backgroundColor: 'rgba(0,0,0,0.2)' },
 });

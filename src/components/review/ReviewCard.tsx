@@ -4,24 +4,21 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { XStack } from 'tamagui';
 
-import { UncroppedImage } from '@/components/assets/UncroppedImage';
-import { Badge, Icon, Text } from '@/components/ui';
-import type { AssetRef } from '@/domain/asset';
-import type { Point } from '@/domain/geometry';
+import { Icon, Text } from '@/components/ui';
+import type { Point, Size } from '@/domain/geometry';
+import { getCardSize, getFitScale } from '@/domain/review/cardLayout';
 import {
   getSwipeDecision,
   SWIPE_DISTANCE,
   type ReviewDecision,
 } from '@/domain/review/reviewDecision';
-import { usePlaceName } from '@/hooks/places/usePlaceName';
 import { useCardMotion } from '@/hooks/review/useCardMotion';
 import { useAsset } from '@/hooks/useAsset';
 import { useAssetLabel } from '@/hooks/useAssetLabel';
 import { useAssetNavigation } from '@/hooks/useAssetNavigation';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { RADIUS } from '@/theme/metrics';
-import { useColors } from '@/theme/useColors';
 
+import { CardFace } from './CardFace';
 import { DECISION_STYLES, type DecisionStyle } from './decisionStyles';
 
 const STAMP_START_DISTANCE = 24;
@@ -30,17 +27,25 @@ interface ReviewCardProps {
   assetId: string;
   depth: number;
   decision: ReviewDecision | null;
+  /** The area of the stack, all of which takes the top card's gestures. */
+  bounds: Size;
+  topCardSize: Size;
   onSwipe(decision: ReviewDecision): void;
 }
 
-export function ReviewCard({ assetId, ...motionOptions }: ReviewCardProps): ReactNode {
-  const { background } = useColors();
+export function ReviewCard(props: ReviewCardProps): ReactNode {
+  const { assetId, depth, decision, bounds, topCardSize, onSwipe } = props;
   const { openViewer } = useAssetNavigation();
   const asset = useAsset(assetId);
   const label = useAssetLabel(asset);
-  const isTopCard = motionOptions.depth === 0 && motionOptions.decision === null;
+  const size = getCardSize(asset, bounds);
+  const isTopCard = depth === 0 && decision === null;
   const { gesture, translation, style } = useCardMotion({
-    ...motionOptions,
+    depth,
+    decision,
+    onSwipe,
+    // A card of another shape would otherwise show around the top one.
+    scale: depth === 0 ? 1 : getFitScale(size, topCardSize),
     isEnabled: isTopCard && asset !== undefined,
   });
   const openDetail = (): void => openViewer({ ids: [assetId] }, assetId);
@@ -59,14 +64,9 @@ export function ReviewCard({ assetId, ...motionOptions }: ReviewCardProps): Reac
         role="button"
         aria-label={label}
         onAccessibilityTap={openDetail}
-        style={[
-          styles.card,
-          { borderColor: background, pointerEvents: isTopCard ? 'auto' : 'none' },
-          style,
-        ]}
+        style={[styles.layer, { pointerEvents: isTopCard ? 'auto' : 'none' }, style]}
       >
-        <UncroppedImage asset={asset} />
-        {asset && <CardDetails asset={asset} />}
+        <CardFace asset={asset} size={size} />
         {DECISION_STYLES.map((decisionStyle) => (
           <DecisionStamp
             key={decisionStyle.decision}
@@ -76,33 +76,6 @@ export function ReviewCard({ assetId, ...motionOptions }: ReviewCardProps): Reac
         ))}
       </Animated.View>
     </GestureDetector>
-  );
-}
-
-function CardDetails({ asset }: { asset: AssetRef }): ReactNode {
-  const { t, formatDate, formatTime, formatBytes, formatDuration } = useLocale();
-  const place = usePlaceName(asset.geoKey);
-  return (
-    <>
-      <XStack gap={6} flexWrap="wrap">
-        {asset.isPending && <Badge tone="danger" icon="trash" title={t('grid.pendingMark')} />}
-        {asset.isFavorite && <Badge icon="heart" title={t('grid.favorite')} />}
-        {asset.mediaType === 'video' && (
-          <Badge icon="play" title={formatDuration(asset.duration ?? 0)} />
-        )}
-      </XStack>
-      <XStack gap={6} flexWrap="wrap">
-        <Badge
-          minHeight={28}
-          paddingHorizontal={10}
-          title={`${formatDate(asset.day, 'monthDay')} · ${formatTime(asset.createdAt)}`}
-        />
-        {place && (
-          <Badge minHeight={28} paddingHorizontal={10} icon="location" title={place.city} />
-        )}
-        <Badge minHeight={28} paddingHorizontal={10} title={formatBytes(asset.fileSize)} />
-      </XStack>
-    </>
   );
 }
 
@@ -120,7 +93,7 @@ function DecisionStamp({
     return { opacity: isShown ? Math.min(1, Math.hypot(point.x, point.y) / SWIPE_DISTANCE) : 0 };
   });
   return (
-    <Animated.View aria-hidden style={[styles.stamp, style]}>
+    <Animated.View aria-hidden style={[styles.layer, styles.stamp, style]}>
       <XStack
         gap="$sm"
         paddingHorizontal="$xl"
@@ -139,20 +112,6 @@ function DecisionStamp({
 }
 
 const styles = StyleSheet.create({
-  card: {
-    position: 'absolute',
-    inset: 0,
-    padding: 14,
-    justifyContent: 'space-between',
-    borderRadius: RADIUS.hero,
-    borderWidth: 1,
-    overflow: 'hidden',
-  },
-  stamp: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
+  layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  stamp: { pointerEvents: 'none' },
 });

@@ -3,30 +3,22 @@ import type { ReactNode } from 'react';
 import { View, XStack, YStack } from 'tamagui';
 
 import { Icon, ProgressBar, Text, Touchable, type IconName } from '@/components/ui';
+import type { AssetRef } from '@/domain/asset';
 import type { ReviewDecision } from '@/domain/review/reviewDecision';
+import { usePlaceName } from '@/hooks/places/usePlaceName';
 import type { ReviewSession } from '@/hooks/review/useReviewSession';
 import { useAsset } from '@/hooks/useAsset';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { ColorToken } from '@/theme/colors';
 
+import { CardStack } from './CardStack';
 import { DECISION_STYLES } from './decisionStyles';
-import { ReviewCard } from './ReviewCard';
-
-/** The cards behind the top one are mounted, which preloads their photos. */
-const VISIBLE_CARD_COUNT = 3;
 
 export function ReviewDeck({ session }: { session: ReviewSession }): ReactNode {
   const { t } = useLocale();
-  const { remainingIds, entries, decide, undo } = session;
+  const { remainingIds, progress, undoableEntry, decide, undo } = session;
   const topAsset = useAsset(remainingIds[0]);
-  const lastEntry = entries.at(-1);
-  const cards = [
-    ...(lastEntry ? [{ assetId: lastEntry.asset.id, depth: 0, decision: lastEntry.decision }] : []),
-    ...remainingIds
-      .slice(0, VISIBLE_CARD_COUNT)
-      .map((assetId, depth) => ({ assetId, depth, decision: null })),
-  ];
 
   function decideTopCard(decision: ReviewDecision): void {
     if (!topAsset) return;
@@ -41,25 +33,17 @@ export function ReviewDeck({ session }: { session: ReviewSession }): ReactNode {
       paddingTop="$xs"
       paddingBottom={useBottomClearance()}
       gap="$md"
-      overflow="hidden"
     >
-      <ProgressBar
-        value={entries.length / (entries.length + remainingIds.length)}
-        label={t('review.progress')}
-        height={4}
-      />
-      <View flex={1} marginBottom="$xl" zIndex={1}>
-        {cards.reverse().map((card) => (
-          <ReviewCard key={card.assetId} {...card} onSwipe={decideTopCard} />
-        ))}
-      </View>
+      <ProgressBar value={progress} label={t('review.progress')} height={4} />
+      <CardStack session={session} topAsset={topAsset} onSwipe={decideTopCard} />
+      <Caption asset={topAsset} />
       <XStack>
         <DeckButton
           title={t('common.undo')}
           icon="arrow-undo"
           background="$fill"
           foreground="$text"
-          isDisabled={!lastEntry}
+          isDisabled={!undoableEntry}
           onPress={undo}
         />
         {DECISION_STYLES.map(({ decision, ...style }) => (
@@ -76,18 +60,44 @@ export function ReviewDeck({ session }: { session: ReviewSession }): ReactNode {
   );
 }
 
+function Caption({ asset }: { asset: AssetRef | undefined }): ReactNode {
+  const { formatDate, formatTime, formatBytes } = useLocale();
+  const place = usePlaceName(asset?.geoKey ?? null);
+  const parts = asset && [
+    formatDate(asset.day, 'monthDay'),
+    formatTime(asset.createdAt),
+    place?.city,
+    formatBytes(asset.fileSize),
+  ];
+  return (
+    <Text variant="label" color="$textSecondary" textAlign="center" numberOfLines={1}>
+      {/* The space keeps the line's height while the asset loads. */}
+      {parts?.filter(Boolean).join(' · ') ?? '\u00A0'}
+    </Text>
+  );
+}
+
 interface DeckButtonProps {
   title: string;
   icon: IconName;
+  /** The direction of the swipe that has the same effect. */
+  swipeIcon?: IconName;
   background: ColorToken;
   foreground: ColorToken;
   isDisabled?: boolean;
   onPress(): void;
 }
 
-function DeckButton({ title, icon, background, foreground, ...props }: DeckButtonProps): ReactNode {
+function DeckButton({
+  title,
+  icon,
+  swipeIcon,
+  background,
+  foreground,
+  ...props
+}: DeckButtonProps): ReactNode {
   return (
-    <Touchable flex={1} flexBasis={0} alignItems="center" gap={6} {...props}>
+    <Touchable label={title} flex={1} flexBasis={0} alignItems="center" gap={6} {...props}>
       <View
         width={58}
         height={58}
@@ -98,9 +108,18 @@ function DeckButton({ title, icon, background, foreground, ...props }: DeckButto
       >
         <Icon name={icon} size={26} color={foreground} />
       </View>
-      <Text variant="caption" weight={500} color="$textSecondary" numberOfLines={1}>
-        {title}
-      </Text>
+      <XStack alignItems="center" gap={2}>
+        {swipeIcon && <Icon name={swipeIcon} size={12} color="$textHint" />}
+        <Text
+          variant="caption"
+          weight={500}
+          color="$textSecondary"
+          numberOfLines={1}
+          flexShrink={1}
+        >
+          {title}
+        </Text>
+      </XStack>
     </Touchable>
   );
 }

@@ -1,20 +1,14 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import {
-  ActionBar,
-  Button,
-  EmptyState,
-  ListGroup,
-  ListRow,
-  ScreenScrollView,
-} from '@/components/ui';
+import { ActionBar, Button, EmptyState, ScreenScrollView } from '@/components/ui';
 import type { Month } from '@/domain/day';
-import { summarizeEntries } from '@/domain/review/reviewDecision';
 import type { ReviewSession } from '@/hooks/review/useReviewSession';
 import { useAssetTotals } from '@/hooks/useAssetTotals';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLocale } from '@/i18n/LocaleProvider';
+
+import { OutcomeList } from './OutcomeList';
 
 interface ReviewSummaryViewProps {
   session: ReviewSession;
@@ -29,11 +23,10 @@ export function ReviewSummaryView({
   nextMonth,
   onMonthChange,
 }: ReviewSummaryViewProps): ReactNode {
-  const { t, formatDate, formatCount, formatBytes } = useLocale();
+  const { t, formatDate } = useLocale();
   const router = useRouter();
   const goBack = useGoBack();
   const pendingCount = useAssetTotals({ isPending: true }).data?.assetCount ?? 0;
-  const summary = summarizeEntries(session.entries);
   const secondaryVariant = pendingCount > 0 ? 'plain' : 'primary';
   return (
     <>
@@ -47,35 +40,15 @@ export function ReviewSummaryView({
           }
           message={t(pendingCount > 0 ? 'review.pendingMessage' : 'review.doneMessage')}
         />
-        {session.entries.length > 0 && (
-          <>
-            <ListGroup>
-              <ListRow
-                icon="checkmark"
-                title={t('review.kept')}
-                value={formatCount(summary.keep)}
-              />
-              <ListRow
-                icon="heart"
-                iconColor="$accentText"
-                title={t('review.favorited')}
-                value={formatCount(summary.favorite)}
-              />
-              <ListRow
-                icon="trash-outline"
-                iconColor="$dangerText"
-                title={t('review.queued')}
-                value={`${formatCount(summary.queue)} · ${formatBytes(summary.queuedBytes)}`}
-              />
-            </ListGroup>
-            <Button
-              variant="link"
-              size="small"
-              icon="arrow-undo"
-              title={t('review.undoLast')}
-              onPress={session.undo}
-            />
-          </>
+        {session.entries.length > 0 && <OutcomeList entries={session.entries} />}
+        {session.undoableEntry && (
+          <Button
+            variant="link"
+            size="small"
+            icon="arrow-undo"
+            title={t('review.undoLast')}
+            onPress={session.undo}
+          />
         )}
       </ScreenScrollView>
       <ActionBar>

@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy, mapValues, sumBy } from 'es-toolkit';
 
 import { sumTotals, type AssetRef, type AssetTotals, type MonthTotals } from '../asset';
 import type { Month } from '../day';
@@ -23,18 +23,32 @@ export function getSwipeDecision({ x, y }: Point, minDistance: number): ReviewDe
   return x > 0 ? 'keep' : 'queue';
 }
 
-export interface ReviewSummary extends Record<ReviewDecision, number> {
-  queuedBytes: number;
-}
+export type ReviewOutcome = 'kept' | 'favorited' | 'queued' | 'deleted';
 
-export function summarizeEntries(entries: readonly ReviewEntry[]): ReviewSummary {
-  const { keep = [], queue = [], favorite = [] } = groupBy(entries, ({ decision }) => decision);
-  return {
-    keep: keep.length,
-    queue: queue.length,
-    favorite: favorite.length,
-    queuedBytes: sumBy(queue, ({ asset }) => asset.fileSize ?? 0),
-  };
+export type ReviewSummary = Record<ReviewOutcome, { count: number; byteCount: number }>;
+
+/**
+ * What has become of each decision. `currentAssets` holds the entries' assets that still exist:
+ * Pending deletion may have restored or deleted the queued ones since.
+ */
+export function summarizeEntries(
+  entries: readonly ReviewEntry[],
+  currentAssets: readonly AssetRef[],
+): ReviewSummary {
+  const currentById = new Map(currentAssets.map((asset) => [asset.id, asset]));
+
+  function getOutcome({ asset, decision }: ReviewEntry): ReviewOutcome {
+    const current = currentById.get(asset.id);
+    if (!current) return 'deleted';
+    if (current.isPending) return 'queued';
+    return decision === 'favorite' ? 'favorited' : 'kept';
+  }
+
+  const { kept = [], favorited = [], queued = [], deleted = [] } = groupBy(entries, getOutcome);
+  return mapValues({ kept, favorited, queued, deleted }, (group) => ({
+    count: group.length,
+    byteCount: sumBy(group, ({ asset }) => asset.fileSize ?? 0),
+  }));
 }
 
 export interface ReviewMonth extends AssetTotals {

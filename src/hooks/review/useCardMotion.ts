@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
+  interpolate,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -20,12 +21,14 @@ import {
 const TIMING = { duration: 240 };
 /** A flick counts as the distance that it would cover in this time. */
 const FLICK_PROJECTION_SECONDS = 0.08;
-const DEPTH_OFFSET = 20;
-const DEPTH_SCALE = 0.04;
+const DEPTHS = [0, 1, 2];
+const TILT_DEGREES_BY_DEPTH = [0, 3, -3];
+const MAX_DRAG_TILT_DEGREES = 12;
 
 interface CardMotionOptions {
   /** 0 for the top card. */
   depth: number;
+  scale: number;
   /** Set once the card has been decided, which sends it off the screen. */
   decision: ReviewDecision | null;
   isEnabled: boolean;
@@ -40,6 +43,7 @@ interface CardMotion {
 
 export function useCardMotion({
   depth,
+  scale,
   decision,
   isEnabled,
   onSwipe,
@@ -49,12 +53,14 @@ export function useCardMotion({
   const exitY = decision === 'favorite' ? -height : 0;
   const translation = useSharedValue<Point>({ x: exitX, y: exitY });
   const animatedDepth = useSharedValue(depth);
+  const animatedScale = useSharedValue(scale);
 
   useEffect(
     () => translation.set(withTiming({ x: exitX, y: exitY }, TIMING)),
     [exitX, exitY, translation],
   );
   useEffect(() => animatedDepth.set(withTiming(depth, TIMING)), [animatedDepth, depth]);
+  useEffect(() => animatedScale.set(withTiming(scale, TIMING)), [animatedScale, scale]);
 
   const gesture = Gesture.Pan()
     .withTestId(isEnabled ? 'top-card' : 'other-card')
@@ -69,17 +75,19 @@ export function useCardMotion({
       };
       const swipeDecision = isCompleted ? getSwipeDecision(projection, SWIPE_DISTANCE) : null;
       if (swipeDecision) scheduleOnRN(onSwipe, swipeDecision);
-      else translation.set(withTiming({ x: 0, y: 0 }, TIMING));
+      // A button can decide the card in the middle of a drag, which cancels the drag.
+      else translation.set(withTiming({ x: exitX, y: exitY }, TIMING));
     });
 
   const style = useAnimatedStyle(() => {
     const { x, y } = translation.get();
+    const tilt = interpolate(animatedDepth.get(), DEPTHS, TILT_DEGREES_BY_DEPTH);
     return {
       transform: [
         { translateX: x },
-        { translateY: y + animatedDepth.get() * DEPTH_OFFSET },
-        { rotate: `${(x / width) * 12}deg` },
-        { scale: 1 - animatedDepth.get() * DEPTH_SCALE },
+        { translateY: y },
+        { rotate: `${tilt + (x / width) * MAX_DRAG_TILT_DEGREES}deg` },
+        { scale: animatedScale.get() },
       ],
     };
   });

@@ -16,8 +16,12 @@ export interface ReviewSession {
   reload(): void;
   /** The cards still to decide, top first. */
   remainingIds: readonly string[];
-  /** This session's decisions, oldest first. */
+  /** The reviewed part of the whole month, 0–1. */
+  progress: number;
+  /** This session's decisions, oldest first, including those whose asset has been deleted since. */
   entries: readonly ReviewEntry[];
+  /** The latest decision whose asset still exists. */
+  undoableEntry: ReviewEntry | undefined;
   decide(entry: ReviewEntry): void;
   undo(): void;
 }
@@ -35,11 +39,7 @@ export function useReviewSession(month: Month): ReviewSession {
   }));
   const { entryStore, deckIds, writeMutex } = session;
   const entries = useStore(entryStore);
-  const {
-    data: ids = [],
-    status,
-    refetch,
-  } = useDatabaseQuery({
+  const { data, status, refetch } = useDatabaseQuery({
     queryKey: ['reviewDeck', month, session.startedAt],
     topics: ['assets'],
     async load(database) {
@@ -47,9 +47,15 @@ export function useReviewSession(month: Month): ReviewSession {
       (await getAllAssetIds(database, { ...range, isReviewed: false })).forEach((id) =>
         deckIds.add(id),
       );
-      return (await getAllAssetIds(database, range)).filter((id) => deckIds.has(id));
+      const monthIds = await getAllAssetIds(database, range);
+      return { monthAssetCount: monthIds.length, ids: monthIds.filter((id) => deckIds.has(id)) };
     },
   });
+  const { monthAssetCount = 0, ids = [] } = data ?? {};
+
+  function findUndoableEntry(candidates: readonly ReviewEntry[]): ReviewEntry | undefined {
+    return candidates.findLast(({ asset }) => ids.includes(asset.id));
+  }
 
   function addEntry(entry: ReviewEntry): void {
     entryStore.setState((current) => [...current, entry], true);
@@ -69,10 +75,13 @@ export function useReviewSession(month: Month): ReviewSession {
   }
 
   const decidedIds = new Set(entries.map(({ asset }) => asset.id));
+  const remainingIds = ids.filter((id) => !decidedIds.has(id));
   return {
     status,
     entries,
-    remainingIds: ids.filter((id) => !decidedIds.has(id)),
+    remainingIds,
+    progress: 1 - remainingIds.length / Math.max(1, monthAssetCount),
+    undoableEntry: findUndoableEntry(entries),
     reload: () => void refetch(),
     decide(entry) {
       if (entryStore.getState().some(({ asset }) => asset.id === entry.asset.id)) return;
@@ -83,7 +92,7 @@ export function useReviewSession(month: Month): ReviewSession {
       );
     },
     undo() {
-      const entry = entryStore.getState().at(-1);
+      const entry = findUndoableEntry(entryStore.getState());
       if (!entry) return;
       removeEntry(entry);
       runWrite(

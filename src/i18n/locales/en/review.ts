@@ -11,6 +11,7 @@ export const review = {
   kept: 'Kept',
   favorited: 'Favorited',
   queued: 'Queued for deletion',
+  deleted: 'Deleted',
   undoLast: 'Undo the last one',
   openPending: 'Open Pending deletion · %{count}',
   nextMonth: 'Continue with %{month}',

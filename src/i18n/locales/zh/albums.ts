@@ -17,7 +17,7 @@ export const albums: typeof english = {
   noMatchesTitle: '没有匹配的相册',
   noMatchesMessage: '请检查输入，或只输入名称的一部分。',
   emptyTitle: '还没有相册',
-  emptyMessage: '把一次旅行或一件事收在一起。',
+  emptyMessage: '把一次旅行或一个主题的照片放在一起。',
   limitedTitle: '相册需要完全访问权限',
   limitedMessage: '只允许访问部分照片时，iPhone 不会向应用显示相册。',
   syncFailed: '相册未能更新。',

@@ -14,16 +14,16 @@ export const settings: typeof english = {
   privacyTitle: '哪些信息会离开手机',
   privacy: {
     photos: {
-      title: '照片绝不会',
-      message: '照片只在这部手机上读取和分析。没有账号，不上传，不追踪。',
+      title: '照片绝不上传',
+      message: '照片只在这部手机上读取和分析。无需账号，也没有任何追踪。',
     },
     places: {
       title: '大致位置',
-      message: '为了显示地名，照片的位置会被模糊到约 1 公里，再发送给手机自带的地点服务。',
+      message: '为了显示地名，照片的位置会先降低到约 1 公里的精度，再发送给系统的地名查询服务。',
     },
     map: {
       title: '你查看的地图范围',
-      message: '联网时，足迹会从 Apple 地图或 Google 地图加载这部分地图。',
+      message: '联网时，“足迹”会从 Apple 地图或 Google 地图加载该区域。',
     },
   },
   permissions: '权限',
