@@ -10,6 +10,7 @@ import { advanceTime, relaunchApp, renderApp, setAppState } from '@test/renderAp
 
 jest.mock('expo-haptics');
 
+const ANALYSIS_DURATION_MS = 3000;
 const UNSAVED_MESSAGE = '1 photo couldn’t be saved. Keeplight is keeping it.';
 
 let services: TestServices;
@@ -86,6 +87,25 @@ describe('the session', () => {
 
     expect(screen.getByTestId('filmstrip-saved-1')).toBeSelected();
     expect(screen.queryByTestId('camera-preview', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('pauses analysis while it runs', async () => {
+    await openCamera();
+
+    await pressControl('Take photo');
+    await advanceTime(ANALYSIS_DURATION_MS);
+
+    expect(services.analyzer.analyzedIds).toEqual([]);
+  });
+
+  it('resumes analysis when the screen closes', async () => {
+    await openCamera();
+    await pressControl('Take photo');
+
+    await pressControl('Close');
+    await advanceTime(ANALYSIS_DURATION_MS);
+
+    expect(services.analyzer.analyzedIds).toEqual(['saved-1']);
   });
 
   it('restarts after a failure', async () => {
@@ -199,6 +219,15 @@ describe('AI Framing', () => {
     expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
   });
 
+  it('says that an unaligned shot was cropped', async () => {
+    camera.placeSubject({ x: 0.7, y: 0.4 });
+    await openCamera();
+
+    await pressControl('Take photo');
+
+    expect(screen.getByText('Saved, and cropped for better framing')).toBeOnTheScreen();
+  });
+
   it('does not crop when it is off', async () => {
     camera.placeSubject({ x: 0.7, y: 0.5 });
     await openCamera();
@@ -229,11 +258,32 @@ describe('saving', () => {
     expect(screen.getByText('The photo wasn’t taken. Try again.')).toBeOnTheScreen();
   });
 
-  it('retries a failed save after a relaunch', async () => {
+  it('says so when the photo cannot be kept for a retry', async () => {
+    await openCamera();
+    jest.spyOn(services.captureFiles, 'moveToUnsaved').mockRejectedValue(new Error('No space'));
+
+    await pressControl('Take photo');
+
+    expect(screen.getByText('The photo wasn’t taken. Try again.')).toBeOnTheScreen();
+  });
+
+  it('says in the banner that a retry has failed', async () => {
+    await openCamera();
+    jest.spyOn(services.photoLibrary, 'savePhoto').mockRejectedValue(new Error('No space'));
+    await pressControl('Take photo');
+
+    await pressControl('Try again');
+
+    expect(screen.getByText(/^Still not saved/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(screen.queryByText(UNSAVED_MESSAGE)).toBeNull();
+  });
+
+  it('retries a failed save from Home after a relaunch', async () => {
     await openCamera();
     jest.spyOn(services.photoLibrary, 'savePhoto').mockRejectedValueOnce(new Error('No space'));
     await pressControl('Take photo');
-    await relaunchApp(services, '/camera');
+    await relaunchApp(services);
 
     await pressControl('Try again');
 

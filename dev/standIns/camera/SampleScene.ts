@@ -1,14 +1,20 @@
 import { clamp } from 'es-toolkit';
 
+import { FRAME_CENTER } from '@/domain/camera/previewGeometry';
 import type { Point, Rect, Size } from '@/domain/geometry';
 import type { CameraSession, Lens } from '@/platform/CameraServices';
 
 import type { CannedRecognition } from '../../DevContext';
 
 export const FRAME: Size = { width: 900, height: 1200 };
-/** The scene is this much larger than the frame, which leaves room to pan. */
-const SCENE_ZOOM = 1.45;
+/** The scene is at least this much larger than the frame, which leaves room to pan. */
+const MIN_ZOOM = 1.45;
+const MAX_ZOOM = 4;
 const DISPLAY_GAMMA = 2.2;
+
+function getZoom(subjectPosition: number): number {
+  return clamp(0.5 / Math.min(subjectPosition, 1 - subjectPosition), MIN_ZOOM, MAX_ZOOM);
+}
 
 /** A library photo in front of a simulated lens, drawn on `canvas` as the preview shows it. */
 export class SampleScene implements CameraSession {
@@ -28,10 +34,14 @@ export class SampleScene implements CameraSession {
     const exposureRange = { min: -8, max: 8 };
     const hasFlash = lens === 'back';
     this.capabilities = { hasFlash, canFocusAtPoint: true, canLock: true, exposureRange };
-    const scale = SCENE_ZOOM * Math.max(FRAME.width / image.width, FRAME.height / image.height);
-    this.bounds = { x: 0, y: 0, width: image.width * scale, height: image.height * scale };
     const box = recognition.faces[0]?.box ?? recognition.salientBox;
-    const subject = box ? { x: box.x + box.width / 2, y: box.y + box.height / 2 } : { x: 0, y: 0 };
+    const subject = box ? { x: box.x + box.width / 2, y: box.y + box.height / 2 } : FRAME_CENTER;
+    // A subject near an edge needs a larger scene, or it could not be panned to the centre.
+    const scale = Math.max(
+      (FRAME.width / image.width) * getZoom(subject.x),
+      (FRAME.height / image.height) * getZoom(subject.y),
+    );
+    this.bounds = { x: 0, y: 0, width: image.width * scale, height: image.height * scale };
     // The subject starts off-centre, so that there is something to align.
     this.moveScene({
       x: 0.7 * FRAME.width - subject.x * this.bounds.width,

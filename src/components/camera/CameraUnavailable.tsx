@@ -11,7 +11,6 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { HEADER_HEIGHT } from '@/theme/metrics';
 
 import { CameraHeader } from './CameraHeader';
-import { UnsavedPhotosBanner } from './UnsavedPhotosBanner';
 
 interface CameraUnavailableProps {
   status: Exclude<CameraAvailability['status'], 'available'>;
@@ -42,7 +41,6 @@ export function CameraUnavailable({ status, onRetry }: CameraUnavailableProps): 
       )}
       {status !== 'checking' && status !== 'asking' && (
         <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: HEADER_HEIGHT }}>
-          <UnsavedPhotosBanner marginHorizontal="$lg" />
           <EmptyState
             icon={status === 'denied' ? 'lock-closed-outline' : 'camera-outline'}
             title={t(`camera.${status}.title`)}

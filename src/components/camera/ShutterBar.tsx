@@ -72,7 +72,7 @@ export function ShutterBar(props: ShutterBarProps): ReactNode {
             backgroundColor="$surface"
           >
             <Upright rotation={rotation}>
-              <Icon name="camera-reverse-outline" size={24} color="$white" />
+              <Icon name="sync-outline" size={24} color="$white" />
             </Upright>
           </Touchable>
         )}
@@ -88,10 +88,7 @@ function LastShotButton({ shutter }: { shutter: Shutter }): ReactNode {
   const { openViewer } = useAssetNavigation();
   const lastShot = useFirstAssets({ ids: shutter.lastShotId ? [shutter.lastShotId] : [] }, 1);
   const newest = useFirstAssets({}, 1);
-  const isJustSaved = shutter.outcome === 'saved' || shutter.outcome === 'savedCropped';
-  const assetId = isJustSaved ? shutter.lastShotId : (lastShot.data?.[0] ?? newest.data?.[0])?.id;
-  // Detail reads the index, which receives a new photo a moment after the library does.
-  const isBusy = shutter.isSaving || (isJustSaved && !lastShot.data?.length);
+  const assetId = (lastShot.data?.[0] ?? newest.data?.[0])?.id;
   return (
     <View {...SIDE_BUTTON_STYLE} borderRadius="$md" overflow="hidden" backgroundColor="$surface">
       {assetId && (
@@ -103,7 +100,7 @@ function LastShotButton({ shutter }: { shutter: Shutter }): ReactNode {
           <AssetImage assetId={assetId} style={StyleSheet.absoluteFill} />
         </Touchable>
       )}
-      {isBusy && (
+      {shutter.isSaving && (
         <View {...SIDE_BUTTON_STYLE} position="absolute" backgroundColor="$overlay">
           <ActivityIndicator aria-label={t('camera.saving')} color={colors.white} />
         </View>

@@ -2,19 +2,22 @@ import type { ReactNode } from 'react';
 import type { XStackProps } from 'tamagui';
 
 import { Banner } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/camera/useAnnouncement';
 import { useUnsavedPhotos } from '@/hooks/camera/useUnsavedPhotos';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 /** Renders nothing unless a save has failed. */
 export function UnsavedPhotosBanner(props: XStackProps): ReactNode {
   const { t } = useLocale();
-  const { count, isRetrying, retry } = useUnsavedPhotos();
+  const { count, isRetrying, hasRetryFailed, retry } = useUnsavedPhotos();
+  const message = hasRetryFailed ? t('camera.retryFailed') : t('camera.unsaved', { count });
+  useAnnouncement(count > 0 && !isRetrying ? message : null);
   if (count === 0) return null;
   return (
     <Banner
       role="alert"
       icon="alert-circle-outline"
-      message={isRetrying ? t('camera.saving') : t('camera.unsaved', { count })}
+      message={isRetrying ? t('camera.saving') : message}
       action={isRetrying ? undefined : { title: t('common.retry'), onPress: retry }}
       {...props}
     />

@@ -10,6 +10,7 @@ import type { ShootingStyle } from '@/domain/camera/shootingStyle';
 import type { CameraControls } from '@/hooks/camera/useCameraControls';
 import type { CameraSessionState } from '@/hooks/camera/useCameraSession';
 import type { Shutter } from '@/hooks/camera/useShutter';
+import { useUnsavedPhotos } from '@/hooks/camera/useUnsavedPhotos';
 import { useViewfinderGesture } from '@/hooks/camera/useViewfinderGesture';
 
 import { FocusReticle } from './FocusReticle';
@@ -36,6 +37,8 @@ export function Viewfinder(props: ViewfinderProps): ReactNode {
   const [height, setHeight] = useState(fullHeight);
   const size = fitPreview({ width, height });
   const { gesture, draggedBias } = useViewfinderGesture(size, session?.capabilities, controls);
+  // One card at a time, so that the messages leave the scene visible.
+  const showsBanner = useUnsavedPhotos().count > 0 && !shutter.outcome;
 
   return (
     <View
@@ -66,8 +69,8 @@ export function Viewfinder(props: ViewfinderProps): ReactNode {
             {session && framing && <FramingHint framing={framing} />}
             {controls.focus?.isLocked && <LockLabel />}
           </YStack>
-          <UnsavedPhotosBanner />
-          {!hasFailed && <TipCard style={style} outcome={shutter.outcome} />}
+          {!hasFailed && showsBanner && <UnsavedPhotosBanner />}
+          {!hasFailed && !showsBanner && <TipCard style={style} outcome={shutter.outcome} />}
         </YStack>
       </View>
     </View>

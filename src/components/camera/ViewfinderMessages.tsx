@@ -1,11 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import { XStack } from 'tamagui';
 import { useStore, type StoreApi } from 'zustand';
 
 import { Badge, Icon, Text } from '@/components/ui';
 import type { FramingState } from '@/domain/camera/framing';
 import type { ShootingStyle } from '@/domain/camera/shootingStyle';
+import { useAnnouncement } from '@/hooks/camera/useAnnouncement';
 import type { ShotOutcome } from '@/hooks/camera/useShutter';
 import { useLocale } from '@/i18n/LocaleProvider';
 
@@ -17,12 +17,6 @@ const OUTCOME_ICONS = {
   captureFailed: 'alert-circle',
 } as const;
 
-function useAnnouncement(message: string | null): void {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-}
-
 export function FramingHint({ framing }: { framing: StoreApi<FramingState> }): ReactNode {
   const { t } = useLocale();
   const phase = useStore(framing, (state) => state.phase);
@@ -32,7 +26,9 @@ export function FramingHint({ framing }: { framing: StoreApi<FramingState> }): R
   return (
     <XStack
       minHeight={32}
+      maxWidth="100%"
       paddingHorizontal="$md"
+      paddingVertical="$xs"
       gap="$xs"
       alignItems="center"
       borderRadius="$card"
@@ -43,6 +39,7 @@ export function FramingHint({ framing }: { framing: StoreApi<FramingState> }): R
         variant="label"
         weight={isAligned ? 600 : 500}
         color={isAligned ? '$onAccent' : '$white'}
+        textAlign="center"
         flexShrink={1}
       >
         {message}

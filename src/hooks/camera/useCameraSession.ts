@@ -4,6 +4,8 @@ import type { PhoneRotation } from '@/domain/camera/previewGeometry';
 import { INITIAL_STEADINESS, updateSteadiness } from '@/domain/camera/steadiness';
 import type { CameraPreviewProps, CameraSession, Lens } from '@/platform/CameraServices';
 
+import { useRuntime } from '../useRuntime';
+
 /** While another app holds the camera, Android waits for it and reports no error. */
 const START_TIMEOUT_MS = 10_000;
 
@@ -38,6 +40,13 @@ export function useCameraSession(lens: Lens, isRunning: boolean): CameraSessionS
     setRotation(0);
     setHasFailed(true);
   }
+
+  // Background analysis would compete with the preview and with subject detection.
+  const { scheduler } = useRuntime();
+  useEffect(() => {
+    scheduler.setPaused('camera', isRunning);
+    return () => scheduler.setPaused('camera', false);
+  }, [scheduler, isRunning]);
 
   const isStarting = isRunning && !session && !hasFailed;
   useEffect(() => {

@@ -1,15 +1,13 @@
 import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useLocale } from '@/i18n/LocaleProvider';
 import type { CameraSession, CapturedPhoto } from '@/platform/CameraServices';
 import { saveCapture } from '@/services/camera/photoSaving';
 import type { Capture } from '@/services/camera/preparePhoto';
 
 import { useRuntime } from '../useRuntime';
 import { useStoredValue } from '../useStoredValue';
-import { useToast } from '../useToast';
-import { UNSAVED_PHOTOS_QUERY, useUnsavedPhotos } from './useUnsavedPhotos';
+import { UNSAVED_PHOTOS_QUERY } from './useUnsavedPhotos';
 
 export type ShotOutcome = 'saved' | 'savedCropped' | 'captureFailed';
 
@@ -31,21 +29,10 @@ const SAVE_MUTATION = { mutationKey: ['saveCapture'] };
 export function useShutter(): Shutter {
   const runtime = useRuntime();
   const queryClient = useQueryClient();
-  const { t } = useLocale();
-  const showToast = useToast();
-  const { retry } = useUnsavedPhotos();
   const [lastShotId = null, setLastShotId] = useStoredValue<string | null>('lastShotId', null);
   const [isCapturing, setIsCapturing] = useState(false);
   // An object, so that an equal outcome restarts the timeout.
   const [notice, setNotice] = useState<{ outcome: ShotOutcome } | null>(null);
-  const isMounted = useRef(false);
-
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
 
   useEffect(() => {
     if (!notice) return;
@@ -58,18 +45,14 @@ export function useShutter(): Shutter {
     networkMode: 'always',
     mutationFn: (capture: Capture) => saveCapture(runtime, capture),
     onSuccess({ assetId, isCropped }) {
+      if (assetId === null) {
+        void queryClient.invalidateQueries(UNSAVED_PHOTOS_QUERY);
+        return;
+      }
       setLastShotId(assetId);
       setNotice({ outcome: isCropped ? 'savedCropped' : 'saved' });
     },
-    onError() {
-      void queryClient.invalidateQueries(UNSAVED_PHOTOS_QUERY);
-      // The screen has a banner for this, and a toast there would cover the shutter.
-      if (isMounted.current) return;
-      showToast(t('camera.unsaved', { count: 1 }), {
-        icon: 'alert-circle-outline',
-        action: { title: t('common.retry'), onPress: retry },
-      });
-    },
+    onError: () => setNotice({ outcome: 'captureFailed' }),
   });
 
   async function shoot(session: CameraSession, viewfinder: ViewfinderState): Promise<void> {

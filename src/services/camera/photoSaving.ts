@@ -1,34 +1,38 @@
 import { Mutex } from 'async-mutex';
 import { format } from 'date-fns/format';
+import { noop } from 'es-toolkit';
 
-import type { Services } from '@/platform/Services';
+import { upsertAssets } from '@/database/sync/assetIndexRepository';
 
 import type { LibrarySync } from '../sync/librarySync';
+import type { WorkflowContext } from '../workflow';
 import { preparePhoto, type Capture } from './preparePhoto';
 
-export interface SavingContext {
-  services: Pick<Services, 'captureFiles' | 'photoLibrary'>;
+export interface SavingContext extends WorkflowContext<'captureFiles' | 'photoLibrary'> {
   librarySync: Pick<LibrarySync, 'requestSync'>;
 }
 
-export interface SavedPhoto {
-  assetId: string;
+export interface SaveResult {
+  /** Null when the library rejected the photo, whose file then stays among the unsaved ones. */
+  assetId: string | null;
   isCropped: boolean;
 }
 
 /** Keeps one full-size photo in memory at a time, and a retry away from a file in mid-import. */
 const savingMutex = new Mutex();
 
-/** When the library rejects the photo, its file stays among the unsaved ones. */
-export function saveCapture(context: SavingContext, capture: Capture): Promise<SavedPhoto> {
+/** Rejects only when the photo could not be kept for a retry either. */
+export function saveCapture(context: SavingContext, capture: Capture): Promise<SaveResult> {
   const { captureFiles } = context.services;
   return savingMutex.runExclusive(async () => {
     // Without space for a second file, the camera's own is still worth saving.
     const prepared = await preparePhoto(captureFiles, capture).catch(() => null);
     const filename = `IMG_${format(capture.capturedAt, 'yyyyMMdd_HHmmss_SSS')}.jpg`;
     const fileUri = await captureFiles.moveToUnsaved((prepared ?? capture).fileUri, filename);
-    if (prepared) await captureFiles.deleteFile(capture.fileUri);
-    return { assetId: await importFile(context, fileUri), isCropped: prepared?.isCropped ?? false };
+    // The camera's file is in the cache, which the system purges if this fails.
+    if (prepared) await captureFiles.deleteFile(capture.fileUri).catch(noop);
+    const assetId = await importFile(context, fileUri).catch(() => null);
+    return { assetId, isCropped: prepared?.isCropped ?? false };
   });
 }
 
@@ -50,6 +54,14 @@ export function countUnsavedPhotos({ services }: SavingContext): Promise<number>
 async function importFile(context: SavingContext, fileUri: string): Promise<string> {
   const assetId = await context.services.photoLibrary.savePhoto(fileUri);
   await context.services.captureFiles.deleteFile(fileUri);
+  // The photo is safe by now, and the sync indexes it if this fails.
+  await indexAsset(context, assetId).catch(noop);
   void context.librarySync.requestSync();
   return assetId;
+}
+
+/** A sync would add the photo only after any running scan, and is paused while the camera runs. */
+async function indexAsset(context: SavingContext, assetId: string): Promise<void> {
+  await upsertAssets(context.database, await context.services.photoLibrary.getAssets([assetId]));
+  context.changes.publish('assets');
 }

@@ -29,6 +29,7 @@ export class FakeCamera implements Camera {
   };
   detection: Detection = { faces: [], salientBox: null };
   isShaking = false;
+  photoJpeg = buildEmptyJpeg({ width: 3000, height: 4000 });
 
   exposureBias = 0;
   focus: { point: Point; isLocked: boolean } | null = null;
@@ -79,7 +80,7 @@ export class FakeCamera implements Camera {
         faces: includesFaces ? this.detection.faces : [],
       }),
       takePhoto: async () => ({
-        fileUri: await this.files.writeTemporary(buildEmptyJpeg({ width: 3000, height: 4000 })),
+        fileUri: await this.files.writeTemporary(this.photoJpeg),
         exposureBias: this.exposureBias,
       }),
     };

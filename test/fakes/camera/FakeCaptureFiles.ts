@@ -13,7 +13,6 @@ export function buildEmptyJpeg({ width, height }: Size): Uint8Array {
 
 export class FakeCaptureFiles implements CaptureFiles {
   readonly existingUris = new Set<string>();
-  readonly cropRects: Rect[] = [];
   private readonly contentsByUri = new Map<string, Uint8Array>();
 
   /** Also answers for a deleted file, so that a test can inspect what the library imported. */
@@ -33,7 +32,6 @@ export class FakeCaptureFiles implements CaptureFiles {
   }
 
   async cropImage(_fileUri: string, rect: Rect): Promise<string> {
-    this.cropRects.push(rect);
     return this.writeTemporary(buildEmptyJpeg(rect));
   }
 

@@ -1,37 +1,32 @@
 import exifr from 'exifr';
-import sharp from 'sharp';
 
-import { FakeCaptureFiles } from '@test/fakes/camera/FakeCaptureFiles';
-import { FakePhotoLibrary } from '@test/fakes/FakePhotoLibrary';
+import { buildSensorJpeg, decodePhoto, getSavedJpeg } from '@test/camera/jpegFixtures';
+import { SharpCaptureFiles } from '@test/fakes/camera/SharpCaptureFiles';
+import type { FakePhotoLibrary } from '@test/fakes/FakePhotoLibrary';
+import { getIndexedIds } from '@test/indexQueries';
+import { openSyncedContext, type SyncedContext } from '@test/openSyncedContext';
 
-import {
-  countUnsavedPhotos,
-  retryUnsavedPhotos,
-  saveCapture,
-  type SavingContext,
-} from '../photoSaving';
+import { countUnsavedPhotos, retryUnsavedPhotos, saveCapture } from '../photoSaving';
 import type { Capture } from '../preparePhoto';
 
 const UNALIGNED = { unalignedTarget: { x: 0.375, y: 0.375 } };
+const PORTRAIT_ORIENTATION = 6;
 
-let captureFiles: FakeCaptureFiles;
+let captureFiles: SharpCaptureFiles;
 let photoLibrary: FakePhotoLibrary;
-let context: SavingContext;
+let context: SyncedContext;
 
-beforeEach(() => {
-  captureFiles = new FakeCaptureFiles();
-  photoLibrary = new FakePhotoLibrary({});
-  context = { services: { captureFiles, photoLibrary }, librarySync: { requestSync: jest.fn() } };
+beforeEach(async () => {
+  context = await openSyncedContext();
+  captureFiles = context.services.captureFiles = new SharpCaptureFiles();
+  photoLibrary = context.services.photoLibrary;
+  jest.spyOn(context.librarySync, 'requestSync').mockResolvedValue();
 });
 
-/** A portrait photo of 240 × 320, stored sideways as a phone stores it. */
-async function buildCapture(overrides: Partial<Capture> = {}): Promise<Capture> {
-  const jpeg = await sharp({ create: { width: 320, height: 240, channels: 3, background: 'teal' } })
-    .jpeg()
-    .withMetadata({ orientation: 6 })
-    .toBuffer();
+async function buildCapture(overrides: Partial<Capture> = {}, jpeg?: Uint8Array): Promise<Capture> {
+  const bytes = jpeg ?? (await buildSensorJpeg(PORTRAIT_ORIENTATION, { x: 0.5, y: 0.5 }));
   return {
-    fileUri: await captureFiles.writeTemporary(jpeg),
+    fileUri: await captureFiles.writeTemporary(bytes),
     capturedAt: new Date(2026, 4, 1, 9, 30).getTime(),
     exposureBias: 0,
     style: 'general',
@@ -43,21 +38,43 @@ async function buildCapture(overrides: Partial<Capture> = {}): Promise<Capture> 
 }
 
 function readSavedOrientation(): Promise<number | undefined> {
-  return exifr.orientation(captureFiles.getLastContent(photoLibrary.savedFileUris[0] ?? ''));
+  return exifr.orientation(getSavedJpeg(context.services));
 }
 
 async function failToSave(overrides: Partial<Capture> = {}): Promise<void> {
   jest.spyOn(photoLibrary, 'savePhoto').mockRejectedValueOnce(new Error('No space'));
-  await expect(saveCapture(context, await buildCapture(overrides))).rejects.toThrow('No space');
+  expect(await saveCapture(context, await buildCapture(overrides))).toMatchObject({
+    assetId: null,
+  });
 }
 
-describe('saveCapture', () => {
-  it('crops in the coordinates of the upright photo', async () => {
-    await saveCapture(context, await buildCapture(UNALIGNED));
+// The preview and the sensor are both fixed to the phone, so the subject's position on the sensor
+// depends only on the lens. Turning the phone changes only the EXIF orientation.
+describe.each([
+  { lens: 'back', marker: { x: 0.3, y: 0.625 }, orientations: { 0: 6, 90: 3, 180: 8, 270: 1 } },
+  { lens: 'front', marker: { x: 0.3, y: 0.375 }, orientations: { 0: 6, 90: 1, 180: 8, 270: 3 } },
+])('the crop of the $lens lens', ({ lens, marker, orientations }) => {
+  it.each([
+    { rotation: 0, back: { x: 1 / 3, y: 1 / 3 }, front: { x: 2 / 3, y: 1 / 3 } },
+    { rotation: 90, back: { x: 2 / 3, y: 1 / 3 }, front: { x: 1 / 3, y: 1 / 3 } },
+    { rotation: 180, back: { x: 2 / 3, y: 2 / 3 }, front: { x: 1 / 3, y: 2 / 3 } },
+    { rotation: 270, back: { x: 1 / 3, y: 2 / 3 }, front: { x: 2 / 3, y: 2 / 3 } },
+  ] as const)('puts the subject on a thirds point at rotation $rotation', async (row) => {
+    const { rotation } = row;
+    const isMirrored = lens === 'front';
+    const jpeg = await buildSensorJpeg(orientations[rotation], marker);
+    const unalignedTarget = { x: 0.375, y: 0.3 };
 
-    expect(captureFiles.cropRects).toEqual([{ x: 15, y: 20, width: 225, height: 300 }]);
+    await saveCapture(context, await buildCapture({ rotation, isMirrored, unalignedTarget }, jpeg));
+
+    const saved = await decodePhoto(getSavedJpeg(context.services));
+    const expected = isMirrored ? row.front : row.back;
+    expect(saved.marker.x).toBeCloseTo(expected.x);
+    expect(saved.marker.y).toBeCloseTo(expected.y);
   });
+});
 
+describe('saveCapture', () => {
   it('marks a cropped photo as upright, so that it is not rotated twice', async () => {
     await saveCapture(context, await buildCapture(UNALIGNED));
 
@@ -92,6 +109,18 @@ describe('saveCapture', () => {
     await saveCapture(context, await buildCapture(UNALIGNED));
 
     expect([...captureFiles.existingUris]).toEqual([]);
+  });
+
+  it('indexes the photo without a sync', async () => {
+    await saveCapture(context, await buildCapture());
+
+    expect(await getIndexedIds(context)).toEqual(['saved-1']);
+  });
+
+  it('reports the photo as saved when only its indexing fails', async () => {
+    jest.spyOn(photoLibrary, 'getAssets').mockRejectedValue(new Error('Library unavailable'));
+
+    expect(await saveCapture(context, await buildCapture())).toMatchObject({ assetId: 'saved-1' });
   });
 
   it('requests a sync', async () => {
