@@ -61,7 +61,7 @@ export function createPinIndex(totals: readonly GeoTotal[]): PinIndex {
       clusters
         .getClusters(
           [bounds[0] - centerLon, bounds[1], bounds[2] - centerLon, bounds[3]],
-          Math.round(zoom),
+          Math.floor(zoom),
         )
         .map(({ properties }) => ({
           // A centroid can lie at sea, so the pin stands where its cover was captured.
