@@ -23,6 +23,7 @@ function applySettingsChange(settings: DevSettings, previous: DevSettings): void
 }
 
 async function startApp(): Promise<void> {
+  const setUpStartTime = performance.now();
   const manifest = await fetchManifest();
   // The app's stores read localStorage on import, so an erasure requires a fresh page.
   if (await eraseOtherLibrary(manifest.libraryId)) return location.reload();
@@ -30,7 +31,6 @@ async function startApp(): Promise<void> {
   const databaseUrl = new URLSearchParams(location.search).get('database');
   if (databaseUrl) await importPhoneDatabase(databaseUrl);
 
-  const setUpStartTime = performance.now();
   window.devContext = createDevContext(manifest);
   // The stand-in sorts its assets on the first call, which a phone's library has already done.
   await window.devContext.photoLibrary.countAssets();

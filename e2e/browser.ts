@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { chromium, type Browser, type Page } from 'playwright-core';
+import { chromium, type Browser, type LaunchOptions, type Page } from 'playwright-core';
 
 import { DEV_SETTINGS_KEY, type DevSettings } from '../dev/devSettings';
 
@@ -34,13 +34,17 @@ export interface AppSession {
   close(): Promise<void>;
 }
 
-export function launchBrowser(): Promise<Browser> {
+export function getLaunchOptions(): LaunchOptions {
   const executablePath = (process.env.PATH ?? '')
     .split(path.delimiter)
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
     .find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error(`PATH contains none of ${CHROMIUM_NAMES.join(', ')}`);
-  return chromium.launch({ executablePath, args: ['--disable-gpu'], timeout: LOAD_TIMEOUT });
+  return { executablePath, args: ['--disable-gpu'], timeout: LOAD_TIMEOUT };
+}
+
+export function launchBrowser(): Promise<Browser> {
+  return chromium.launch(getLaunchOptions());
 }
 
 /** Opens the app as a fresh install. `page.reload()` is a relaunch that keeps its data. */

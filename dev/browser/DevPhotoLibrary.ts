@@ -31,14 +31,19 @@ export class DevPhotoLibrary extends FakePhotoLibrary {
   private readonly pickerIds: string[];
   private edits: LibraryEdits;
 
-  constructor({ assets, albums, entriesByAssetId }: ExpandedLibrary, edits: LibraryEdits) {
+  /** A change token stays valid across reloads that pass the same `historyId`. */
+  constructor(
+    { assets, albums, entriesByAssetId }: ExpandedLibrary,
+    edits: LibraryEdits,
+    historyId: string,
+  ) {
     const deletedIds = new Set(edits.deletedIds);
     const currentAssets = [...edits.savedEntries.map(({ asset }) => asset), ...assets]
       .filter(({ id }) => !deletedIds.has(id))
       .map((asset) => ({ ...asset, isFavorite: edits.favoriteById[asset.id] ?? asset.isFavorite }))
       .sort((first, second) => (second.capturedAt ?? 0) - (first.capturedAt ?? 0));
     const { platform } = devSettingsStore.getState();
-    super({ platform, assets: currentAssets, albums: edits.albums ?? albums });
+    super({ platform, assets: currentAssets, albums: edits.albums ?? albums, historyId });
 
     this.edits = edits;
     this.entriesByAssetId = entriesByAssetId;

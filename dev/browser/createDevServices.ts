@@ -17,7 +17,7 @@ import { showAccessDialog, showSystemDialog } from './systemDialogs';
 export function createDevContext(manifest: LibraryManifest): DevContext {
   const library = expandManifest(manifest);
   const { entriesByAssetId } = library;
-  const photoLibrary = new DevPhotoLibrary(library, loadLibraryEdits());
+  const photoLibrary = new DevPhotoLibrary(library, loadLibraryEdits(), manifest.libraryId);
 
   return {
     photoLibrary,

@@ -27,7 +27,8 @@ export function expandManifest({ entries, albums, generation }: LibraryManifest)
 
   const entriesByType = groupBy(entries, ({ asset }) => getFileType(asset));
   const entriesByAssetId = new Map<string, LibraryEntry>();
-  const assets = generateAssets(generation).map(({ sceneIndex, ...asset }) => {
+  const metadata = 'assets' in generation ? generation.assets : generateAssets(generation);
+  const assets = metadata.map(({ sceneIndex, ...asset }) => {
     const candidates = entriesByType[getFileType(asset)] ?? entries;
     // A prime stride keeps the frames of one sample burst apart.
     const entry = candidates[(sceneIndex * 1009) % candidates.length];
@@ -35,6 +36,7 @@ export function expandManifest({ entries, albums, generation }: LibraryManifest)
     entriesByAssetId.set(asset.id, entry);
     return { ...asset, width: entry.asset.width, height: entry.asset.height };
   });
+  if ('albums' in generation) return { assets, albums: generation.albums, entriesByAssetId };
 
   const candidateEntries = [...entriesByAssetId].slice(0, ALBUM_CANDIDATE_COUNT);
   const generatedAlbums = albums.map((album) => ({

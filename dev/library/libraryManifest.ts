@@ -1,6 +1,7 @@
 import type { FakeAlbum, FakeAsset } from '@test/fakes/FakePhotoLibrary';
 
 import type { CannedRecognition } from '../DevContext';
+import type { GeneratedAsset, GeneratorOptions } from './generateAssets';
 
 /** One file of a library directory. `asset.id` is its path relative to the directory. */
 export interface LibraryEntry {
@@ -20,8 +21,8 @@ export interface LibraryContents {
 export interface LibraryManifest extends LibraryContents {
   /** Changes whenever any other field does. */
   libraryId: string;
-  /** Options for repeating `entries` under generated metadata, or null to use them as they are. */
-  generation: { assetCount: number; endTime: number } | null;
+  /** The metadata under which `entries` repeat, or options to generate it. Null uses them as they are. */
+  generation: GeneratorOptions | { assets: GeneratedAsset[]; albums: FakeAlbum[] } | null;
 }
 
 export function indexEntries(entries: readonly LibraryEntry[]): Map<string, LibraryEntry> {
