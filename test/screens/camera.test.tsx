@@ -11,7 +11,7 @@ import { advanceTime, relaunchApp, renderApp, setAppState } from '@test/renderAp
 jest.mock('expo-haptics');
 
 const ANALYSIS_DURATION_MS = 3000;
-const UNSAVED_MESSAGE = '1 photo couldn’t be saved. Keeplight is keeping it.';
+const UNSAVED_MESSAGE = '1 photo isn’t saved yet.';
 
 let services: TestServices;
 let camera: FakeCamera;

@@ -64,15 +64,16 @@ export function Viewfinder(props: ViewfinderProps): ReactNode {
           </View>
         </GestureDetector>
         {!session && <PreviewCover hasFailed={hasFailed} onRetry={restart} />}
-        <YStack flex={1} padding="$md" gap="$sm" pointerEvents="box-none">
-          <YStack flex={1} gap="$sm" alignItems="center" pointerEvents="none">
-            {session && framing && <FramingHint framing={framing} />}
-            {controls.focus?.isLocked && <LockLabel />}
-          </YStack>
-          {!hasFailed && showsBanner && <UnsavedPhotosBanner />}
-          {!hasFailed && !showsBanner && <TipCard style={style} outcome={shutter.outcome} />}
-        </YStack>
       </View>
+      {/* As wide as the screen, which leaves more room for large text than a narrowed preview. */}
+      <YStack flex={1} alignSelf="stretch" padding="$md" gap="$sm" pointerEvents="box-none">
+        <YStack flex={1} gap="$sm" alignItems="center" pointerEvents="none">
+          {session && framing && <FramingHint framing={framing} />}
+          {controls.focus?.isLocked && <LockLabel />}
+        </YStack>
+        {!hasFailed && showsBanner && <UnsavedPhotosBanner />}
+        {!hasFailed && !showsBanner && <TipCard style={style} outcome={shutter.outcome} />}
+      </YStack>
     </View>
   );
 }

@@ -51,10 +51,10 @@ export const camera = {
     captureFailed: 'The photo wasn’t taken. Try again.',
   },
   unsaved: {
-    one: '%{count} photo couldn’t be saved. Keeplight is keeping it.',
-    other: '%{count} photos couldn’t be saved. Keeplight is keeping them.',
+    one: '%{count} photo isn’t saved yet.',
+    other: '%{count} photos aren’t saved yet.',
   },
-  retryFailed: 'Still not saved. Free some space on your phone, then try again.',
+  retryFailed: 'Still not saved. Free some space first.',
   asking: {
     title: 'Allow the camera',
     message: 'Keeplight helps you frame each shot. What the camera sees stays on your phone.',

@@ -38,7 +38,7 @@ export const camera: typeof english = {
     one: '%{count} 张照片未能存入图库，已为你暂存。',
     other: '%{count} 张照片未能存入图库，已为你暂存。',
   },
-  retryFailed: '仍未保存。请先腾出一些手机空间，再重试。',
+  retryFailed: '仍未保存，请先腾出一些空间。',
   asking: { title: '允许使用相机', message: '留光帮你构图，取景画面只留在手机上。' },
   denied: { title: '相机权限已关闭', message: '在“设置”中允许留光使用相机，即可在这里拍照。' },
   noCamera: { title: '未找到相机', message: '这台设备没有留光可用的相机。' },
