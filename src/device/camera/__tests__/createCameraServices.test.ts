@@ -7,6 +7,7 @@ jest.mock('expo-camera', () => ({
   Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
 }));
 jest.mock('expo-image-manipulator', () => ({}));
+jest.mock('expo-sensors', () => ({}));
 
 const { camera } = createCameraServices();
 
