@@ -1,11 +1,14 @@
 import type { AssetRef } from '@/domain/asset';
-import type { AssetFilter } from '@/domain/assetFilter';
+import { hasOnlyCriteria, type AssetFilter } from '@/domain/assetFilter';
 import { buildOutline, findDayBucket, type AssetListOutline } from '@/domain/assetListOutline';
 import type { Day } from '@/domain/day';
 
+import { buildAlbumDayCountQuery } from './albums/buildAlbumCondition';
 import { ASSET_COLUMNS, toAssetRef, type AssetRow } from './assetRow';
 import { buildAssetCondition } from './buildAssetCondition';
+import { buildDayCondition } from './buildDayCondition';
 import type { SqlExecutor } from './Database';
+import { buildPlaceDayCountQuery } from './places/buildPlaceCondition';
 import { buildSearchDayCountQuery } from './search/buildSearchCondition';
 import { sql, type SqlQuery } from './sql';
 
@@ -26,20 +29,26 @@ export async function getAssetListOutline(
   }
   // One JSON value crosses the native boundary much faster than thousands of rows.
   const row = await executor.getFirst<{ json: string }>(
-    sql`SELECT json_group_array(json_array(day, asset_count)) AS json FROM (${buildDayCountQuery(filter)})`,
+    sql`SELECT json_group_array(json_array(day, asset_count)) AS json
+      FROM (${buildDayCountQuery(filter)} ORDER BY day DESC)`,
   );
   return buildOutline(JSON.parse(row?.json ?? '[]') as [Day, number][]);
 }
 
+/** Selects `day` and `asset_count`, from stored counts or the search index where they suffice. */
 function buildDayCountQuery(filter: AssetFilter): SqlQuery {
-  const { fromDay = '', toDay = '9999-12-31', order: _order, search, ...otherCriteria } = filter;
-  if (Object.values(otherCriteria).every((criterion) => criterion === undefined)) {
-    if (search) return buildSearchDayCountQuery(search, { fromDay, toDay });
+  const { search, albumId, place } = filter;
+  const hasDaysAnd = (...names: (keyof AssetFilter)[]): boolean =>
+    hasOnlyCriteria(filter, ['order', 'fromDay', 'toDay', ...names]);
+  if (search && hasDaysAnd('search')) return buildSearchDayCountQuery(search, filter);
+  if (albumId && hasDaysAnd('albumId')) return buildAlbumDayCountQuery(albumId, filter);
+  if (place && hasDaysAnd('place')) return buildPlaceDayCountQuery(place, filter);
+  if (hasDaysAnd()) {
     return sql`SELECT day, asset_count FROM day_counts
-      WHERE day BETWEEN ${fromDay} AND ${toDay} AND asset_count > 0 ORDER BY day DESC`;
+      WHERE ${buildDayCondition(filter)} AND asset_count > 0`;
   }
   return sql`SELECT day, count(*) AS asset_count FROM assets
-    WHERE ${buildAssetCondition(filter)} GROUP BY day ORDER BY day DESC`;
+    WHERE ${buildAssetCondition(filter)} GROUP BY day`;
 }
 
 export async function getAssetRange(

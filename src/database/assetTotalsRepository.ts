@@ -1,5 +1,5 @@
 import { sumTotals, type AssetTotals, type MonthTotals } from '@/domain/asset';
-import type { AssetFilter } from '@/domain/assetFilter';
+import { hasOnlyCriteria, type AssetFilter } from '@/domain/assetFilter';
 
 import { buildAssetCondition } from './buildAssetCondition';
 import type { SqlExecutor } from './Database';
@@ -13,24 +13,21 @@ export function getMonthTotals(executor: SqlExecutor): Promise<MonthTotals[]> {
     FROM month_totals WHERE asset_count > 0 ORDER BY month DESC`);
 }
 
-export async function getLibraryTotals(executor: SqlExecutor): Promise<AssetTotals> {
-  return sumTotals(
-    await executor.getAll<AssetTotals>(sql`
-      SELECT total(asset_count) AS assetCount, total(byte_count) AS byteCount,
-        total(unsized_count) AS unsizedCount, total(reviewed_count) AS reviewedCount
-      FROM month_totals`),
-  );
+export function getLibraryTotals(executor: SqlExecutor): Promise<AssetTotals> {
+  return getAssetTotals(executor, {});
 }
 
-/** Visits every matching asset; for the whole library use `getLibraryTotals`. */
+/** Visits every matching asset, unless `filter` names at most a kind. */
 export async function getAssetTotals(
   executor: SqlExecutor,
   filter: AssetFilter,
 ): Promise<AssetTotals> {
-  return sumTotals(
-    await executor.getAll<AssetTotals>(sql`
-      SELECT count(*) AS assetCount, total(file_size) AS byteCount,
+  const query = hasOnlyCriteria(filter, ['kind'])
+    ? sql`SELECT total(asset_count) AS assetCount, total(byte_count) AS byteCount,
+        total(unsized_count) AS unsizedCount, total(reviewed_count) AS reviewedCount
+      FROM month_totals WHERE kind = ifnull(${filter.kind ?? null}, kind)`
+    : sql`SELECT count(*) AS assetCount, total(file_size) AS byteCount,
         total(file_size IS NULL) AS unsizedCount, total(is_reviewed) AS reviewedCount
-      FROM assets WHERE ${buildAssetCondition(filter)}`),
-  );
+      FROM assets WHERE ${buildAssetCondition(filter)}`;
+  return sumTotals(await executor.getAll<AssetTotals>(query));
 }

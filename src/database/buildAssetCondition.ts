@@ -12,7 +12,9 @@ export function buildAssetCondition(filter: AssetFilter): SqlQuery {
   const conditions = [sql`assets.is_accessible`];
   if (filter.fromDay) conditions.push(sql`assets.day >= ${filter.fromDay}`);
   if (filter.toDay) conditions.push(sql`assets.day <= ${filter.toDay}`);
-  if (filter.kind) conditions.push(sql`assets.kind = ${filter.kind}`);
+  // The unary plus keeps a list ordered by size on the size index.
+  const kind = filter.order === 'largest' ? sql`+assets.kind` : sql`assets.kind`;
+  if (filter.kind) conditions.push(sql`${kind} = ${filter.kind}`);
   if (filter.isScreenshot === false) conditions.push(sql`assets.kind <> 'screenshot'`);
   if (filter.isFavorite) conditions.push(sql`assets.is_favorite`);
   if (filter.isPending === true) conditions.push(sql`assets.id IN ${PENDING_IDS}`);

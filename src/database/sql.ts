@@ -35,7 +35,7 @@ export function sqlList(values: readonly (string | number)[]): SqlQuery {
 
 export function joinSql(
   fragments: readonly SqlQuery[],
-  separator: ' AND ' | ' OR ' | ', ',
+  separator: ' AND ' | ' OR ' | ', ' | ' UNION ' | ' UNION ALL ',
 ): SqlQuery {
   return new SqlQuery(
     fragments.map((fragment) => fragment.text).join(separator),

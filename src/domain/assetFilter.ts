@@ -1,7 +1,7 @@
-import { attempt, isPlainObject } from 'es-toolkit';
+import { attempt, isPlainObject, omit } from 'es-toolkit';
 
 import type { AssetKind } from './asset';
-import { getDayRange, type Day } from './day';
+import { getDayRange, type Day, type DayRange } from './day';
 import type { PlaceFilter } from './places/placeFilter';
 import type { SearchFilter } from './search/searchFilter';
 
@@ -26,6 +26,13 @@ export interface AssetFilter {
   order?: 'newest' | 'largest';
 }
 
+export function hasOnlyCriteria(
+  filter: AssetFilter,
+  names: readonly (keyof AssetFilter)[],
+): boolean {
+  return Object.values(omit(filter, names)).every((criterion) => criterion === undefined);
+}
+
 /** Escapes `%`, which the router would otherwise decode a second time. */
 export function encodeAssetFilter(filter: AssetFilter): string {
   return JSON.stringify(filter).replace(/%/g, '\\u0025');
@@ -39,10 +46,15 @@ export function decodeAssetFilter(text = '{}'): AssetFilter {
 
 /** The part of a list that falls in a year, a month or a day. */
 export function narrowToPeriod(filter: AssetFilter, period: string): AssetFilter {
-  const { fromDay, toDay } = getDayRange(period);
+  return narrowToDays(filter, getDayRange(period));
+}
+
+/** The part of a list that falls within `bounds`. */
+export function narrowToDays(filter: AssetFilter, bounds: Partial<DayRange>): AssetFilter {
+  const { fromDay = filter.fromDay, toDay = filter.toDay } = bounds;
   return {
     ...filter,
-    fromDay: filter.fromDay && filter.fromDay > fromDay ? filter.fromDay : fromDay,
-    toDay: filter.toDay && filter.toDay < toDay ? filter.toDay : toDay,
+    fromDay: filter.fromDay && fromDay && filter.fromDay > fromDay ? filter.fromDay : fromDay,
+    toDay: filter.toDay && toDay && filter.toDay < toDay ? filter.toDay : toDay,
   };
 }

@@ -15,6 +15,11 @@ const RECOUNTS: Record<string, [stored: string, recounted: string]> = {
     `SELECT substr(day, 1, 7), kind, count(*), total(file_size), sum(file_size IS NULL), sum(is_reviewed)
       FROM assets WHERE is_accessible GROUP BY 1, 2`,
   ],
+  album_day_counts: [
+    'SELECT * FROM album_day_counts WHERE asset_count <> 0',
+    `SELECT album_id, day, count(*) FROM album_assets JOIN assets ON id = asset_id
+      WHERE is_accessible GROUP BY 1, 2`,
+  ],
   geo_totals: [
     'SELECT geo_key, asset_count, round(lat_sum, 6), round(lon_sum, 6) FROM geo_totals',
     `SELECT geo_key, count(*), round(sum(lat), 6), round(sum(lon), 6) FROM ${LOCATED_ASSETS} GROUP BY 1`,

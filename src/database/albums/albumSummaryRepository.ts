@@ -1,5 +1,3 @@
-import { sumBy } from 'es-toolkit';
-
 import {
   DERIVED_ALBUMS,
   type Album,
@@ -9,32 +7,32 @@ import {
 import type { AssetFilter } from '@/domain/assetFilter';
 
 import { getFirstAssets } from '../assetListRepository';
-import { getAssetTotals, getMonthTotals } from '../assetTotalsRepository';
+import { getAssetTotals } from '../assetTotalsRepository';
 import type { SqlExecutor } from '../Database';
 import { sql } from '../sql';
 
 /** The library's albums, newest cover first. Empty ones lead, since they have usually just been created. */
 export function getAlbums(executor: SqlExecutor): Promise<Album[]> {
   return executor.getAll<Album>(sql`
-    SELECT albums.id, title, origin, asset_count AS assetCount,
-      assets.id AS coverAssetId, assets.modified_at AS coverModifiedAt
-    FROM albums JOIN album_summaries ON album_id = albums.id
-    LEFT JOIN assets ON assets.id = cover_asset_id AND is_accessible
+    SELECT albums.id, title, origin, assets.id AS coverAssetId, assets.modified_at AS coverModifiedAt,
+      (SELECT total(asset_count) FROM album_day_counts WHERE album_id = albums.id) AS assetCount
+    FROM albums LEFT JOIN assets ON assets.row_id = (
+      SELECT row_id FROM assets AS member
+      WHERE is_accessible
+        AND day = (SELECT max(day) FROM album_day_counts WHERE album_id = albums.id AND asset_count > 0)
+        AND EXISTS (SELECT 1 FROM album_assets WHERE album_id = albums.id AND asset_id = +member.id)
+      ORDER BY created_at DESC LIMIT 1)
     ORDER BY assets.created_at DESC NULLS FIRST, title, albums.id`);
 }
 
 export async function getDerivedAlbums(
   executor: SqlExecutor,
 ): Promise<(AlbumContents & { id: DerivedAlbumId })[]> {
-  const monthTotals = await getMonthTotals(executor);
-
   async function getContents(filter: AssetFilter): Promise<AlbumContents> {
-    const totals = filter.isFavorite
-      ? [await getAssetTotals(executor, filter)]
-      : monthTotals.filter(({ kind }) => !filter.kind || kind === filter.kind);
+    const { assetCount } = await getAssetTotals(executor, filter);
     const [cover] = await getFirstAssets(executor, filter, 1);
     return {
-      assetCount: sumBy(totals, ({ assetCount }) => assetCount),
+      assetCount,
       coverAssetId: cover?.id ?? null,
       coverModifiedAt: cover?.modifiedAt ?? null,
     };
@@ -43,22 +41,4 @@ export async function getDerivedAlbums(
   return Promise.all(
     DERIVED_ALBUMS.map(async ({ id, filter }) => ({ id, ...(await getContents(filter)) })),
   );
-}
-
-export async function getStaleAlbumIds(executor: SqlExecutor): Promise<string[]> {
-  const rows = await executor.getAll<{ id: string }>(
-    sql`SELECT album_id AS id FROM album_summaries WHERE is_stale`,
-  );
-  return rows.map(({ id }) => id);
-}
-
-export async function refreshSummary(executor: SqlExecutor, albumId: string): Promise<void> {
-  // Beside max(), SQLite takes a bare column from the row that holds the maximum.
-  await executor.run(sql`
-    UPDATE album_summaries SET asset_count = member_count, cover_asset_id = newest_id, is_stale = 0
-    FROM (
-      SELECT count(*) AS member_count, assets.id AS newest_id, max(created_at)
-      FROM album_assets CROSS JOIN assets ON assets.id = asset_id
-      WHERE album_id = ${albumId} AND is_accessible)
-    WHERE album_id = ${albumId}`);
 }

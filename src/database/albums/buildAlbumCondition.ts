@@ -1,22 +1,16 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
+import type { DayRange } from '@/domain/day';
 
-import type { AssetFilter } from '@/domain/assetFilter';
-
+import { buildDayCondition } from '../buildDayCondition';
 import { sql, type SqlQuery } from '../sql';
 
-const MAX_PROBED_DAY_COUNT = 90;
+/** Walks the album's days in list order and probes their assets, so it reads no other member. */
+export function buildAlbumCondition(albumId: string, bounds: Partial<DayRange>): SqlQuery {
+  return sql`assets.day IN (SELECT day FROM (${buildAlbumDayCountQuery(albumId, bounds)}))
+    AND EXISTS (SELECT 1 FROM album_assets WHERE album_id = ${albumId} AND asset_id = +assets.id)`;
+}
 
-/**
- * `IN` visits every member, which suits a small album. A page of a large album spans only a few
- * days, and there it is faster to probe the assets of those days.
- */
-export function buildAlbumCondition(albumId: string, { fromDay, toDay }: AssetFilter): SqlQuery {
-  const isShortRange =
-    fromDay !== undefined &&
-    toDay !== undefined &&
-    differenceInCalendarDays(parseISO(toDay), parseISO(fromDay)) <= MAX_PROBED_DAY_COUNT;
-  return isShortRange
-    ? sql`EXISTS (SELECT 1 FROM album_assets WHERE album_id = ${albumId} AND asset_id = assets.id)`
-    : sql`assets.id IN (SELECT asset_id FROM album_assets WHERE album_id = ${albumId})`;
+/** Selects `day` and `asset_count`. */
+export function buildAlbumDayCountQuery(albumId: string, bounds: Partial<DayRange>): SqlQuery {
+  return sql`SELECT day, asset_count FROM album_day_counts
+    WHERE album_id = ${albumId} AND ${buildDayCondition(bounds)} AND asset_count > 0`;
 }

@@ -15,10 +15,6 @@ export type SuggestionScope =
   /** "Queue suggested": the photos of a period whose verdict is `delete`. */
   | { dayRange: DayRange };
 
-/** The right-hand side of `IN`: everything that Similar and Duplicates offer to queue. */
-export const REDUNDANT_ASSET_IDS = sql`(SELECT asset_id FROM group_members
-  WHERE is_redundant AND collection IN ('similar', 'duplicate'))`;
-
 function selectScopeIds(scope: SuggestionScope): SqlQuery {
   if ('dayRange' in scope) {
     return sql`SELECT asset_id FROM ${buildMembersInRange(scope.dayRange)} WHERE is_suggested`;

@@ -1,5 +1,26 @@
-function markSummariesStale(albumCondition: string): string {
-  return `UPDATE album_summaries SET is_stale = 1 WHERE ${albumCondition} AND NOT is_stale;`;
+type TriggerRow = 'NEW' | 'OLD';
+
+/** `rows` selects the album id and the day of each count that a NEW row raises or an OLD row lowers. */
+function changeDayCounts(row: TriggerRow, rows: string): string {
+  return `INSERT INTO album_day_counts SELECT *, ${row === 'NEW' ? 1 : -1} FROM (${rows}) WHERE true
+    ON CONFLICT DO UPDATE SET asset_count = asset_count + excluded.asset_count;`;
+}
+
+/** Selects nothing while a deleted album or asset cascades to its members. */
+function countMember(row: TriggerRow): string {
+  return changeDayCounts(
+    row,
+    `SELECT albums.id, day FROM albums, assets
+    WHERE albums.id = ${row}.album_id AND assets.id = ${row}.asset_id AND is_accessible`,
+  );
+}
+
+function countAsset(row: TriggerRow): string {
+  return changeDayCounts(
+    row,
+    `SELECT album_id, ${row}.day FROM album_assets
+    WHERE asset_id = ${row}.id AND ${row}.is_accessible`,
+  );
 }
 
 export const CREATE_ALBUMS = `
@@ -26,21 +47,22 @@ export const CREATE_ALBUMS = `
     DELETE FROM unindexed_album_assets WHERE asset_id = NEW.id;
   END;
 
-  -- Recomputed in the background when stale, so that no screen counts an album's members.
-  CREATE TABLE album_summaries (
-    album_id TEXT PRIMARY KEY REFERENCES albums (id) ON DELETE CASCADE,
-    asset_count INTEGER NOT NULL DEFAULT 0,
-    cover_asset_id TEXT,
-    is_stale INTEGER NOT NULL DEFAULT 0
+  -- Accessible members per day, kept by triggers so that no screen counts an album's members.
+  -- A row stays behind with asset_count = 0 when its last member goes.
+  CREATE TABLE album_day_counts (
+    album_id TEXT NOT NULL REFERENCES albums (id) ON DELETE CASCADE,
+    day TEXT NOT NULL,
+    asset_count INTEGER NOT NULL,
+    PRIMARY KEY (album_id, day)
   ) WITHOUT ROWID;
 
-  CREATE TRIGGER summaries_after_album_insert AFTER INSERT ON albums
-    BEGIN INSERT INTO album_summaries (album_id) VALUES (NEW.id); END;
-  CREATE TRIGGER summaries_after_member_insert AFTER INSERT ON album_assets
-    BEGIN ${markSummariesStale('album_id = NEW.album_id')} END;
-  CREATE TRIGGER summaries_after_member_delete AFTER DELETE ON album_assets
-    BEGIN ${markSummariesStale('album_id = OLD.album_id')} END;
-  CREATE TRIGGER summaries_after_asset_update AFTER UPDATE OF is_accessible, created_at ON assets
-    WHEN (NEW.is_accessible, NEW.created_at) <> (OLD.is_accessible, OLD.created_at)
-    BEGIN ${markSummariesStale('album_id IN (SELECT album_id FROM album_assets WHERE asset_id = NEW.id)')} END;
+  CREATE TRIGGER album_counts_after_member_insert AFTER INSERT ON album_assets
+    BEGIN ${countMember('NEW')} END;
+  CREATE TRIGGER album_counts_after_member_delete AFTER DELETE ON album_assets
+    BEGIN ${countMember('OLD')} END;
+  CREATE TRIGGER album_counts_before_asset_delete BEFORE DELETE ON assets
+    BEGIN ${countAsset('OLD')} END;
+  CREATE TRIGGER album_counts_after_asset_update AFTER UPDATE OF is_accessible, day ON assets
+    WHEN (NEW.is_accessible, NEW.day) <> (OLD.is_accessible, OLD.day)
+    BEGIN ${countAsset('OLD')} ${countAsset('NEW')} END;
 `;

@@ -108,8 +108,14 @@ export const CREATE_GROUPS = `
         OLD.height, OLD.is_favorite, OLD.is_accessible, OLD.file_size)
     BEGIN ${refreshCandidate('NEW.id')} END;
 
-  CREATE TRIGGER groups_after_pending_insert AFTER INSERT ON pending_items
-    BEGIN ${markDirty('NEW.asset_id')} END;
+  -- A pending photo stops being offered at once, because regrouping thousands takes a while.
+  CREATE TRIGGER groups_after_pending_insert AFTER INSERT ON pending_items BEGIN
+    UPDATE photo_groups SET redundant_count = redundant_count - 1, is_resolved = redundant_count = 1,
+        redundant_bytes = redundant_bytes - (SELECT total(file_size) FROM assets WHERE id = NEW.asset_id)
+      WHERE id IN (SELECT group_id FROM group_members WHERE asset_id = NEW.asset_id AND is_redundant);
+    UPDATE group_members SET is_suggested = 0, is_redundant = 0 WHERE asset_id = NEW.asset_id;
+    ${markDirty('NEW.asset_id')}
+  END;
   CREATE TRIGGER groups_after_pending_delete AFTER DELETE ON pending_items
     BEGIN ${markDirty('OLD.asset_id')} END;
   CREATE TRIGGER groups_after_decision_insert AFTER INSERT ON photo_decisions

@@ -1,5 +1,7 @@
+import type { DayRange } from '@/domain/day';
 import type { PlaceFilter } from '@/domain/places/placeFilter';
 
+import { buildDayCondition } from '../buildDayCondition';
 import { sql, type SqlQuery } from '../sql';
 
 /** Far below the 0.01° step between keys; absorbs differences in parsing decimals. */
@@ -7,6 +9,13 @@ const TOLERANCE_DEGREES = 0.001;
 
 export function buildPlaceCondition(place: PlaceFilter): SqlQuery {
   return sql`assets.geo_key IN (${buildGeoKeyQuery(place)})`;
+}
+
+/** Selects `day` and `asset_count`. */
+export function buildPlaceDayCountQuery(place: PlaceFilter, bounds: Partial<DayRange>): SqlQuery {
+  // The unary plus reads each day's rows once, rather than seeking every key on every day.
+  return sql`SELECT day, sum(asset_count) AS asset_count FROM geo_day_totals
+    WHERE ${buildDayCondition(bounds)} AND +geo_key IN (${buildGeoKeyQuery(place)}) GROUP BY day`;
 }
 
 export function buildGeoKeyQuery(place: PlaceFilter): SqlQuery {

@@ -1,56 +1,74 @@
 import type { DayRange } from '@/domain/day';
 import type { SearchFilter } from '@/domain/search/searchFilter';
 
-import { sql, sqlList, type SqlQuery } from '../sql';
+import { buildDayCondition } from '../buildDayCondition';
+import { joinSql, sql, sqlList, type SqlQuery } from '../sql';
 
 /** Sorts after every character that a term can hold. */
 const LAST_CODE_POINT = '\u{10ffff}';
+/** The postings of one term are in order, so a few terms are merged. More are sorted together. */
+const MAX_MERGED_TERM_COUNT = 6;
+const IS_CANDIDATE = sql`day = candidate.day AND asset_row_id = candidate.asset_row_id`;
 
 /** `bounds` repeats the day range of the enclosing query, so that a page reads only its own postings. */
-export function buildSearchCondition(
-  search: SearchFilter,
-  bounds: Partial<DayRange> = {},
-): SqlQuery {
-  return sql`assets.row_id IN (SELECT asset_row_id FROM (${buildMatchQuery(search, bounds)}))`;
+export function buildSearchCondition(search: SearchFilter, bounds: Partial<DayRange>): SqlQuery {
+  const matches = buildMatchQuery(search, buildDayCondition(bounds));
+  // The unary plus keeps SQLite on the day index, which also supplies the order.
+  return sql`assets.day IN (SELECT day FROM (${matches}))
+    AND +assets.row_id IN (SELECT asset_row_id FROM (${matches}))`;
 }
 
-/** Selects `day` and `asset_count`, newest first, from the index alone. */
+/** Selects `day` and `asset_count` from the index alone. */
 export function buildSearchDayCountQuery(
   search: SearchFilter,
   bounds: Partial<DayRange>,
 ): SqlQuery {
+  const matches = joinSql(listMatchQueries(search, buildDayCondition(bounds)), ' UNION ');
   return sql`SELECT day, count(*) AS asset_count
-    FROM (${buildMatchQuery(search, bounds)} ORDER BY day DESC, asset_row_id DESC)
-    GROUP BY day ORDER BY day DESC`;
+    FROM (${matches} ORDER BY day DESC, asset_row_id DESC) GROUP BY day`;
 }
 
-/** Selects one row of `day` and `asset_row_id` for each accessible asset that matches. */
-export function buildMatchQuery(search: SearchFilter, bounds: Partial<DayRange>): SqlQuery {
-  const isInBounds = sql`day BETWEEN ${bounds.fromDay ?? ''} AND ${bounds.toDay ?? '9999-12-31'}`;
-  const postings = sql`day, asset_row_id FROM search_postings WHERE ${isInBounds}`;
-  const assets = sql`day, row_id AS asset_row_id FROM assets WHERE is_accessible`;
+/**
+ * Selects `day` and `asset_row_id` of each accessible asset that matches, possibly more than once.
+ * `scope` is a condition on those two columns.
+ */
+export function buildMatchQuery(search: SearchFilter, scope = buildDayCondition({})): SqlQuery {
+  return joinSql(listMatchQueries(search, scope), ' UNION ALL ');
+}
+
+/** Queries whose union is the matches. None of them repeats a row. */
+function listMatchQueries(search: SearchFilter, scope: SqlQuery): SqlQuery[] {
+  const postings = sql`day, asset_row_id FROM search_postings WHERE ${scope}`;
+  const selectAssets = sql`SELECT day, row_id AS asset_row_id`;
   switch (search.type) {
-    case 'all':
-    case 'any': {
-      const operator = search.type === 'all' ? sql`INTERSECT` : sql`UNION`;
-      return search.operands
-        .map((operand) => sql`SELECT * FROM (${buildMatchQuery(operand, bounds)})`)
-        .reduce((left, right) => sql`${left} ${operator} ${right}`);
+    case 'any':
+      return search.operands.flatMap((operand) => listMatchQueries(operand, scope));
+    case 'all': {
+      // Only the first operand is read in full; each of its matches is looked up in the others.
+      const [first, ...others] = search.operands;
+      const lookups = others.map((other) => sql`EXISTS (${buildMatchQuery(other, IS_CANDIDATE)})`);
+      return [
+        sql`SELECT DISTINCT * FROM (${buildMatchQuery(first, scope)}) AS candidate
+          WHERE ${joinSql(lookups, ' AND ')}`,
+      ];
     }
     case 'indexTerms':
-      // The postings of one term are distinct and in order, so they need no sorting.
-      return search.terms.length === 1
-        ? sql`SELECT ${postings} AND term = ${search.terms[0] ?? ''}`
-        : sql`SELECT DISTINCT ${postings} AND term IN ${sqlList(search.terms)}`;
+      return search.terms.length > 0 && search.terms.length <= MAX_MERGED_TERM_COUNT
+        ? search.terms.map((term) => sql`SELECT ${postings} AND term = ${term}`)
+        : [sql`SELECT DISTINCT ${postings} AND term IN ${sqlList(search.terms)}`];
     case 'indexPrefix':
-      return sql`SELECT DISTINCT ${postings}
-        AND term BETWEEN ${search.prefix} AND ${search.prefix + LAST_CODE_POINT}`;
-    case 'kind':
-      return search.kind === 'favorite'
-        ? sql`SELECT ${assets} AND ${isInBounds} AND is_favorite`
-        : sql`SELECT ${assets} AND ${isInBounds} AND kind = ${search.kind}`;
+      return [
+        sql`SELECT DISTINCT ${postings}
+          AND term BETWEEN ${search.prefix} AND ${search.prefix + LAST_CODE_POINT}`,
+      ];
+    case 'kind': {
+      const isKind = search.kind === 'favorite' ? sql`is_favorite` : sql`kind = ${search.kind}`;
+      return [sql`${selectAssets} FROM assets WHERE is_accessible AND ${scope} AND ${isKind}`];
+    }
     case 'days':
-      return sql`SELECT ${assets}
-        AND day IN (SELECT day FROM day_counts WHERE ${isInBounds} AND day GLOB ${search.pattern})`;
+      return [
+        sql`${selectAssets} FROM day_counts CROSS JOIN assets USING (day)
+          WHERE is_accessible AND ${scope} AND day GLOB ${search.pattern}`,
+      ];
   }
 }

@@ -19,7 +19,7 @@ export async function getLibraryEntities(
 }
 
 export async function hasMatches(executor: SqlExecutor, search: SearchFilter): Promise<boolean> {
-  return (await executor.getFirst(sql`${buildMatchQuery(search, {})} LIMIT 1`)) !== null;
+  return (await executor.getFirst(sql`${buildMatchQuery(search)} LIMIT 1`)) !== null;
 }
 
 /** The entity's newest assets, the best-looking first, with pending items and screenshots last. */

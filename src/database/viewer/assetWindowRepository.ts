@@ -1,6 +1,9 @@
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
+
 import type { AssetRef } from '@/domain/asset';
-import type { AssetFilter } from '@/domain/assetFilter';
-import type { Day } from '@/domain/day';
+import { narrowToDays, type AssetFilter } from '@/domain/assetFilter';
+import { getDay, type Day } from '@/domain/day';
 import type { AssetWindow } from '@/domain/viewer/assetWindow';
 
 import { getFirstAssets } from '../assetListRepository';
@@ -14,6 +17,8 @@ const SORT_COLUMNS = {
   newest: [sql`assets.day`, sql`assets.created_at`, sql`assets.row_id`],
   largest: [sql`assets.file_size`, sql`assets.row_id`],
 };
+
+const NEARBY_DAY_COUNT = 60;
 
 /**
  * Up to `radius` assets on each side of `anchorId`, or null when the anchor is gone or inaccessible.
@@ -30,7 +35,7 @@ export async function getAssetWindow(
   const anchorKey = sql`(SELECT ${sortKey} FROM assets WHERE id = ${anchorId})`;
 
   async function getSide(
-    sideFilter: AssetFilter,
+    sideFilters: readonly AssetFilter[],
     operator: SqlQuery,
     direction: SqlQuery,
     limit: number,
@@ -39,16 +44,20 @@ export async function getAssetWindow(
       columns.map((column) => sql`${column} ${direction}`),
       ', ',
     );
-    const rows = await executor.getAll<AssetRow>(sql`
-      SELECT ${ASSET_COLUMNS} FROM assets
-      WHERE ${buildAssetCondition(sideFilter)} AND (${sortKey}) ${operator} ${anchorKey}
-      ORDER BY ${order} LIMIT ${limit}`);
+    let rows: AssetRow[] = [];
+    for (const sideFilter of sideFilters) {
+      rows = await executor.getAll<AssetRow>(sql`
+        SELECT ${ASSET_COLUMNS} FROM assets
+        WHERE ${buildAssetCondition(sideFilter)} AND (${sortKey}) ${operator} ${anchorKey}
+        ORDER BY ${order} LIMIT ${limit}`);
+      if (rows.length === limit) break;
+    }
     return rows.map(toAssetRef);
   }
 
   const [anchor] = await getFirstAssets(executor, { ids: [anchorId] }, 1);
   if (!anchor) return null;
-  const { newer, older } = splitDayRange(filter, anchor.day);
+  const { newer, older } = listSideFilters(filter, anchor.day);
   const preceding = await getSide(newer, sql`>`, sql`ASC`, radius);
   const fromAnchor = await getSide(older, sql`<=`, sql`DESC`, radius + 1);
   const following = fromAnchor.filter(({ id }) => id !== anchorId).slice(0, radius);
@@ -58,12 +67,17 @@ export async function getAssetWindow(
   };
 }
 
-/** SQLite seeks by a filter's day bounds rather than by the sort key, so they have to start at `day`. */
-function splitDayRange(filter: AssetFilter, day: Day): { newer: AssetFilter; older: AssetFilter } {
-  if (filter.order === 'largest') return { newer: filter, older: filter };
-  const { fromDay, toDay } = filter;
+/**
+ * The filters to try on each side of `day`, the narrowest first. SQLite seeks by day bounds rather
+ * than by the sort key, and a search reads all of its matches between those bounds.
+ */
+function listSideFilters(filter: AssetFilter, day: Day): Record<'newer' | 'older', AssetFilter[]> {
+  if (filter.order === 'largest') return { newer: [filter], older: [filter] };
+  const newer = narrowToDays(filter, { fromDay: day });
+  const older = narrowToDays(filter, { toDay: day });
+  const shiftDay = (dayCount: number): Day => getDay(addDays(parseISO(day), dayCount));
   return {
-    newer: fromDay && fromDay < day ? { ...filter, fromDay: day } : filter,
-    older: toDay && toDay > day ? { ...filter, toDay: day } : filter,
+    newer: [narrowToDays(newer, { toDay: shiftDay(NEARBY_DAY_COUNT) }), newer],
+    older: [narrowToDays(older, { fromDay: shiftDay(-NEARBY_DAY_COUNT) }), older],
   };
 }

@@ -1,4 +1,4 @@
-import { chunk, uniqBy } from 'es-toolkit';
+import { chunk, sortBy, uniqBy } from 'es-toolkit';
 
 import { getEntityTerm, getWordTerm, type Entity } from './entity';
 import type { QueryTerm } from './queryTerms';
@@ -6,16 +6,27 @@ import type { SearchFilter } from './searchFilter';
 import { areAdjacentCharacters, getCharacterPairs, type Token } from './tokens';
 import { getWordForms } from './wordForms';
 
-/** SQLite recurses once per operand of a compound query, so long lists become a balanced tree. */
+/** SQLite recurses once per operand of a condition, so long lists become a balanced tree. */
 const MAX_OPERAND_COUNT = 6;
+/** One letter begins a word in nearly every text, so it completes names only. */
+const MIN_TEXT_PREFIX_LENGTH = 2;
 const NO_ASSETS: SearchFilter = { type: 'indexTerms', terms: [] };
 
 /** Every term must match. Without terms nothing does. */
 export function buildSearchFilter(terms: readonly QueryTerm[]): SearchFilter {
   return combineFilters(
     'all',
-    terms.map((term) => buildTermFilter(term, terms.length === 1)),
+    sortBy(terms, [getReadOrder]).map((term) => buildTermFilter(term, terms.length === 1)),
   );
+}
+
+/**
+ * The first operand of `all` is read in full and the others are looked up, so it should be the
+ * narrowest. A prefix cannot be looked up, and a place, date or kind can cover most of a library.
+ */
+function getReadOrder({ isPrefix, names }: QueryTerm): number {
+  if (isPrefix) return 0;
+  return names.every(({ entity }) => entity.type === 'subject') ? 1 : 2;
 }
 
 export function getWordTerms(token: Token): string[] {
@@ -54,11 +65,13 @@ function buildTextFilter({ tokens, isPrefix }: QueryTerm): SearchFilter {
   }));
   const tokenFilters = tokens.flatMap((token, index): SearchFilter[] => {
     if (isInCharacterPair(tokens, index)) return [];
-    return isPrefix && token.type === 'word' && index === tokens.length - 1
+    const isLastWord = token.type === 'word' && index === tokens.length - 1;
+    return isPrefix && isLastWord && token.text.length >= MIN_TEXT_PREFIX_LENGTH
       ? [{ type: 'indexPrefix', prefix: getWordTerm(token.text) }]
       : [{ type: 'indexTerms', terms: getWordTerms(token) }];
   });
-  return combineFilters('all', [...pairFilters, ...tokenFilters]);
+  // Reversed, so that a prefix comes first.
+  return combineFilters('all', [...pairFilters, ...tokenFilters].reverse());
 }
 
 function isInCharacterPair(tokens: readonly Token[], index: number): boolean {
@@ -73,5 +86,6 @@ function combineFilters(type: 'all' | 'any', operands: readonly SearchFilter[]):
     const groups = chunk(operands, MAX_OPERAND_COUNT).map((group) => combineFilters(type, group));
     return combineFilters(type, groups);
   }
-  return operands.length > 1 ? { type, operands } : (operands[0] ?? NO_ASSETS);
+  const [first = NO_ASSETS, ...others] = operands;
+  return others.length > 0 ? { type, operands: [first, ...others] } : first;
 }

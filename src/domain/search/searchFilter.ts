@@ -2,9 +2,9 @@ import type { AssetKind } from '../asset';
 
 export type SearchKind = AssetKind | 'favorite';
 
-/** A parsed query, as a tree of sets of assets. `all` and `any` have at least one operand. */
+/** A parsed query, as a tree of sets of assets. `all` and `any` have at least two operands. */
 export type SearchFilter =
-  | { type: 'all' | 'any'; operands: readonly SearchFilter[] }
+  | { type: 'all' | 'any'; operands: readonly [SearchFilter, ...SearchFilter[]] }
   /** Assets indexed under any of `terms`. */
   | { type: 'indexTerms'; terms: readonly string[] }
   | { type: 'indexPrefix'; prefix: string }

@@ -4,7 +4,6 @@ import {
   removeFromOtherAlbums,
   upsertAlbums,
 } from '@/database/albums/albumRepository';
-import { getStaleAlbumIds, refreshSummary } from '@/database/albums/albumSummaryRepository';
 
 import { runMetadataEdit } from '../analysis/runMetadataEdit';
 import type { AlbumContext } from './mirrorAlbums';
@@ -62,7 +61,6 @@ async function writeMembers(
     await addMembers(transaction, albumId, assetIds);
     if (isMove) await removeFromOtherAlbums(transaction, albumId, assetIds);
   });
-  for (const staleId of await getStaleAlbumIds(database)) await refreshSummary(database, staleId);
   changes.publish('albums');
   return albumId;
 }

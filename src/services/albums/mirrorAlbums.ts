@@ -7,7 +7,6 @@ import {
   removeMembers,
   upsertAlbums,
 } from '@/database/albums/albumRepository';
-import { getStaleAlbumIds, refreshSummary } from '@/database/albums/albumSummaryRepository';
 import { getStoredValue, setStoredValue } from '@/database/storedValueRepository';
 import type { LibraryAccess, PhotoLibrary } from '@/platform/PhotoLibrary';
 
@@ -70,18 +69,5 @@ async function mirrorMembers(
     await database.runTransaction((transaction) => addMembers(transaction, albumId, ids));
     await scheduler.waitForIdle(signal);
   }
-  await refreshSummary(database, albumId);
   changes.publishThrottled('albums');
-}
-
-/** Recounts the albums whose members were indexed, hidden or deleted by the library sync. */
-export async function refreshStaleSummaries(
-  { database, changes, scheduler }: AlbumContext,
-  signal: AbortSignal,
-): Promise<void> {
-  for (const albumId of await getStaleAlbumIds(database)) {
-    await scheduler.waitForIdle(signal);
-    await refreshSummary(database, albumId);
-    changes.publishThrottled('albums');
-  }
 }

@@ -26,10 +26,9 @@ export interface DecisionUndo {
  * to date in the same transaction, so the safety rules hold for the library as it is now.
  */
 export async function queueSuggestions(
-  context: GroupContext,
+  { database, changes, groupUpdater }: GroupContext,
   scope: SuggestionScope,
 ): Promise<string[]> {
-  const { database, groupUpdater } = context;
   // Clears a backlog in the background first, which keeps the transaction short.
   await groupUpdater.runUntilIdle();
   const queuedIds = await database.runTransaction(async (transaction) => {
@@ -37,17 +36,20 @@ export async function queueSuggestions(
     const assetIds = await getQueueableIds(transaction, scope);
     return addPendingItems(transaction, assetIds, 'dayRange' in scope ? 'cull' : 'similar');
   });
-  await publishWhenRegrouped(context);
+  // The counts are already current, and the group updater judges the groups again meanwhile.
+  changes.publish('pending', 'groups');
   return queuedIds;
 }
 
 /** Reverses `queueSuggestions`, or restores a group's pending members. */
 export async function restoreSuggestions(
-  context: GroupContext,
+  { database, changes, groupUpdater }: GroupContext,
   assetIds: readonly string[],
 ): Promise<void> {
-  await removePendingItems(context.database, assetIds);
-  await publishWhenRegrouped(context);
+  await removePendingItems(database, assetIds);
+  changes.publish('pending');
+  await groupUpdater.runUntilIdle();
+  changes.publish('groups');
 }
 
 export function choosePick(
@@ -140,10 +142,4 @@ async function saveAndRegroup(transaction: SqlExecutor, decisions: PhotoDecision
     transaction,
     decisions.map(({ assetId }) => assetId),
   );
-}
-
-async function publishWhenRegrouped({ changes, groupUpdater }: GroupContext): Promise<void> {
-  changes.publish('pending');
-  await groupUpdater.runUntilIdle();
-  changes.publish('groups');
 }
