@@ -89,7 +89,10 @@ export const scenes: Scene[] = [
       await startCamera(page, t);
       await page.keyboard.down('s');
       await pressButton(page, t('camera.shutter'));
-      await page.getByText(t('camera.unsaved', { count: 1 })).waitFor();
+      await page
+        .getByRole('alert')
+        .getByText(t('camera.unsaved', { count: 1 }))
+        .waitFor();
     },
   },
   {

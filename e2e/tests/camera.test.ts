@@ -43,7 +43,7 @@ void it('keeps an unsaved photo across a relaunch, and saves it on retry', async
   const { page } = await launchApp({ path: '/camera', settings: { failures: ['save'] } });
   await startCamera(page, t);
   await page.getByRole('button', { name: t('camera.shutter') }).click();
-  const banner = page.getByText(t('camera.unsaved', { count: 1 }));
+  const banner = page.getByRole('alert').getByText(t('camera.unsaved', { count: 1 }));
   await banner.waitFor();
   await page.reload();
   await banner.waitFor();

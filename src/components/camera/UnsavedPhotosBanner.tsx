@@ -4,6 +4,7 @@ import type { XStackProps } from 'tamagui';
 import { Banner } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/camera/useAnnouncement';
 import { useUnsavedPhotos } from '@/hooks/camera/useUnsavedPhotos';
+import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 /** Renders nothing unless a save has failed. */
@@ -11,7 +12,9 @@ export function UnsavedPhotosBanner(props: XStackProps): ReactNode {
   const { t } = useLocale();
   const { count, isRetrying, hasRetryFailed, retry } = useUnsavedPhotos();
   const message = hasRetryFailed ? t('camera.retryFailed') : t('camera.unsaved', { count });
-  useAnnouncement(count > 0 && !isRetrying ? message : null);
+  // Home stays mounted under the camera, and both show this banner.
+  const isFocused = useIsScreenFocused();
+  useAnnouncement(isFocused && count > 0 && !isRetrying ? message : null);
   if (count === 0) return null;
   return (
     <Banner
