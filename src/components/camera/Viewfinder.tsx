@@ -65,15 +65,15 @@ export function Viewfinder(props: ViewfinderProps): ReactNode {
         </GestureDetector>
         {!session && <PreviewCover hasFailed={hasFailed} onRetry={restart} />}
       </View>
-      {/* As wide as the screen, which leaves more room for large text than a narrowed preview. */}
-      <YStack flex={1} alignSelf="stretch" padding="$md" gap="$sm" pointerEvents="box-none">
-        <YStack flex={1} gap="$sm" alignItems="center" pointerEvents="none">
+      <YStack flex={1} width={size.width} padding="$md" gap="$sm" pointerEvents="none">
+        <YStack flex={1} gap="$sm" alignItems="center">
           {session && framing && <FramingHint framing={framing} />}
           {controls.focus?.isLocked && <LockLabel />}
         </YStack>
-        {!hasFailed && showsBanner && <UnsavedPhotosBanner />}
         {!hasFailed && !showsBanner && <TipCard style={style} outcome={shutter.outcome} />}
       </YStack>
+      {/* As wide as the screen, because a narrowed preview has no room for it with large text. */}
+      {!hasFailed && showsBanner && <UnsavedPhotosBanner alignSelf="stretch" margin="$md" />}
     </View>
   );
 }

@@ -74,7 +74,6 @@ export function TipCard({ style, outcome }: TipCardProps): ReactNode {
   useAnnouncement(outcomeMessage);
   return (
     <XStack
-      pointerEvents="none"
       paddingHorizontal="$md"
       paddingVertical="$sm"
       gap="$sm"
