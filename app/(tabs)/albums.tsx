@@ -18,7 +18,7 @@ export default function AlbumsScreen(): ReactNode {
       <NewAlbumSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        onCreated={() => setOrigin('user')}
+        onCreate={() => setOrigin('user')}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { YStack } from 'tamagui';
 
 import { LimitedAccessBanner } from '@/components/access/LimitedAccessBanner';
 import { LibraryCharts } from '@/components/charts/LibraryCharts';
@@ -32,21 +33,23 @@ export default function DiscoverScreen(): ReactNode {
           />
         }
       />
-      <LimitedAccessBanner />
-      <ScreenScrollView>
-        <SummaryCard />
-        <ListGroup>
-          <ListRow
-            icon="gift-outline"
-            iconColor="$accentText"
-            title={t('discover.whatsNew')}
-            value={appVersion}
-            onPress={() => router.navigate('/whats-new')}
-          />
-        </ListGroup>
-        <LibraryCharts measure="assetCount" />
-        <VersionFooter />
-      </ScreenScrollView>
+      <YStack flex={1} gap="$sm">
+        <LimitedAccessBanner />
+        <ScreenScrollView>
+          <SummaryCard />
+          <ListGroup>
+            <ListRow
+              icon="gift-outline"
+              iconColor="$accentText"
+              title={t('discover.whatsNew')}
+              value={appVersion}
+              onPress={() => router.navigate('/whats-new')}
+            />
+          </ListGroup>
+          <LibraryCharts measure="assetCount" />
+          <VersionFooter />
+        </ScreenScrollView>
+      </YStack>
     </Screen>
   );
 }

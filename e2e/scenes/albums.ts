@@ -83,6 +83,18 @@ const TAB_SCENES: Scene[] = [
       await page.getByText(t('albums.emptyAlbumTitle')).waitFor();
     },
   },
+  {
+    name: 'albumChoosePhotos',
+    async prepare(page, t) {
+      await submitTitle(page, t, '夏日旅行');
+      await pressButton(page, /^夏日旅行/);
+      await pressButton(page, t('albums.choosePhotos'));
+      await page
+        .getByTestId(/^tile-/)
+        .first()
+        .click();
+    },
+  },
   ...(['grid', 'list', 'journal'] as const).map((mode): Scene => ({
     name: `album-${mode}`,
     async prepare(page, t) {

@@ -1,4 +1,5 @@
 import { changeDevSettings } from '../browser';
+import { relaunchWithLibrarySize } from '../librarySize';
 import type { Scene } from '../Scene';
 
 export const scenes: Scene[] = [
@@ -6,6 +7,21 @@ export const scenes: Scene[] = [
     name: 'statistics',
     path: '/discover',
     prepare: (page, t) => page.getByText(t('cleanup.byYear')).waitFor(),
+  },
+  {
+    name: 'limitedAccess',
+    path: '/discover',
+    settings: { access: 'limited' },
+    prepare: (page, t) => page.getByText(t('cleanup.byYear')).waitFor(),
+  },
+  {
+    name: 'emptyLibrary',
+    path: '/discover',
+    settings: { access: 'denied' },
+    async prepare(page, t) {
+      await relaunchWithLibrarySize(page, 0);
+      await page.getByText(t('home.emptyTitle')).waitFor();
+    },
   },
   {
     name: 'settings',

@@ -71,6 +71,36 @@ describe('the Albums tab', () => {
   });
 });
 
+describe('Choose photos', () => {
+  it('fills an empty album and returns to it on iOS', async () => {
+    const services = createServices('ios');
+    services.photoLibrary.albums.push(buildAlbum('Pets', []));
+    await renderApp(services, '/albums');
+    fireEvent.press(screen.getByRole('tab', { name: 'My Albums' }));
+    await pressButton('Pets, 0 items');
+    await pressButton('Choose photos');
+
+    fireEvent.press(screen.getByTestId('tile-cat'));
+    await pressButton('Add');
+
+    expect(screen.getByRole('heading', { name: 'Pets' })).toBeOnTheScreen();
+    expect(await screen.findByTestId('tile-cat')).toBeOnTheScreen();
+  });
+
+  it('starts a new album and returns to My Albums on Android', async () => {
+    await renderApp(createServices('android'), '/albums');
+    await pressButton('New album');
+    await pressButton('Choose photos');
+
+    fireEvent.press(screen.getByTestId('tile-cat'));
+    await pressButton('Next');
+    fireEvent.changeText(screen.getByLabelText('Album name'), 'Pets');
+    await pressButton('Create and move');
+
+    expect(await screen.findByRole('button', { name: 'Pets, 1 item' })).toBeOnTheScreen();
+  });
+});
+
 describe('the album sheet', () => {
   it('adds the selection to the album that is picked on iOS', async () => {
     const services = createServices('ios');

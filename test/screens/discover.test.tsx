@@ -14,6 +14,29 @@ describe('Discover', () => {
     expect(screen.getByRole('button', { name: 'Videos, 1' })).toBeOnTheScreen();
   });
 
+  it('shows the empty state for an empty library', async () => {
+    await renderApp(createTestServices(), '/discover');
+
+    expect(screen.getByText('No photos yet')).toBeOnTheScreen();
+  });
+
+  it('loads the totals again after a failed read', async () => {
+    const services = createTestServices({ assets: [buildAsset()] });
+    await renderApp(services);
+    const read = jest
+      .spyOn(await services.openDatabase(), 'getAllAsync')
+      .mockRejectedValue(new Error('Database is locked'));
+    fireEvent.press(screen.getByRole('tab', { name: 'Discover' }));
+    await advanceTime(3000);
+    read.mockRestore();
+
+    screen
+      .getAllByRole('button', { name: 'Try again' })
+      .forEach((button) => fireEvent.press(button));
+
+    expect(await screen.findByText('0 B')).toBeOnTheScreen();
+  });
+
   it('offers to change the selection under limited access', async () => {
     const services = createTestServices({ assets: [buildAsset({ id: 'shared' }), buildAsset()] });
     services.photoLibrary.setAccess('limited', ['shared']);

@@ -17,6 +17,8 @@ import { NewAlbumForm } from './NewAlbumForm';
 interface AddToAlbumSheetProps {
   assetIds: readonly string[];
   isOpen: boolean;
+  /** Leaves out the list of existing albums. */
+  isCreateOnly?: boolean;
   onClose(): void;
   /** Called after the assets have been added. */
   onAdded?(): void;
@@ -26,7 +28,7 @@ type Step = { name: 'pick' } | { name: 'create' } | { name: 'confirmMove'; album
 
 /** Every step shares one sheet, because iOS cannot present a modal while another is closing. */
 export function AddToAlbumSheet(props: AddToAlbumSheetProps): ReactNode {
-  const { assetIds, isOpen, onClose, onAdded } = props;
+  const { assetIds, isOpen, isCreateOnly = false, onClose, onAdded } = props;
   const { t } = useLocale();
   const runtime = useRuntime();
   const showToast = useToast();
@@ -90,7 +92,7 @@ export function AddToAlbumSheet(props: AddToAlbumSheetProps): ReactNode {
       </Sheet>
     );
   }
-  if (step.name === 'create') {
+  if (isCreateOnly || step.name === 'create') {
     return (
       <Sheet {...sheetProps} title={t('albums.newAlbum')}>
         <NewAlbumForm
@@ -100,7 +102,7 @@ export function AddToAlbumSheet(props: AddToAlbumSheetProps): ReactNode {
           onSubmit={createWithAssets}
           edit={edit}
         />
-        {backButton}
+        {!isCreateOnly && backButton}
       </Sheet>
     );
   }

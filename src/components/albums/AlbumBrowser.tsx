@@ -121,9 +121,12 @@ export function AlbumBrowser({ origin, onOriginChange, onCreate }: AlbumBrowserP
           contentContainerStyle={{ paddingBottom }}
           ListHeaderComponent={header}
           ListEmptyComponent={
-            origin && (
-              <AlbumGridPlaceholder hasQuery={hasQuery} tileSize={tileSize} onCreate={onCreate} />
-            )
+            <AlbumGridPlaceholder
+              isOriginLoading={!origin}
+              hasQuery={hasQuery}
+              tileSize={tileSize}
+              onCreate={onCreate}
+            />
           }
           renderItem={({ item: row }) => (
             <XStack gap="$md" paddingHorizontal={SCREEN_GUTTER} paddingBottom="$md">

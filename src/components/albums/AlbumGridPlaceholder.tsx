@@ -15,6 +15,7 @@ import { AlbumTileSkeleton } from './AlbumTile';
 const SKELETON_COUNT = 4;
 
 interface AlbumGridPlaceholderProps {
+  isOriginLoading: boolean;
   hasQuery: boolean;
   tileSize: number;
   onCreate(): void;
@@ -22,7 +23,7 @@ interface AlbumGridPlaceholderProps {
 
 /** Says why the grid has no albums to show. */
 export function AlbumGridPlaceholder(props: AlbumGridPlaceholderProps): ReactNode {
-  const { hasQuery, tileSize, onCreate } = props;
+  const { isOriginLoading, hasQuery, tileSize, onCreate } = props;
   const { t } = useLocale();
   const { albumSync } = useRuntime();
   const syncStatus = useStore(albumSync.status);
@@ -30,7 +31,7 @@ export function AlbumGridPlaceholder(props: AlbumGridPlaceholderProps): ReactNod
   const canAccessAlbums = useCanAccessAlbums();
 
   if (isError) return <ErrorState onRetry={refetch} />;
-  if (!albums || syncStatus === 'loading') {
+  if (isOriginLoading || !albums || syncStatus === 'loading') {
     return (
       <XStack aria-label={t('common.loading')} flexWrap="wrap" gap="$md" paddingHorizontal="$lg">
         {range(SKELETON_COUNT).map((index) => (

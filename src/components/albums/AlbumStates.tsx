@@ -46,7 +46,11 @@ export function EmptyAlbumState({ album }: { album: Album }): ReactNode {
       icon="images-outline"
       title={t('albums.emptyAlbumTitle')}
       message={isUserAlbum ? t('albums.emptyAlbumMessage') : systemMessage}
-      action={isUserAlbum ? { title: t('albums.choosePhotos'), onPress: choosePhotos } : undefined}
+      action={
+        isUserAlbum
+          ? { title: t('albums.choosePhotos'), onPress: () => choosePhotos(album.id) }
+          : undefined
+      }
     />
   );
 }

@@ -9,9 +9,13 @@ import type { AssetRef } from '@/domain/asset';
 import { useFirstAssets } from '@/hooks/useAssetList';
 import { useLibraryTotals } from '@/hooks/useAssetTotals';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useColors } from '@/theme/useColors';
+import { THEMES } from '@/theme/colors';
 
 const CANDIDATE_COUNT = 24;
+/** Holds the summary's height while it loads. */
+const BLANK_LINE = '\u00A0';
+/** Stands in for a photo, and is dark enough for white text in both themes. */
+const BACKDROP_COLORS = [THEMES.light.accentText, THEMES.dark.accentTint] as const;
 
 /** Keeps the status bar and the title readable on a white photo. */
 const SCRIM = {
@@ -29,12 +33,11 @@ interface CoverHeaderProps {
 
 export function CoverHeader({ height, albumCount, onCreate }: CoverHeaderProps): ReactNode {
   const { t } = useLocale();
-  const { accent, chartLive } = useColors();
   const photo = useCoverPhoto();
   const assetCount = useLibraryTotals().data?.assetCount;
   const summary =
     albumCount === undefined || assetCount === undefined
-      ? t('common.loading')
+      ? BLANK_LINE
       : t('albums.summary', {
           albums: t('albums.albumCount', { count: albumCount }),
           items: t('common.itemCount', { count: assetCount }),
@@ -42,7 +45,7 @@ export function CoverHeader({ height, albumCount, onCreate }: CoverHeaderProps):
 
   return (
     <YStack height={height} justifyContent="flex-end">
-      <LinearGradient colors={[chartLive, accent]} style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={BACKDROP_COLORS} style={StyleSheet.absoluteFill} />
       {photo && (
         <AssetImage
           assetId={photo.id}
@@ -51,7 +54,7 @@ export function CoverHeader({ height, albumCount, onCreate }: CoverHeaderProps):
           style={StyleSheet.absoluteFill}
         />
       )}
-      <LinearGradient {...SCRIM} style={StyleSheet.absoluteFill} />
+      {photo && <LinearGradient {...SCRIM} style={StyleSheet.absoluteFill} />}
       <XStack position="relative" padding="$lg" gap="$md" alignItems="flex-end">
         <YStack flex={1}>
           <Text role="heading" variant="display" color="$white">

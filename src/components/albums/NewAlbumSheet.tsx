@@ -12,11 +12,12 @@ import { NewAlbumForm } from './NewAlbumForm';
 interface NewAlbumSheetProps {
   isOpen: boolean;
   onClose(): void;
-  onCreated(): void;
+  /** Called when an album has been created, or is about to be from the chosen photos. */
+  onCreate(): void;
 }
 
 /** Creates an empty album. A directory album cannot be empty, so there it leads to the photos. */
-export function NewAlbumSheet({ isOpen, onClose, onCreated }: NewAlbumSheetProps): ReactNode {
+export function NewAlbumSheet({ isOpen, onClose, onCreate }: NewAlbumSheetProps): ReactNode {
   const { t } = useLocale();
   const runtime = useRuntime();
   const { choosePhotos } = useAlbumNavigation();
@@ -32,7 +33,7 @@ export function NewAlbumSheet({ isOpen, onClose, onCreated }: NewAlbumSheetProps
     await createAlbum(runtime, title, []);
     setText('');
     onClose();
-    onCreated();
+    onCreate();
   }
 
   const sheetProps = { isOpen, onClose: closeSheet, title: t('albums.newAlbum') };
@@ -44,6 +45,7 @@ export function NewAlbumSheet({ isOpen, onClose, onCreated }: NewAlbumSheetProps
         confirmTitle={t('albums.choosePhotos')}
         onConfirm={() => {
           onClose();
+          onCreate();
           choosePhotos();
         }}
       />

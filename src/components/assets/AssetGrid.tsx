@@ -28,6 +28,8 @@ export interface AssetGridProps {
   pendingSource?: PendingSource;
   /** Replaces each tile's badges. It positions itself over the tile, and may hold a button. */
   TileOverlay?: ComponentType<{ asset: AssetRef }>;
+  /** Makes the grid a picker: a tap always selects, and this replaces the selection bar. */
+  pickerBar?: ReactNode;
   initialOffset?: number;
   onScrollSettle?(offset: number): void;
 }
@@ -44,10 +46,10 @@ export function AssetGrid(props: AssetGridProps): ReactNode {
 }
 
 function FilteredGrid(props: AssetGridProps): ReactNode {
-  const { filter, mode, header, empty, pendingSource = 'manual' } = props;
+  const { filter, mode, header, empty, pickerBar, pendingSource = 'manual' } = props;
   const { t } = useLocale();
   const { data: outline, isError, refetch } = useAssetOutline(filter);
-  const isSelecting = useSelectionLifetime();
+  const isSelecting = useSelectionLifetime(pickerBar !== undefined);
   const bottomInset = useFloatingBarClearance();
 
   function renderPlaceholder(): ReactNode {
@@ -77,7 +79,7 @@ function FilteredGrid(props: AssetGridProps): ReactNode {
           {renderPlaceholder()}
         </ScrollView>
       )}
-      {isSelecting && <SelectionBar pendingSource={pendingSource} />}
+      {pickerBar ?? (isSelecting && <SelectionBar pendingSource={pendingSource} />)}
     </View>
   );
 }

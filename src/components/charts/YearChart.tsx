@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { View, YStack } from 'tamagui';
+import { View, XStack, YStack } from 'tamagui';
 
 import { Card, Text, Touchable } from '@/components/ui';
 import { getKindShares, type Measure, type YearTotals } from '@/domain/totalsBreakdown';
@@ -28,9 +28,16 @@ export function YearChart({ years, measure }: YearChartProps): ReactNode {
   const maxValue = Math.max(1, ...years.map((totals) => totals[measure]));
   return (
     <Card paddingHorizontal={0} paddingBottom={0} overflow="hidden" gap="$lg">
-      <Text role="heading" weight={600} style={styles.title}>
-        {t('cleanup.byYear')}
-      </Text>
+      <XStack paddingHorizontal="$lg" alignItems="baseline" justifyContent="space-between">
+        <Text role="heading" weight={600}>
+          {t('cleanup.byYear')}
+        </Text>
+        {years.length > 1 && (
+          <Text variant="caption" color="$textHint">
+            {years[0]?.year}–{years.at(-1)?.year}
+          </Text>
+        )}
+      </XStack>
       <View position="relative">
         <ScrollView
           ref={scrollViewRef}
@@ -130,7 +137,6 @@ function YearBar({ totals, measure, height }: YearBarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: SPACE.lg },
   bars: {
     flexGrow: 1,
     alignItems: 'flex-end',

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View, XStack, YStack } from 'tamagui';
 
-import { Card, ProgressBar, Skeleton, Text } from '@/components/ui';
+import { EmptyLibraryState } from '@/components/assets/EmptyLibraryState';
+import { Banner, Card, ProgressBar, Skeleton, Text } from '@/components/ui';
 import { getReviewedPercent } from '@/domain/asset';
 import { useFreedSpace } from '@/hooks/deletion/useFreedSpace';
 import { usePlaceCounts } from '@/hooks/places/usePlaceCounts';
@@ -10,10 +11,22 @@ import { useLocale } from '@/i18n/LocaleProvider';
 
 export function SummaryCard(): ReactNode {
   const { t, formatCount, formatBytes, formatTotalSize } = useLocale();
-  const { data: totals, isError } = useLibraryTotals();
-  const { data: places } = usePlaceCounts();
-  const { data: freed } = useFreedSpace();
-  if (!totals) return !isError && <Skeleton height={232} borderRadius="$hero" />;
+  const queries = [useLibraryTotals(), usePlaceCounts(), useFreedSpace()] as const;
+  const [{ data: totals }, { data: places }, { data: freed }] = queries;
+  if (queries.some(({ isError }) => isError)) {
+    return (
+      <Banner
+        icon="alert-circle-outline"
+        message={t('discover.summaryError')}
+        action={{
+          title: t('common.retry'),
+          onPress: () => queries.forEach(({ refetch }) => void refetch()),
+        }}
+      />
+    );
+  }
+  if (!totals) return <Skeleton height={232} borderRadius="$hero" />;
+  if (totals.assetCount === 0) return <EmptyLibraryState />;
 
   const percent = getReviewedPercent(totals);
   return (
@@ -45,9 +58,12 @@ export function SummaryCard(): ReactNode {
       <XStack gap="$sm">
         <Figure
           value={places && formatCount(places.countryCount)}
-          title={t('discover.countries')}
+          title={t('discover.countries', { count: places?.countryCount ?? 0 })}
         />
-        <Figure value={places && formatCount(places.cityCount)} title={t('discover.cities')} />
+        <Figure
+          value={places && formatCount(places.cityCount)}
+          title={t('discover.cities', { count: places?.cityCount ?? 0 })}
+        />
         <Figure value={freed && formatBytes(freed.byteCount)} title={t('discover.freed')} />
       </XStack>
     </Card>

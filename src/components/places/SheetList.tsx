@@ -2,7 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
-import { ErrorState } from '@/components/ui';
+import { Banner } from '@/components/ui';
+import { useLocale } from '@/i18n/LocaleProvider';
 import { SCREEN_GUTTER } from '@/theme/metrics';
 
 interface SheetListProps<Item> {
@@ -18,9 +19,20 @@ interface SheetListProps<Item> {
 
 export function SheetList<Item>(props: SheetListProps<Item>): ReactNode {
   const { query, getKey, renderItem, skeleton, empty, header, bottomPadding } = props;
+  const { t } = useLocale();
 
   function renderPlaceholder(): ReactElement | undefined {
-    if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />;
+    if (query.isError) {
+      // `ErrorState` is so tall that its button would lie behind the tab bar.
+      return (
+        <Banner
+          icon="alert-circle-outline"
+          message={t('common.loadErrorTitle')}
+          action={{ title: t('common.retry'), onPress: () => void query.refetch() }}
+          marginTop="$md"
+        />
+      );
+    }
     return query.isPending ? skeleton : empty;
   }
 

@@ -8,7 +8,9 @@ import { useBottomClearance } from '@/hooks/useBottomClearance';
 export function DeckSkeleton(): ReactNode {
   return (
     <YStack flex={1} padding="$lg" paddingBottom={useBottomClearance()} gap="$xxxl">
-      <Skeleton flex={1} borderRadius="$hero" />
+      <YStack flex={1} justifyContent="center">
+        <Skeleton aspectRatio={1} borderRadius="$hero" />
+      </YStack>
       <XStack height={80} justifyContent="space-around">
         {range(4).map((index) => (
           <Skeleton key={index} width={58} height={58} borderRadius="$full" />

@@ -21,7 +21,8 @@ export function OnThisDayRow(): ReactNode {
   const { data: memories = [] } = useDatabaseQuery({
     queryKey: ['memories', today],
     topics: ['assets', 'pending', 'analysis'],
-    load: (database) => getMemories(database, today),
+    // One turn of the database queue, so that the row does not arrive long after the timeline.
+    load: (database) => database.runTransaction((transaction) => getMemories(transaction, today)),
   });
   if (memories.length === 0) return null;
 

@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View, YStack } from 'tamagui';
 
-import { ActionBar, Button, EmptyState, ScreenScrollView } from '@/components/ui';
+import { ActionBar, Button, Icon, ScreenScrollView, Text } from '@/components/ui';
 import type { Month } from '@/domain/day';
 import type { ReviewSession } from '@/hooks/review/useReviewSession';
 import { useAssetTotals } from '@/hooks/useAssetTotals';
@@ -31,25 +32,31 @@ export function ReviewSummaryView({
   return (
     <>
       <ScreenScrollView>
-        <EmptyState
-          icon="checkmark-done"
-          title={
-            nextMonth
-              ? t('review.monthDoneTitle', { month: formatDate(month, 'longMonth') })
-              : t('review.allDoneTitle')
-          }
-          message={t(pendingCount > 0 ? 'review.pendingMessage' : 'review.doneMessage')}
-        />
-        {session.entries.length > 0 && <OutcomeList entries={session.entries} />}
-        {session.undoableEntry && (
-          <Button
-            variant="link"
-            size="small"
-            icon="arrow-undo"
-            title={t('review.undoLast')}
-            onPress={session.undo}
-          />
-        )}
+        <YStack flexGrow={1} gap="$md" justifyContent="center">
+          <YStack alignItems="center" gap="$xs" paddingHorizontal="$lg" paddingBottom="$xs">
+            <View padding={14} marginBottom="$xs" borderRadius="$full" backgroundColor="$accent">
+              <Icon name="checkmark-done" size={32} color="$onAccent" />
+            </View>
+            <Text role="heading" variant="title" textAlign="center">
+              {nextMonth
+                ? t('review.monthDoneTitle', { month: formatDate(month, 'longMonth') })
+                : t('review.allDoneTitle')}
+            </Text>
+            <Text color="$textHint" textAlign="center">
+              {t(pendingCount > 0 ? 'review.pendingMessage' : 'review.doneMessage')}
+            </Text>
+          </YStack>
+          {session.entries.length > 0 && <OutcomeList entries={session.entries} />}
+          {session.undoableEntry && (
+            <Button
+              variant="link"
+              size="small"
+              icon="arrow-undo"
+              title={t('review.undoLast')}
+              onPress={session.undo}
+            />
+          )}
+        </YStack>
       </ScreenScrollView>
       <ActionBar>
         {pendingCount > 0 && (

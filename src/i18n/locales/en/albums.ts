@@ -20,7 +20,7 @@ export const albums = {
   limitedMessage: 'Your iPhone hides albums from apps that can see only selected photos.',
   syncFailed: 'Your albums couldn’t be updated.',
   emptyAlbumTitle: 'Nothing here yet',
-  emptyAlbumMessage: 'Select some photos, then tap the album button to add them.',
+  emptyAlbumMessage: 'Choose the photos and videos that belong in this album.',
   emptySystemAlbumMessage: 'This album fills by itself as your library grows.',
   emptyFavoritesMessage: 'Tap the heart on a photo to keep it here.',
   missingTitle: 'This album isn’t available',
@@ -28,8 +28,9 @@ export const albums = {
   showAlbums: 'Go to Albums',
   newAlbum: 'New album',
   choosePhotos: 'Choose photos',
-  choosePhotosFirst:
-    'On this phone an album is a folder, so it starts with at least one photo. Select some, then tap the album button.',
+  choosePhotosFirst: 'On this phone an album is a folder, so it starts with at least one photo.',
+  add: 'Add',
+  next: 'Next',
   titleLabel: 'Album name',
   titlePlaceholder: 'Summer holiday',
   titleErrors: {

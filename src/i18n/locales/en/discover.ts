@@ -1,8 +1,9 @@
 export const discover = {
   libraryTitle: 'Your library',
+  summaryError: 'Your totals didn’t load.',
   progress: 'Organizing progress',
-  countries: 'Countries',
-  cities: 'Cities',
+  countries: { one: 'Country', other: 'Countries' },
+  cities: { one: 'City', other: 'Cities' },
   freed: 'Freed so far',
   whatsNew: 'What’s New',
   popupTitle: 'What’s new in Keeplight',

@@ -22,7 +22,7 @@ export const albums: typeof english = {
   limitedMessage: '只允许访问部分照片时，iPhone 不会向应用显示相册。',
   syncFailed: '相册未能更新。',
   emptyAlbumTitle: '这里还没有内容',
-  emptyAlbumMessage: '选择照片后，点按相册按钮添加。',
+  emptyAlbumMessage: '选择要放进这个相册的照片和视频。',
   emptySystemAlbumMessage: '图库里有相应内容时，会自动出现在这里。',
   emptyFavoritesMessage: '点按照片上的爱心，即可收藏到这里。',
   missingTitle: '无法打开这个相册',
@@ -30,8 +30,9 @@ export const albums: typeof english = {
   showAlbums: '前往相册',
   newAlbum: '新建相册',
   choosePhotos: '选择照片',
-  choosePhotosFirst:
-    '在这部手机上，相册就是文件夹，至少要有一张照片。请先选择照片，再点按相册按钮。',
+  choosePhotosFirst: '在这部手机上，相册就是文件夹，请先选择至少一张照片。',
+  add: '添加',
+  next: '下一步',
   titleLabel: '相册名称',
   titlePlaceholder: '例如：夏日旅行',
   titleErrors: {

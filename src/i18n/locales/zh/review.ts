@@ -8,7 +8,7 @@ export const review: typeof english = {
   decisions: { queue: '待删除', favorite: '收藏', keep: '保留' },
   monthDoneTitle: '%{month}已整理完',
   allDoneTitle: '全部整理完毕',
-  pendingMessage: '在“待删除”中确认之前，不会删除任何内容。',
+  pendingMessage: '在“待删除”中确认后才会删除。',
   doneMessage: '没有等待删除的项目。',
   kept: '已保留',
   favorited: '已收藏',
