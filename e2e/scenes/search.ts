@@ -28,12 +28,12 @@ function defineQueryScene(
 
 export const scenes: Scene[] = [
   {
-    name: 'searchWhileAnalyzing',
+    name: 'whileAnalyzing',
     path: '/search',
     prepare: (page) => page.getByRole('progressbar').waitFor(),
   },
   {
-    name: 'searchOverview',
+    name: 'overview',
     path: '/search',
     async prepare(page, t) {
       await waitForSearchIndex(page, t);
@@ -45,7 +45,7 @@ export const scenes: Scene[] = [
       await page.getByText(t('search.recentTitle')).waitFor();
     },
   },
-  defineQueryScene('searchResults', 'mountains s', (t) => t('grid.select')),
-  defineQueryScene('searchNoMatches', 'mountian', (t) => t('search.noMatchesTitle')),
-  defineQueryScene('searchTooLong', 'cat '.repeat(60), (t) => t('search.tooLong', { count: 200 })),
+  defineQueryScene('results', 'mountains s', (t) => t('grid.select')),
+  defineQueryScene('noMatches', 'mountian', (t) => t('search.noMatchesTitle')),
+  defineQueryScene('tooLong', 'cat '.repeat(60), (t) => t('search.tooLong', { count: 200 })),
 ];

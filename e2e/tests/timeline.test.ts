@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
+import { retry } from 'es-toolkit';
 import type { Locator, Page } from 'playwright-core';
 
 import { getTileIds } from '../deletionSteps';
@@ -9,6 +10,8 @@ import { setUpBrowser } from '../setUpBrowser';
 import { startTouch } from '../viewerActions';
 
 const MAX_RENDERED_TILE_COUNT = 200;
+const HOVER_TIMEOUT_MS = 1500;
+const HOVER_RETRY_COUNT = 10;
 const SYNC_TIMEOUT_MS = 600_000;
 
 /** Resolves once loaded tiles cover the grid's viewport and none is still loading. */
@@ -24,9 +27,17 @@ async function waitForFilledViewport(page: Page): Promise<void> {
   });
 }
 
+/** On this day loads after the tiles, and pushes them down. */
+function waitForHeader(page: Page): Promise<void> {
+  return page.getByText('On this day').first().waitFor();
+}
+
 async function dragScrubber(page: Page, targetY: number): Promise<void> {
-  await page.getByTestId('asset-grid').evaluate((grid) => grid.scrollBy(0, 60));
-  await page.getByRole('slider').hover();
+  // The handle shows only past the header, and hides again soon after a scroll.
+  await retry(async () => {
+    await page.getByTestId('asset-grid').evaluate((grid) => grid.scrollBy(0, 300));
+    await page.getByRole('slider').hover({ timeout: HOVER_TIMEOUT_MS });
+  }, HOVER_RETRY_COUNT);
   await page.mouse.down();
   await page.mouse.move(370, targetY, { steps: 4 });
   await page.mouse.up();
@@ -49,6 +60,7 @@ async function getTopTile(page: Page): Promise<Locator> {
 }
 
 async function scrollPastFirstTile(page: Page): Promise<void> {
+  await waitForHeader(page);
   const [firstId] = await getTileIds(page);
   await page.getByTestId('asset-grid').evaluate((grid) => (grid.scrollTop = 2000));
   await page.getByTestId(`tile-${firstId}`).waitFor({ state: 'detached' });
@@ -61,6 +73,7 @@ void describe('the timeline', () => {
   void it('selects the tiles under a drag that follows a long press', async () => {
     const { page } = await launchApp();
     const tiles = page.getByTestId(/^tile-/);
+    await waitForHeader(page);
 
     await tiles.first().hover();
     await page.mouse.down();

@@ -9,7 +9,12 @@ import { AssetImage } from './AssetImage';
 export function UncroppedImage({ asset }: { asset: AssetRef | undefined }): ReactNode {
   return (
     <>
-      <AssetImage assetId={asset?.id} blurRadius={30} style={styles.backdrop} />
+      <AssetImage
+        assetId={asset?.id}
+        version={asset?.modifiedAt}
+        blurRadius={30}
+        style={styles.backdrop}
+      />
       <AssetImage
         assetId={asset?.id}
         version={asset?.modifiedAt}

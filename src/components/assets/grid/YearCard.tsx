@@ -31,7 +31,12 @@ export function YearCard({ section }: { section: GridSection }): ReactNode {
       overflow="hidden"
     >
       <View flex={2} padding="$lg" justifyContent="flex-end">
-        <AssetImage assetId={covers[0]?.id} size="full" style={StyleSheet.absoluteFill} />
+        <AssetImage
+          assetId={covers[0]?.id}
+          version={covers[0]?.modifiedAt}
+          size="full"
+          style={StyleSheet.absoluteFill}
+        />
         <Scrim height="65%" />
         <Text variant="display" color="$white">
           {section.period}
@@ -42,8 +47,14 @@ export function YearCard({ section }: { section: GridSection }): ReactNode {
       </View>
       {sideCount > 0 && (
         <YStack width="33%" gap={TILE_GAP}>
-          <AssetImage assetId={covers[1]?.id} style={{ flex: 1 }} />
-          {sideCount > 1 && <AssetImage assetId={covers[2]?.id} style={{ flex: 1 }} />}
+          <AssetImage assetId={covers[1]?.id} version={covers[1]?.modifiedAt} style={{ flex: 1 }} />
+          {sideCount > 1 && (
+            <AssetImage
+              assetId={covers[2]?.id}
+              version={covers[2]?.modifiedAt}
+              style={{ flex: 1 }}
+            />
+          )}
         </YStack>
       )}
     </Touchable>
