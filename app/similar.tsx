@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { CollectionHeader } from '@/components/groups/CollectionHeader';
@@ -10,7 +11,10 @@ const TABS = ['similar', 'retake'] as const;
 
 export default function SimilarScreen(): ReactNode {
   const { t } = useLocale();
-  const [collection, setCollection] = useState<(typeof TABS)[number]>('similar');
+  const { tab } = useLocalSearchParams<{ tab?: string }>();
+  const [collection, setCollection] = useState<(typeof TABS)[number]>(
+    tab === 'retake' ? tab : 'similar',
+  );
   return (
     <Screen>
       <CollectionHeader collection={collection} />

@@ -6,10 +6,12 @@ import { CleanupRows } from '@/components/cleanup/CleanupRows';
 import { ReclaimCard } from '@/components/cleanup/ReclaimCard';
 import { ToolCards } from '@/components/cleanup/ToolCards';
 import { Screen, TabHeader } from '@/components/ui';
+import { useAnalysisProgress } from '@/hooks/analysis/useAnalysisProgress';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 export default function CleanupScreen(): ReactNode {
   const { t } = useLocale();
+  const isAnalyzing = Boolean(useAnalysisProgress()?.remainingCount);
   return (
     <Screen>
       <TabHeader title={t('common.tabs.cleanup')} />
@@ -17,9 +19,10 @@ export default function CleanupScreen(): ReactNode {
         {(totals) => (
           <>
             <ReclaimCard totals={totals} />
+            {isAnalyzing && <AnalysisProgressCard />}
             <ToolCards totals={totals} />
             <CleanupRows />
-            <AnalysisProgressCard />
+            {!isAnalyzing && <AnalysisProgressCard />}
           </>
         )}
       </LibraryScrollView>

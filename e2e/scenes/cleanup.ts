@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import { relaunchWithLibrarySize } from '../librarySize';
 import type { Scene } from '../Scene';
 
 function waitForTiles(page: Page): Promise<void> {
@@ -17,6 +18,20 @@ export const scenes: Scene[] = [
     async prepare(page, t) {
       await page.getByText(t('cleanup.reclaimable'), { exact: true }).waitFor();
       await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+    },
+  },
+  {
+    name: 'hubAnalyzing',
+    path: '/cleanup',
+    prepare: (page, t) => page.getByRole('button', { name: t('analysis.pause') }).waitFor(),
+  },
+  {
+    name: 'hubEmpty',
+    path: '/cleanup',
+    settings: { access: 'denied' },
+    async prepare(page, t) {
+      await relaunchWithLibrarySize(page, 0);
+      await page.getByText(t('home.emptyTitle')).waitFor();
     },
   },
   {

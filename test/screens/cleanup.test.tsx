@@ -34,6 +34,26 @@ describe('the Cleanup hub', () => {
 
     expect(await screen.findByText('2 items · 185 MB')).toBeOnTheScreen();
   });
+
+  it('never shows an unknown size as 0', async () => {
+    const assets = [buildAsset({ isScreenshot: true, fileSize: null })];
+    await renderApp(createTestServices({ assets }), '/cleanup');
+    await advanceTime(1500);
+
+    expect(screen.getByText('You could free up, still counting')).toBeOnTheScreen();
+    expect(screen.queryByText(/0 B/)).toBeNull();
+  });
+
+  it('says that Similar and Duplicates are still looking during the hash pass', async () => {
+    const services = createServices();
+    jest
+      .spyOn(services.analyzer, 'readThumbnail')
+      .mockImplementation(() => new Promise((resolve) => setTimeout(() => resolve(null), 3000)));
+    await renderApp(services, '/cleanup');
+    await advanceTime(1500);
+
+    expect(screen.getAllByText('Still looking…')).toHaveLength(2);
+  });
 });
 
 describe('Large Files', () => {

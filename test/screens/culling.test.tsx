@@ -95,6 +95,18 @@ describe('a run', () => {
     expect(screen.getByText('Single photos')).toBeOnTheScreen();
   });
 
+  it('shows no progress once it has failed', async () => {
+    const services = await openCulling(LONE_SHOTS);
+    const connection = await services.openDatabase();
+    await connection.execAsync(`CREATE TRIGGER fail_update BEFORE UPDATE ON cull_runs
+      WHEN NEW.status = 'done' BEGIN SELECT raise(ABORT, 'disk is full'); END`);
+
+    await runCulling();
+
+    expect(screen.getByText('Culling didn’t finish')).toBeOnTheScreen();
+    expect(screen.queryByText('2 of 2')).toBeNull();
+  });
+
   it('keeps its results after a relaunch', async () => {
     const services = await openResults(LONE_SHOTS);
 
@@ -150,6 +162,17 @@ describe('results', () => {
     await pressButton('Keep this photo');
 
     expect(screen.getByText('Nothing to queue here')).toBeOnTheScreen();
+  });
+
+  it('does not offer to make a kept lone photo the pick', async () => {
+    await openResults(LONE_SHOTS);
+    await pressButton(/: Delete, \d+, Blurry/);
+    await pressButton('Keep this photo');
+
+    await pressButton(/: Pick, \d+, Kept by you/);
+
+    expect(screen.getByRole('button', { name: 'Let Keeplight decide' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Make this the pick' })).toBeNull();
   });
 
   it('suggests a photo that the user marks', async () => {

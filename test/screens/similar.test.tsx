@@ -114,6 +114,53 @@ describe('Similar', () => {
     expect(screen.getAllByRole('button', { name: /^Keep best/ })).toHaveLength(1);
   });
 
+  it('opens on Retakes from the hub when only retakes are left', async () => {
+    await openScreen(
+      [
+        { id: 'take', time: '2026-05-02T10:00', seed: 2 },
+        { id: 'retake', time: '2026-05-02T10:01', seed: 2, shiftX: 32 },
+      ],
+      '/cleanup',
+    );
+
+    await press(/1 retake group/);
+
+    expect(screen.getByText(/^2 takes/)).toBeOnTheScreen();
+  });
+
+  describe('when a group holds both copies of a weaker shot', () => {
+    const BLURRED_COPY = { time: '2026-05-01T10:01', seed: 1, blur: 4, fileSize: 2_000_000 };
+    const SHOTS: Shot[] = [
+      { id: 'sharp', time: '2026-05-01T10:00', seed: 1 },
+      { id: 'blurred', ...BLURRED_COPY },
+      { id: 'copy', ...BLURRED_COPY },
+    ];
+
+    it('leaves the last copy out of the action for all groups', async () => {
+      await openScreen(SHOTS);
+
+      expect(screen.getByText('Keep best, queue 1 · 2.0 MB')).toBeOnTheScreen();
+    });
+
+    it('explains why the last copy was not queued', async () => {
+      await openScreen(SHOTS);
+
+      await press('Keep best, queue rest');
+
+      expect(screen.getByText(/last shot left in another group/)).toBeOnTheScreen();
+      expect(screen.queryByRole('button', { name: /^Keep best/ })).toBeNull();
+    });
+
+    it('resolves the group once the last copy is kept', async () => {
+      await openScreen(SHOTS);
+      await press('Keep best, queue rest');
+
+      await press('Keep');
+
+      expect(screen.getByText('1 in Pending deletion')).toBeOnTheScreen();
+    });
+  });
+
   it('says so when nothing is similar', async () => {
     await renderApp(createServices(SIMILAR_SHOTS.slice(0, 1)), '/similar');
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ListGroup, ListRow } from '@/components/ui';
 import { sumTotals } from '@/domain/asset';
+import { useIsHashing } from '@/hooks/analysis/useAnalysisProgress';
 import { useGroupSummary } from '@/hooks/groups/useGroups';
 import { useAssetTotals, useMonthTotals } from '@/hooks/useAssetTotals';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -13,15 +14,16 @@ export function CleanupRows(): ReactNode {
   const { data: pending } = useAssetTotals({ isPending: true });
   const { data: duplicates } = useGroupSummary('duplicate');
   const { data: months } = useMonthTotals();
+  const isHashing = useIsHashing();
   const screenshots = months && sumTotals(months.filter(({ kind }) => kind === 'screenshot'));
 
   function formatValue(
-    totals: { assetCount: number; byteCount: number } | undefined,
+    totals: { assetCount: number; byteCount: number; unsizedCount?: number } | undefined,
   ): string | undefined {
     if (!totals) return undefined;
-    return totals.assetCount === 0
-      ? t('cleanup.none')
-      : `${formatCount(totals.assetCount)} · ${formatBytes(totals.byteCount)}`;
+    if (totals.assetCount === 0) return t('cleanup.none');
+    const count = formatCount(totals.assetCount);
+    return totals.unsizedCount ? count : `${count} · ${formatBytes(totals.byteCount)}`;
   }
 
   return (
@@ -42,7 +44,9 @@ export function CleanupRows(): ReactNode {
       <ListRow
         icon="duplicate-outline"
         title={t('cleanup.duplicates')}
-        value={formatValue(duplicates)}
+        value={
+          isHashing && !duplicates?.assetCount ? t('cleanup.searching') : formatValue(duplicates)
+        }
         onPress={() => router.navigate('/duplicates')}
       />
     </ListGroup>

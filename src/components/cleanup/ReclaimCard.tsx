@@ -11,15 +11,16 @@ export function ReclaimCard({ totals }: { totals: AssetTotals }): ReactNode {
   const { t, formatBytes } = useLocale();
   const router = useRouter();
   const { data: byteCount } = useReclaimableBytes();
+  const isCounting = totals.unsizedCount > 0;
   return (
     <Card gap="$md">
       <XStack gap="$lg" alignItems="center">
         <ProgressRing percent={getReviewedPercent(totals)} size={72} />
         <YStack flex={1}>
           <Text variant="label" color="$textHint">
-            {t(totals.unsizedCount > 0 ? 'cleanup.reclaimableSoFar' : 'cleanup.reclaimable')}
+            {t(isCounting ? 'cleanup.reclaimableSoFar' : 'cleanup.reclaimable')}
           </Text>
-          {byteCount === undefined ? (
+          {byteCount === undefined || (byteCount === 0 && isCounting) ? (
             <Skeleton width={110} height={28} marginVertical="$xs" />
           ) : (
             <Text variant="display">{formatBytes(byteCount)}</Text>

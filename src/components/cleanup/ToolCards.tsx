@@ -8,6 +8,7 @@ import {
   getLargeFileFilter,
 } from '@/domain/cleanup/cleanupFilters';
 import { getTotalsByYear } from '@/domain/totalsBreakdown';
+import { useIsHashing } from '@/hooks/analysis/useAnalysisProgress';
 import { useGroupSummary } from '@/hooks/groups/useGroups';
 import { useFirstAssets } from '@/hooks/useAssetList';
 import { useAssetTotals, useMonthTotals } from '@/hooks/useAssetTotals';
@@ -23,7 +24,7 @@ export function ToolCards({ totals }: { totals: AssetTotals }): ReactNode {
     <>
       <XStack gap="$md">
         <SimilarCard />
-        <LargeFilesCard />
+        <LargeFilesCard isCounting={totals.unsizedCount > 0} />
       </XStack>
       <XStack gap="$md">
         <CullingCard />
@@ -36,24 +37,37 @@ export function ToolCards({ totals }: { totals: AssetTotals }): ReactNode {
 function SimilarCard(): ReactNode {
   const { t, formatBytes } = useLocale();
   const { data: summary } = useGroupSummary('similar');
-  const detail =
-    summary &&
-    (summary.groupCount === 0
-      ? t('cleanup.noneFound')
-      : `${t('cleanup.groupCount', { count: summary.groupCount })} · ${formatBytes(summary.byteCount)}`);
+  const { data: retakes } = useGroupSummary('retake');
+  const isHashing = useIsHashing();
+  const hasOnlyRetakes = summary?.groupCount === 0 && Boolean(retakes?.groupCount);
+
+  function getDetail(): string | undefined {
+    if (!summary || !retakes) return undefined;
+    if (summary.groupCount > 0) {
+      return `${t('cleanup.groupCount', { count: summary.groupCount })} · ${formatBytes(summary.byteCount)}`;
+    }
+    if (hasOnlyRetakes) return t('cleanup.retakeGroupCount', { count: retakes.groupCount });
+    return t(isHashing ? 'cleanup.searching' : 'cleanup.nothingToSort');
+  }
+
   return (
-    <ToolCard href="/similar" icon="copy-outline" title={t('home.similar')} detail={detail}>
-      <ToolCovers assetIds={summary?.coverIds} icon="copy-outline" />
+    <ToolCard
+      href={hasOnlyRetakes ? '/similar?tab=retake' : '/similar'}
+      icon="copy-outline"
+      title={t('home.similar')}
+      detail={getDetail()}
+    >
+      <ToolCovers assetIds={(hasOnlyRetakes ? retakes : summary)?.coverIds} icon="copy-outline" />
     </ToolCard>
   );
 }
 
-function LargeFilesCard(): ReactNode {
+function LargeFilesCard({ isCounting }: { isCounting: boolean }): ReactNode {
   const { t, formatItemsAndSize } = useLocale();
   const { data: totals } = useAssetTotals(LARGE_FILES);
   const { data: covers } = useFirstAssets(LARGE_FILES, 2);
-  const detail =
-    totals && (totals.assetCount === 0 ? t('cleanup.noneFound') : formatItemsAndSize(totals));
+  const emptyDetail = t(isCounting ? 'cleanup.searching' : 'cleanup.noneFound');
+  const detail = totals && (totals.assetCount === 0 ? emptyDetail : formatItemsAndSize(totals));
   return (
     <ToolCard
       href="/large-files"

@@ -27,6 +27,8 @@ export function RunPanel({
   const state = !run || run.status === 'done' ? 'idle' : run.status;
   const title = t(`culling.run.${state}.title`);
   const { photoCount, coverIds } = summary;
+  // A failed run's progress includes photos whose results were not saved.
+  const hasProgress = run && state !== 'failed';
 
   function getStartTitle(): string {
     if (state === 'failed') return t('common.retry');
@@ -48,7 +50,7 @@ export function RunPanel({
               >
                 {title}
               </Text>
-              {run && (
+              {hasProgress && (
                 <Text variant="label" color="$textHint">
                   {t('culling.progress', {
                     finished: Math.round(run.progress * photoCount),
@@ -57,7 +59,7 @@ export function RunPanel({
                 </Text>
               )}
             </XStack>
-            {run && (
+            {hasProgress && (
               <ProgressBar
                 value={run.progress}
                 label={title}

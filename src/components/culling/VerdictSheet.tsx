@@ -86,7 +86,7 @@ function VerdictActions({ group, member, onClose }: VerdictActionsProps): ReactN
       run: () => overrideVerdict(group.id, assetId, 'keep'),
     },
     {
-      isOffered: member !== group.best,
+      isOffered: assetId !== group.best.assetId,
       title: t('culling.makePick'),
       run: () => choosePick(group.id, assetId),
     },

@@ -4,6 +4,7 @@ import { XStack } from 'tamagui';
 import { Button, Icon, Text, type IconName } from '@/components/ui';
 import type { PhotoGroup } from '@/domain/groups/photoGroup';
 import { useGroupActions } from '@/hooks/groups/useGroupActions';
+import { useSuggestionTotals } from '@/hooks/groups/useGroups';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 
@@ -22,28 +23,7 @@ export function GroupFooter({ group }: { group: PhotoGroup }): ReactNode {
   if (members.some(({ score }) => score === null)) {
     return <GroupStatus icon="hourglass-outline" message={t('similar.stillChecking')} />;
   }
-  if (!group.isResolved) {
-    return (
-      <XStack gap="$xs">
-        <Button
-          variant="plain"
-          size="small"
-          paddingHorizontal="$md"
-          title={t('similar.keepAll')}
-          onPress={() => actions.keepGroup(groupId)}
-        />
-        <Button
-          variant="secondary"
-          size="small"
-          flex={1}
-          paddingHorizontal="$sm"
-          title={t(group.kind === 'duplicate' ? 'similar.queueCopies' : 'similar.queueRest')}
-          isLoading={actions.isQueueing}
-          onPress={() => actions.queueSuggestions({ groupId })}
-        />
-      </XStack>
-    );
-  }
+  if (!group.isResolved) return <OpenGroupActions group={group} />;
 
   const pendingIds = members.filter(({ asset }) => asset.isPending).map(({ assetId }) => assetId);
   if (pendingIds.length > 0) {
@@ -65,6 +45,48 @@ export function GroupFooter({ group }: { group: PhotoGroup }): ReactNode {
     );
   }
   return <GroupStatus icon="checkmark-circle-outline" message={t('similar.nothingToRemove')} />;
+}
+
+function OpenGroupActions({ group }: { group: PhotoGroup }): ReactNode {
+  const { t } = useLocale();
+  const actions = useGroupActions();
+  const groupId = group.id;
+  const { data: queueable } = useSuggestionTotals({ groupId });
+  const withheldMember =
+    queueable?.assetCount === 0 && group.members.find(({ isRedundant }) => isRedundant);
+
+  if (withheldMember) {
+    return (
+      <GroupStatus
+        icon="shield-checkmark-outline"
+        message={t('similar.lastOfOtherGroup')}
+        action={{
+          title: t('similar.keep'),
+          onPress: () => actions.overrideVerdict(groupId, withheldMember.assetId, 'keep'),
+        }}
+      />
+    );
+  }
+  return (
+    <XStack gap="$xs">
+      <Button
+        variant="plain"
+        size="small"
+        paddingHorizontal="$md"
+        title={t('similar.keepAll')}
+        onPress={() => actions.keepGroup(groupId)}
+      />
+      <Button
+        variant="secondary"
+        size="small"
+        flex={1}
+        paddingHorizontal="$sm"
+        title={t(group.kind === 'duplicate' ? 'similar.queueCopies' : 'similar.queueRest')}
+        isLoading={actions.isQueueing}
+        onPress={() => actions.queueSuggestions({ groupId })}
+      />
+    </XStack>
+  );
 }
 
 function GroupStatus({ icon, message, action }: GroupStatusProps): ReactNode {

@@ -64,8 +64,12 @@ export function GroupList({ collection }: { collection: GroupCollection }): Reac
           {page.openIds.length === 0 ? (
             <Banner icon="checkmark-done" message={t('similar.allResolved')} marginBottom="$md" />
           ) : (
-            collection === 'retake' && (
-              <Banner icon="camera-outline" message={t('similar.retakeHint')} marginBottom="$md" />
+            collection !== 'duplicate' && (
+              <Banner
+                icon="information-circle-outline"
+                message={t(`similar.hint.${collection}`)}
+                marginBottom="$md"
+              />
             )
           )}
         </YStack>

@@ -19,7 +19,7 @@ export function scorePixels(thumbnail: LuminanceImage): PixelMetrics {
     dHash: computeDHash(quarterImage),
     isUniform: computeStandardDeviation(cellMeans) < UNIFORM_DEVIATION,
     signature: Uint8Array.from(cellMeans, Math.round),
-    sharpness: scoreSharpness(halfImage, histogram),
+    sharpness: scoreSharpness(thumbnail, halfImage, histogram),
     ...scoreExposure(histogram),
   };
 }

@@ -8,17 +8,23 @@ export const BLURRY_SHARPNESS = 0.2;
 
 // docs/scoring.md describes how these were calibrated.
 const GRID_SIZE = 8;
-/** Sampling every second row halves the cost at no measured loss of accuracy. */
-const ROW_STEP = 2;
-/** The weight of a tile's softest direction, against the mean of all four. */
-const SOFTEST_DIRECTION_WEIGHT = 0.7;
 /** Gradient energy per pixel that is attributed to noise, at full and at minimal contrast. */
-const MAX_NOISE_FLOOR = 30;
-const MIN_NOISE_FLOOR = 3;
+const MAX_NOISE_FLOOR = 18;
+const MIN_NOISE_FLOOR = 1.8;
 const FULL_TONAL_RANGE = 180;
 /** The detail ratio that maps to `BLURRY_SHARPNESS`, and the scale of the curve above it. */
-const BLURRY_RATIO = 1.4;
+const BLURRY_RATIO = 1.45;
 const RATIO_SCALE = 0.8;
+/** From this detail ratio in the unhalved thumbnail, a photo is not blurry. */
+const FINE_DETAIL_RATIO = 1.2;
+/** Skipping rows cuts the cost at no measured loss of accuracy. */
+const HALF_IMAGE_ROW_STEP = 2;
+const THUMBNAIL_ROW_STEP = 4;
+
+interface Sampling {
+  rowStep: number;
+  noiseFloor: number;
+}
 
 /** Pixel bounds; `right` and `bottom` are exclusive. */
 interface Tile {
@@ -36,12 +42,12 @@ function computeDetailRatio(
   { width, pixels }: LuminanceImage,
   { left, right, top, bottom }: Tile,
   offset: number,
-  noiseFloor: number,
+  { rowStep, noiseFloor }: Sampling,
 ): number {
   let gradientEnergy = 0;
   let curvatureEnergy = 0;
   let sampleCount = 0;
-  for (let y = top; y < bottom; y += ROW_STEP) {
+  for (let y = top; y < bottom; y += rowStep) {
     const rowEnd = y * width + right;
     for (let index = y * width + left; index < rowEnd; index++) {
       const center = pixels[index] ?? 0;
@@ -56,12 +62,10 @@ function computeDetailRatio(
   return sampleCount > 0 ? curvatureEnergy / (gradientEnergy / 2 + noiseFloor * sampleCount) : 0;
 }
 
-/** Motion blur softens one direction only, so the softest direction counts most. */
-function measureTile(image: LuminanceImage, tile: Tile, noiseFloor: number): number {
+/** Motion blur softens one direction only, so the softest direction counts. */
+function measureTile(image: LuminanceImage, tile: Tile, sampling: Sampling): number {
   const offsets = [1, image.width, image.width + 1, image.width - 1];
-  const ratios = offsets.map((offset) => computeDetailRatio(image, tile, offset, noiseFloor));
-  const meanRatio = ratios.reduce((sum, ratio) => sum + ratio) / ratios.length;
-  return SOFTEST_DIRECTION_WEIGHT * Math.min(...ratios) + (1 - SOFTEST_DIRECTION_WEIGHT) * meanRatio;
+  return Math.min(...offsets.map((offset) => computeDetailRatio(image, tile, offset, sampling)));
 }
 
 /** The grid leaves out the outermost pixels, which lack a neighbour. */
@@ -76,12 +80,8 @@ function getNoiseFloor(histogram: Histogram): number {
   return clamp(noiseFloor, MIN_NOISE_FLOOR, MAX_NOISE_FLOOR);
 }
 
-/**
- * Scores the sharpest tile, so that a blurred background behind a sharp subject costs nothing.
- * `image` is the thumbnail halved once.
- */
-export function scoreSharpness(image: LuminanceImage, histogram: Histogram): number {
-  const noiseFloor = getNoiseFloor(histogram);
+/** Only the sharpest tile counts, so a blurred background behind a sharp subject costs nothing. */
+function measureBestTile(image: LuminanceImage, sampling: Sampling): number {
   let bestRatio = 0;
   for (let row = 0; row < GRID_SIZE; row++) {
     for (let column = 0; column < GRID_SIZE; column++) {
@@ -91,10 +91,28 @@ export function scoreSharpness(image: LuminanceImage, histogram: Histogram): num
         top: getGridLine(row, image.height),
         bottom: getGridLine(row + 1, image.height),
       };
-      bestRatio = Math.max(bestRatio, measureTile(image, tile, noiseFloor));
+      bestRatio = Math.max(bestRatio, measureTile(image, tile, sampling));
     }
   }
-  if (bestRatio < BLURRY_RATIO) return (BLURRY_SHARPNESS * bestRatio) / BLURRY_RATIO;
-  const excess = Math.tanh((bestRatio - BLURRY_RATIO) / RATIO_SCALE);
-  return BLURRY_SHARPNESS + (1 - BLURRY_SHARPNESS) * excess;
+  return bestRatio;
+}
+
+/**
+ * `halfImage` is `thumbnail` halved once, and decides the score. Halving also erases fine detail,
+ * which is all that a silhouette or a hazy landscape has, so `thumbnail` must confirm a blur.
+ */
+export function scoreSharpness(
+  thumbnail: LuminanceImage,
+  halfImage: LuminanceImage,
+  histogram: Histogram,
+): number {
+  const noiseFloor = getNoiseFloor(histogram);
+  const ratio = measureBestTile(halfImage, { rowStep: HALF_IMAGE_ROW_STEP, noiseFloor });
+  if (ratio >= BLURRY_RATIO) {
+    const excess = Math.tanh((ratio - BLURRY_RATIO) / RATIO_SCALE);
+    return BLURRY_SHARPNESS + (1 - BLURRY_SHARPNESS) * excess;
+  }
+  const fineRatio = measureBestTile(thumbnail, { rowStep: THUMBNAIL_ROW_STEP, noiseFloor });
+  if (fineRatio >= FINE_DETAIL_RATIO) return BLURRY_SHARPNESS;
+  return (BLURRY_SHARPNESS * ratio) / BLURRY_RATIO;
 }

@@ -68,11 +68,15 @@ export function useGroupSummary(collection: GroupCollection): UseQueryResult<Gro
   });
 }
 
-/** What `queueSuggestions` would queue. For a whole collection, `useGroupSummary` is much cheaper. */
-export function useSuggestionTotals(scope: SuggestionScope): UseQueryResult<SuggestionTotals> {
+/** What `queueSuggestions` would queue. Its cost grows with the number of suggestions in `scope`. */
+export function useSuggestionTotals(
+  scope: SuggestionScope,
+  isEnabled = true,
+): UseQueryResult<SuggestionTotals> {
   return useDatabaseQuery({
     queryKey: ['suggestionTotals', scope],
     topics: ['groups', 'assets'],
     load: (database) => getSuggestionTotals(database, scope),
+    isEnabled,
   });
 }

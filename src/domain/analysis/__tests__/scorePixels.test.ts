@@ -6,6 +6,11 @@ import type { LuminanceImage } from '../luminanceImage';
 import { scorePixels } from '../scorePixels';
 
 const SCENE = drawScene({ seed: 1 });
+/** Differs in every direction, and averages to 0 over a 2×2 block. */
+const FINE_TEXTURE = [
+  [-9, -3],
+  [3, 9],
+];
 
 function mapPixels(
   image: LuminanceImage,
@@ -83,6 +88,15 @@ describe('sharpness', () => {
     );
 
     expect(scorePixels(portrait).sharpness).toBeGreaterThan(0.6);
+  });
+
+  it('is not below 0.2 when the only detail is too fine to survive halving', () => {
+    const hazyScene = mapPixels(
+      drawScene({ seed: 1, blur: 6 }),
+      (luminance, x, y) => luminance + (FINE_TEXTURE[y % 2]?.[x % 2] ?? 0),
+    );
+
+    expect(scorePixels(hazyScene).sharpness).toBe(0.2);
   });
 
   it('stays high for a dim scene in focus', () => {

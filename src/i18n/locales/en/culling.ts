@@ -17,7 +17,7 @@ export const culling = {
       message:
         'Keeplight scores focus, exposure, framing, look and eyes, right on this phone. Nothing is deleted until you say so.',
     },
-    queued: { title: 'Up next', message: 'This starts when the dates before it are finished.' },
+    queued: { title: 'Up next', message: 'This starts when the run in progress ends.' },
     running: {
       title: 'Scoring your photos',
       message: 'You can leave this screen. It carries on while Keeplight is open.',

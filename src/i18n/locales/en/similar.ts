@@ -30,11 +30,15 @@ export const similar = {
   pendingCount: '%{count} in Pending deletion',
   keepingAll: 'Keeping all',
   nothingToRemove: 'Nothing to remove',
+  lastOfOtherGroup: 'Not queued: it’s the last shot left in another group.',
   restore: 'Restore',
   reviewAgain: 'Review again',
   resolvedSection: 'Sorted',
   allResolved: 'You’ve been through every group.',
-  retakeHint: 'Same scene, framed a little differently. You decide on these one group at a time.',
+  hint: {
+    similar: '“Queue rest” takes close seconds too. Shots marked Best or Keep always stay.',
+    retake: 'Same scene, framed a little differently. You decide on these one group at a time.',
+  },
   empty: {
     similar: {
       title: 'No similar photos',

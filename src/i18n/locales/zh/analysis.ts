@@ -7,7 +7,7 @@ export const analysis: typeof english = {
     paused: '分析已暂停',
     stopped: '分析已中断',
   },
-  progress: '第 %{step}/2 步 · %{finished} / %{total}',
+  progress: '第 %{step} 步，共 2 步 · %{finished} / %{total}',
   stoppedHint: '无法保存结果，请确认手机还有可用空间。',
   pause: '暂停分析',
   resume: '继续分析',
