@@ -28,11 +28,12 @@ export async function getAssetListOutline(
     return { count: row?.count ?? 0, days: [] };
   }
   // One JSON value crosses the native boundary much faster than thousands of rows.
+  // Oldest first, the only order in which SQLite groups merged search postings without sorting.
   const row = await executor.getFirst<{ json: string }>(
     sql`SELECT json_group_array(json_array(day, asset_count)) AS json
-      FROM (${buildDayCountQuery(filter)} ORDER BY day DESC)`,
+      FROM (${buildDayCountQuery(filter)} ORDER BY day)`,
   );
-  return buildOutline(JSON.parse(row?.json ?? '[]') as [Day, number][]);
+  return buildOutline((JSON.parse(row?.json ?? '[]') as [Day, number][]).reverse());
 }
 
 /** Selects `day` and `asset_count`, from stored counts or the search index where they suffice. */

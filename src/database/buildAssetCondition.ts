@@ -26,7 +26,7 @@ export function buildAssetCondition(filter: AssetFilter): SqlQuery {
     conditions.push(sql`assets.file_size >= ${filter.minFileSize}`);
   if (filter.albumId) conditions.push(buildAlbumCondition(filter.albumId, filter));
   if (filter.ids) conditions.push(sql`assets.id IN ${sqlList(filter.ids)}`);
-  if (filter.place) conditions.push(buildPlaceCondition(filter.place));
+  if (filter.place) conditions.push(buildPlaceCondition(filter.place, filter));
   if (filter.search) conditions.push(buildSearchCondition(filter.search, filter));
   return joinSql(conditions, ' AND ');
 }

@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit';
+
 import type { TextBlock } from '@/domain/analysis/assetAnalysis';
 import type { ScoreParts } from '@/domain/culling/score';
 import type { GroupCandidate } from '@/domain/groups/photoGroup';
@@ -43,6 +45,7 @@ export const SELECT_CANDIDATES = sql`
 
 export function toCandidate(row: CandidateRow): GroupCandidate {
   const textBlocks = JSON.parse(row.textBlocks ?? '[]') as TextBlock[];
+  const getSignature = once(() => decodeHex(row.signatureHex));
   return {
     ...row,
     hasCaptureTime: row.hasCaptureTime === 1,
@@ -52,7 +55,10 @@ export function toCandidate(row: CandidateRow): GroupCandidate {
     isScored: row.isScored === 1,
     parts: toScoreParts(row),
     hash: parseHash(row.dHash),
-    signature: decodeHex(row.signatureHex),
+    // Decoded on first use: most of a batch's neighbours are only compared by their hash.
+    get signature() {
+      return getSignature();
+    },
     text: textBlocks.map(({ text }) => text).join(' '),
   };
 }

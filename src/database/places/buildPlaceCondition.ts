@@ -7,8 +7,10 @@ import { sql, type SqlQuery } from '../sql';
 /** Far below the 0.01° step between keys; absorbs differences in parsing decimals. */
 const TOLERANCE_DEGREES = 0.001;
 
-export function buildPlaceCondition(place: PlaceFilter): SqlQuery {
-  return sql`assets.geo_key IN (${buildGeoKeyQuery(place)})`;
+/** Walks the place's days in list order. The unary plus keeps SQLite on the day index. */
+export function buildPlaceCondition(place: PlaceFilter, bounds: Partial<DayRange>): SqlQuery {
+  return sql`assets.day IN (SELECT day FROM (${buildPlaceDayCountQuery(place, bounds)}))
+    AND +assets.geo_key IN (${buildGeoKeyQuery(place)})`;
 }
 
 /** Selects `day` and `asset_count`. */

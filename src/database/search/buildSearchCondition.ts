@@ -25,7 +25,7 @@ export function buildSearchDayCountQuery(
 ): SqlQuery {
   const matches = joinSql(listMatchQueries(search, buildDayCondition(bounds)), ' UNION ');
   return sql`SELECT day, count(*) AS asset_count
-    FROM (${matches} ORDER BY day DESC, asset_row_id DESC) GROUP BY day`;
+    FROM (${matches} ORDER BY day, asset_row_id) GROUP BY day`;
 }
 
 /**

@@ -6,7 +6,6 @@ import { narrowToDays, type AssetFilter } from '@/domain/assetFilter';
 import { getDay, type Day } from '@/domain/day';
 import type { AssetWindow } from '@/domain/viewer/assetWindow';
 
-import { getFirstAssets } from '../assetListRepository';
 import { ASSET_COLUMNS, toAssetRef, type AssetRow } from '../assetRow';
 import { buildAssetCondition } from '../buildAssetCondition';
 import type { SqlExecutor } from '../Database';
@@ -55,14 +54,16 @@ export async function getAssetWindow(
     return rows.map(toAssetRef);
   }
 
-  const [anchor] = await getFirstAssets(executor, { ids: [anchorId] }, 1);
+  const anchor = await executor.getFirst<AssetRow>(
+    sql`SELECT ${ASSET_COLUMNS} FROM assets WHERE id = ${anchorId} AND is_accessible`,
+  );
   if (!anchor) return null;
   const { newer, older } = listSideFilters(filter, anchor.day);
   const preceding = await getSide(newer, sql`>`, sql`ASC`, radius);
   const fromAnchor = await getSide(older, sql`<=`, sql`DESC`, radius + 1);
   const following = fromAnchor.filter(({ id }) => id !== anchorId).slice(0, radius);
   return {
-    assets: [...preceding.reverse(), anchor, ...following],
+    assets: [...preceding.reverse(), toAssetRef(anchor), ...following],
     isAnchorListed: fromAnchor[0]?.id === anchorId,
   };
 }

@@ -56,6 +56,17 @@ describe('getAssetWindow', () => {
     expect(await readWindow({}, 'missing')).toBeNull();
   });
 
+  it('finds neighbours that are years from the anchor', async () => {
+    const assets = ['2026', '2023', '2020'].map((id) =>
+      buildAsset({ id, capturedAt: parseLocalTime(`${id}-05-20T12:00`) }),
+    );
+    const { database } = await openSyncedContext({ assets });
+
+    const window = await getAssetWindow(database, {}, '2023', 2);
+
+    expect(window?.assets.map(({ id }) => id)).toEqual(['2026', '2023', '2020']);
+  });
+
   it('orders assets with one capture time as the grid does', async () => {
     const assets = ['x', 'y', 'z'].map((id) => buildAsset({ id }));
     const { database } = await openSyncedContext({ assets });

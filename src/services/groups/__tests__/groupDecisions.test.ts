@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { deleteAllAnalyses } from '@/database/analysis/assetAnalysisRepository';
+import { getGroupSummary } from '@/database/groups/groupListRepository';
 import { getSuggestionTotals, type SuggestionScope } from '@/database/groups/suggestionRepository';
 import { sql, sqlList } from '@/database/sql';
 import { openGroupedLibrary, type PhotoSpec } from '@test/fakes/groups/openGroupedLibrary';
@@ -67,6 +68,18 @@ describe('queueSuggestions', () => {
     ]);
 
     expect(await queueSuggestions(library, PERIOD)).toEqual(['copy']);
+  });
+
+  it('stops offering the queued photos before their group is judged again', async () => {
+    const library = await openGroupedLibrary(PHOTOS);
+
+    await queueSuggestions(library, PERIOD);
+
+    expect(await getGroupSummary(library.database, 'similar')).toMatchObject({
+      groupCount: 1,
+      assetCount: 1,
+      byteCount: 1001,
+    });
   });
 
   it('offers the same photos again after an undo', async () => {

@@ -132,6 +132,15 @@ describe('recognised text', () => {
     expect(await library.search(query)).toEqual(expectedIds);
   });
 
+  it('reads two letters as the beginning of a word, but not one', async () => {
+    expect(await library.search('вы')).toEqual(['russian']);
+    expect(await library.search('в')).toEqual([]);
+  });
+
+  it('requires every character pair of a term that is not the first', async () => {
+    expect(await library.search('延庆 中关延')).toEqual([]);
+  });
+
   it('does not read a word that the library contains as a prefix', async () => {
     expect(await library.search('sale')).toEqual(['sale']);
   });
