@@ -35,6 +35,7 @@ export function createTestServices(libraryOptions: FakeLibraryOptions = {}): Tes
     photoLibrary,
     openDatabase: () => Promise.resolve(connection),
     openSystemSettings: jest.fn(() => Promise.resolve()),
+    setNativeTheme: jest.fn(),
     ...createFakeAnalysisServices(photoLibrary),
     ...createFakeCameraServices(photoLibrary),
     ...createFakePlaceServices(photoLibrary),

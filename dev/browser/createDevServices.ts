@@ -41,6 +41,9 @@ export function createDevServices(context: DevContext): Services {
     async openSystemSettings() {
       settings.setState({ access: await showAccessDialog('Settings › Keeplight › Photos') });
     },
+    setNativeTheme(theme) {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    },
     ...createDevAnalysisServices(context),
     ...createDevCameraServices(context),
     ...createDevPlaceServices(context),

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import type { Services } from '@/platform/Services';
 
@@ -20,6 +20,8 @@ export function createDeviceServices(): Services {
     photoLibrary: createPhotoLibrary(),
     openDatabase: openDeviceDatabase,
     openSystemSettings: () => Linking.openSettings(),
+    setNativeTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   };
 }
 

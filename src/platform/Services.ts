@@ -11,4 +11,6 @@ export interface Services extends AnalysisServices, CameraServices, PlaceService
   photoLibrary: PhotoLibrary;
   openDatabase(): Promise<SqlConnection>;
   openSystemSettings(): Promise<void>;
+  /** Themes what the system draws for the app: the keyboard, menus and alerts. */
+  setNativeTheme(theme: 'system' | 'light' | 'dark'): void;
 }

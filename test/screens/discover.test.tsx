@@ -66,6 +66,15 @@ describe('Settings', () => {
     });
   });
 
+  it('hands the chosen theme to the system’s keyboard and menus', async () => {
+    const services = createTestServices();
+    await renderApp(services, '/settings');
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Dark' }));
+
+    expect(services.setNativeTheme).toHaveBeenLastCalledWith('dark');
+  });
+
   it('analyses the library again after a confirmation', async () => {
     const services = createTestServices({ assets: [buildAsset()] });
     await renderApp(services, '/settings');

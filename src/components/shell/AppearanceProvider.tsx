@@ -1,10 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useSyncExternalStore, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useSyncExternalStore, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { TamaguiProvider } from 'tamagui';
 
+import { useServices } from '@/hooks/useServices';
 import { LocaleProvider } from '@/i18n/LocaleProvider';
 import { useSettingsStore } from '@/store/settingsStore';
 import { tamaguiConfig } from '@/theme/tamaguiConfig';
@@ -20,6 +21,8 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
   const preference = useSettingsStore((settings) => settings.theme);
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = preference === 'system' ? systemTheme : preference;
+  const services = useServices();
+  useEffect(() => services.setNativeTheme(preference), [preference, services]);
 
   if (!areSettingsLoaded || (!areFontsLoaded && !fontError)) return null;
   return (
