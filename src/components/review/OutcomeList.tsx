@@ -14,7 +14,9 @@ export function OutcomeList({ entries }: { entries: readonly ReviewEntry[] }): R
   const { kept, favorited, queued, deleted } = summarizeEntries(entries, currentAssets);
 
   function formatCountAndSize({ count, byteCount }: typeof queued): string {
-    return count === 0 ? formatCount(0) : `${formatCount(count)} · ${formatBytes(byteCount)}`;
+    return byteCount === 0
+      ? formatCount(count)
+      : `${formatCount(count)} · ${formatBytes(byteCount)}`;
   }
 
   return (

@@ -34,7 +34,15 @@ export function ReviewSummaryView({
       <ScreenScrollView>
         <YStack flexGrow={1} gap="$md" justifyContent="center">
           <YStack alignItems="center" gap="$xs" paddingHorizontal="$lg" paddingBottom="$xs">
-            <View padding={14} marginBottom="$xs" borderRadius="$full" backgroundColor="$accent">
+            <View
+              width={60}
+              height={60}
+              alignItems="center"
+              justifyContent="center"
+              marginBottom="$xs"
+              borderRadius="$full"
+              backgroundColor="$accent"
+            >
               <Icon name="checkmark-done" size={32} color="$onAccent" />
             </View>
             <Text role="heading" variant="title" textAlign="center">

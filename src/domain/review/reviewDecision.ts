@@ -47,7 +47,7 @@ export function summarizeEntries(
   const { kept = [], favorited = [], queued = [], deleted = [] } = groupBy(entries, getOutcome);
   return mapValues({ kept, favorited, queued, deleted }, (group) => ({
     count: group.length,
-    byteCount: sumBy(group, ({ asset }) => asset.fileSize ?? 0),
+    byteCount: sumBy(group, ({ asset }) => (currentById.get(asset.id) ?? asset).fileSize ?? 0),
   }));
 }
 

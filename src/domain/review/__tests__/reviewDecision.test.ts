@@ -1,4 +1,12 @@
-import { findUnfinishedMonth, getSwipeDecision, type ReviewMonth } from '../reviewDecision';
+import { buildAsset } from '@test/builders';
+
+import type { AssetRef } from '../../asset';
+import {
+  findUnfinishedMonth,
+  getSwipeDecision,
+  summarizeEntries,
+  type ReviewMonth,
+} from '../reviewDecision';
 
 function buildMonth(month: string, remainingCount: number): ReviewMonth {
   return {
@@ -20,6 +28,27 @@ describe('getSwipeDecision', () => {
     [-100, 300, null],
   ])('reads a move of (%i, %i) as %s', (x, y, expected) => {
     expect(getSwipeDecision({ x, y }, 90)).toBe(expected);
+  });
+});
+
+describe('summarizeEntries', () => {
+  it('uses a file size that was read after the decision', () => {
+    const asset: AssetRef = {
+      ...buildAsset({ fileSize: null }),
+      kind: 'photo',
+      createdAt: 0,
+      hasCaptureTime: true,
+      day: '2026-05-01',
+      geoKey: null,
+      isPending: false,
+    };
+
+    const { queued } = summarizeEntries(
+      [{ asset, decision: 'queue' }],
+      [{ ...asset, isPending: true, fileSize: 500 }],
+    );
+
+    expect(queued).toEqual({ count: 1, byteCount: 500 });
   });
 });
 
