@@ -37,6 +37,7 @@ describe('summarizeEntries', () => {
       ...buildAsset({ fileSize: null }),
       kind: 'photo',
       createdAt: 0,
+      modifiedAt: 0,
       hasCaptureTime: true,
       day: '2026-05-01',
       geoKey: null,
