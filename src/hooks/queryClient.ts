@@ -1,6 +1,7 @@
 import { QueryClient, type Query } from '@tanstack/react-query';
 
 import type { ChangeTopic } from '@/services/changeBus';
+import type { Scheduler } from '@/services/scheduler';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -31,4 +32,34 @@ export async function invalidateTopics(
   // Invalidation alone does not restart a first load, which may have read another query's stale data.
   void queryClient.cancelQueries({ predicate });
   await queryClient.invalidateQueries({ predicate });
+}
+
+/** Loads what the focused screen has missed while it was covered. */
+export function reloadOutdatedQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    {
+      type: 'active',
+      predicate: (query) => isDatabaseQuery(query) && query.isStaleByTime(Infinity),
+    },
+    { cancelRefetch: false },
+  );
+}
+
+/**
+ * Pauses background work while a screen loads, since both share one database connection and one
+ * thread. Returns the function that ends this.
+ */
+export function pauseWorkDuringLoads(queryClient: QueryClient, scheduler: Scheduler): () => void {
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type !== 'updated' && type !== 'removed') return;
+    scheduler.setPaused('screenLoad', queryClient.isFetching({ predicate: isDatabaseQuery }) > 0);
+  });
+  return () => {
+    unsubscribe();
+    scheduler.setPaused('screenLoad', false);
+  };
+}
+
+function isDatabaseQuery(query: Query): boolean {
+  return query.meta?.topics !== undefined;
 }

@@ -9,7 +9,7 @@ import type { AssetListOutline } from '@/domain/assetListOutline';
 
 import { getAssetTopics, getFilterTopics } from './getFilterTopics';
 import { useDatabaseQuery } from './useDatabaseQuery';
-import { useIsScreenFocused } from './useIsScreenFocused';
+import { useScreenFocusGetter } from './useIsScreenFocused';
 import { useRuntime } from './useRuntime';
 
 export const ASSET_PAGE_SIZE = 60;
@@ -29,7 +29,7 @@ function getOutlineOptions(database: Database, filter: AssetFilter): OutlineOpti
 
 export function useAssetOutline(filter: AssetFilter): UseQueryResult<AssetListOutline> {
   const { database } = useRuntime();
-  return useQuery({ ...getOutlineOptions(database, filter), subscribed: useIsScreenFocused() });
+  return useQuery({ ...getOutlineOptions(database, filter), enabled: useScreenFocusGetter() });
 }
 
 /**
@@ -50,7 +50,7 @@ export function useAssetAt(filter: AssetFilter, index: number): AssetRef | undef
     select: useCallback((page: AssetRef[]) => page[offsetInPage], [offsetInPage]),
     meta: { topics: getAssetTopics(filter) },
     gcTime: PAGE_RETENTION_MS,
-    subscribed: useIsScreenFocused(),
+    enabled: useScreenFocusGetter(),
   }).data;
 }
 

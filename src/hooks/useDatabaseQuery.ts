@@ -8,7 +8,7 @@ import {
 import type { Database } from '@/database/Database';
 import type { ChangeTopic } from '@/services/changeBus';
 
-import { useIsScreenFocused } from './useIsScreenFocused';
+import { useScreenFocusGetter } from './useIsScreenFocused';
 import { useRuntime } from './useRuntime';
 
 export interface DatabaseQuery<Data> {
@@ -26,12 +26,12 @@ export interface DatabaseQuery<Data> {
 /** A screen that is covered or on another tab reloads nothing until it is focused again. */
 export function useDatabaseQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<Data> {
   const { database } = useRuntime();
+  const getIsFocused = useScreenFocusGetter();
   return useQuery({
     queryKey: query.queryKey,
     queryFn: () => query.load(database),
     meta: { topics: query.topics, isPersisted: query.isPersisted },
-    enabled: query.isEnabled,
+    enabled: query.isEnabled !== false && getIsFocused,
     placeholderData: query.keepsPreviousData ? keepPreviousData : undefined,
-    subscribed: useIsScreenFocused(),
   });
 }

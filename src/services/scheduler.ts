@@ -1,4 +1,4 @@
-export type PauseReason = 'background' | 'camera' | 'touch';
+export type PauseReason = 'background' | 'camera' | 'screenLoad' | 'touch';
 
 /** Keeps background work off the JavaScript thread while the user needs it. */
 export interface Scheduler {

@@ -4,7 +4,7 @@ import type { Query } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
-import { createQueryClient, invalidateTopics } from '@/hooks/queryClient';
+import { createQueryClient, invalidateTopics, pauseWorkDuringLoads } from '@/hooks/queryClient';
 import { useRuntime } from '@/hooks/useRuntime';
 
 function isPersistedQuery(query: Query): boolean {
@@ -13,7 +13,7 @@ function isPersistedQuery(query: Query): boolean {
 
 /** Mounted only while the library is readable, so that losing access empties the cache. */
 export function QueryProvider({ children }: PropsWithChildren): ReactNode {
-  const { changes, services } = useRuntime();
+  const { changes, scheduler, services } = useRuntime();
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => ({
     persister: createAsyncStoragePersister({ storage: AsyncStorage }),
@@ -25,6 +25,7 @@ export function QueryProvider({ children }: PropsWithChildren): ReactNode {
     () => changes.subscribe((topics) => void invalidateTopics(queryClient, topics)),
     [changes, queryClient],
   );
+  useEffect(() => pauseWorkDuringLoads(queryClient, scheduler), [queryClient, scheduler]);
 
   return (
     <PersistQueryClientProvider

@@ -44,8 +44,16 @@ export function createLibrarySync(context: WorkflowContext<'photoLibrary'>): Lib
   let detailsCompletion = Promise.resolve();
   const listingTask = createPhaseTask('listing', async (run) => {
     status.setState({ error: null });
-    await syncListing(run);
-    if (!run.signal.aborted) detailsCompletion = detailsTask.requestRun();
+    function requestDetails(): void {
+      if (!run.signal.aborted) detailsCompletion = detailsTask.requestRun();
+    }
+    // The first page of a scan gets its details at once, so that the map need not wait for the rest.
+    const unsubscribe = status.subscribe(({ phase, indexedCount, totalCount }, previous) => {
+      const isFirstPage = phase === 'listing' && previous.phase !== 'listing';
+      if (isFirstPage && indexedCount < totalCount) requestDetails();
+    });
+    await syncListing(run).finally(unsubscribe);
+    requestDetails();
   });
 
   async function requestSync(): Promise<void> {

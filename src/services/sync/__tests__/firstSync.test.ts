@@ -42,13 +42,33 @@ describe('the first sync', () => {
     });
   });
 
-  it('leaves sizes unknown until the listing is complete', async () => {
+  it('stores the first page without waiting for its sizes', async () => {
     const context = await openUnsyncedContext(buildHourlyAssets(250));
     await syncFirstPage(context);
 
     expect(await getLibraryTotals(context.database)).toMatchObject({
       byteCount: 0,
       unsizedCount: 100,
+    });
+  });
+
+  it('fills in the first sizes while the listing is still running', async () => {
+    const context = await openUnsyncedContext(buildHourlyAssets(250));
+    const { photoLibrary } = context.services;
+    const firstPage = await photoLibrary.listAssets(null, 100);
+    jest
+      .spyOn(photoLibrary, 'listAssets')
+      .mockResolvedValueOnce(firstPage)
+      .mockReturnValue(new Promise(() => undefined));
+
+    await new Promise<void>((resolve) => {
+      context.changes.subscribe((topics) => topics.includes('assetDetails') && resolve());
+      void context.librarySync.requestSync();
+    });
+
+    expect(await getLibraryTotals(context.database)).toMatchObject({
+      assetCount: 100,
+      unsizedCount: 0,
     });
   });
 

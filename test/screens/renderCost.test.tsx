@@ -1,0 +1,76 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { range, uniq } from 'es-toolkit';
+
+import { queueAssets } from '@/services/assetDecisions';
+import * as runtimeModule from '@/services/runtime';
+import { buildAsset, parseLocalTime } from '@test/builders';
+import { createTestServices, type TestServices } from '@test/createTestServices';
+import { advanceTime, renderApp } from '@test/renderApp';
+
+const NEWEST_TIME = parseLocalTime('2026-05-01T12:00');
+
+async function renderHome(): Promise<TestServices> {
+  const assets = range(9).map((index) =>
+    buildAsset({ id: `photo-${index}`, capturedAt: NEWEST_TIME - index * 3_600_000 }),
+  );
+  const services = createTestServices({ assets });
+  await renderApp(services);
+  return services;
+}
+
+/** A tile asks for its image's URI on each render. Returns a getter of the ids rendered since. */
+function recordTileRenders({ photoLibrary }: TestServices): () => string[] {
+  const getImageUri = jest.spyOn(photoLibrary, 'getImageUri');
+  return () => uniq(getImageUri.mock.calls.map(([assetId]) => assetId));
+}
+
+async function pressTab(name: string): Promise<void> {
+  fireEvent.press(screen.getByRole('tab', { name }));
+  await advanceTime(500);
+}
+
+it('renders only the marked tile when one photo becomes pending', async () => {
+  const openRuntime = jest.spyOn(runtimeModule, 'openRuntime');
+  const services = await renderHome();
+  const runtime = await openRuntime.mock.results[0]?.value;
+  const getRenderedIds = recordTileRenders(services);
+
+  await act(() => queueAssets(runtime, ['photo-4'], 'manual'));
+  await advanceTime(2000);
+
+  expect(screen.getByTestId('pending-badge')).toBeOnTheScreen();
+  expect(getRenderedIds()).toEqual(['photo-4']);
+});
+
+it('renders no tile when the timeline is covered and shown again', async () => {
+  const services = await renderHome();
+  const getRenderedIds = recordTileRenders(services);
+
+  await pressTab('Footprints');
+  await pressTab('Photos');
+
+  expect(getRenderedIds()).toEqual([]);
+});
+
+it('keeps the tiles of a timeline that stays covered for a minute', async () => {
+  await renderHome();
+  await pressTab('Footprints');
+  await advanceTime(60_000);
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Photos' }));
+
+  expect(screen.getByTestId('tile-photo-4')).toBeOnTheScreen();
+});
+
+it('defers the reload of a covered timeline until it is shown again', async () => {
+  const services = await renderHome();
+  await pressTab('Footprints');
+  const getRenderedIds = recordTileRenders(services);
+
+  await act(() => services.photoLibrary.setFavorite(['photo-4'], true));
+  await advanceTime(2000);
+  expect(getRenderedIds()).toEqual([]);
+
+  await pressTab('Photos');
+  expect(getRenderedIds()).toEqual(['photo-4']);
+});
