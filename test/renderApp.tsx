@@ -6,14 +6,14 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/platform/Services';
-import { useSettingsStore } from '@/store/settingsStore';
+import { useAppSettings } from '@/store/settingsStore';
 
 const TIME_STEP_MS = 50;
 const LAUNCH_DURATION_MS = 1500;
 
 afterEach(async () => {
   await AsyncStorage.clear();
-  useSettingsStore.setState(useSettingsStore.getInitialState());
+  useAppSettings.setState(useAppSettings.getInitialState());
 });
 
 /** Advances Jest's fake clock in steps, so that the promises behind each timer settle too. */

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACE, TAB_BAR_HEIGHT } from '@/theme/metrics';
+import { SPACE, FLOATING_BAR_HEIGHT } from '@/theme/metrics';
 
 /** True inside the tab navigator. */
 export const TabBarContext = createContext(false);
@@ -13,7 +13,7 @@ export function useFloatingBarOffset(): number {
 
 /** Distance from the bottom of the screen to the content above a floating bar. */
 export function useFloatingBarClearance(): number {
-  return useFloatingBarOffset() + TAB_BAR_HEIGHT + SPACE.md;
+  return useFloatingBarOffset() + FLOATING_BAR_HEIGHT + SPACE.md;
 }
 
 /** The space that content leaves free for the home indicator and, on a tab, the tab bar. */

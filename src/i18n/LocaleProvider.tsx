@@ -1,7 +1,7 @@
 import { useCalendars, useLocales } from 'expo-localization';
 import { createContext, use, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 
-import { useSettingsStore } from '@/store/settingsStore';
+import { useAppSettings } from '@/store/settingsStore';
 
 import { createFormatter, type Formatter } from './formatter';
 import { createTranslator, type Language, type Translate } from './translator';
@@ -16,7 +16,7 @@ interface LocaleValue extends Formatter {
 const LocaleContext = createContext<LocaleValue | null>(null);
 
 export function LocaleProvider({ children }: PropsWithChildren): ReactNode {
-  const preference = useSettingsStore((settings) => settings.language);
+  const preference = useAppSettings((settings) => settings.language);
   const systemLanguage = useLocales()
     .map(({ languageCode }) => languageCode)
     .find((code) => code === 'en' || code === 'zh');

@@ -36,7 +36,7 @@ const DATE_PATTERNS = {
   },
 };
 
-const DATE_LOCALES = { en: enUS, zh: zhCN };
+const DATE_FNS_LOCALE_BY_LANGUAGE = { en: enUS, zh: zhCN };
 const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
 
 export type DateStyle = keyof (typeof DATE_PATTERNS)['en'];
@@ -64,7 +64,7 @@ export function createFormatter(
   uses24HourClock: boolean,
 ): Formatter {
   const patterns = DATE_PATTERNS[language];
-  const options = { locale: DATE_LOCALES[language] };
+  const options = { locale: DATE_FNS_LOCALE_BY_LANGUAGE[language] };
 
   function formatDate(dayOrMonth: Day | Month, style: DateStyle): string {
     return format(parseISO(dayOrMonth), patterns[style], options);

@@ -11,8 +11,8 @@ export interface Settings {
   lastSeenVersion: string | null;
 }
 
-/** Change a setting with `useSettingsStore.setState`. */
-export const useSettingsStore = create<Settings>()(
+/** Change a setting with `useAppSettings.setState`. */
+export const useAppSettings = create<Settings>()(
   persist((): Settings => ({ theme: 'system', language: 'system', lastSeenVersion: null }), {
     name: 'settings',
     storage: createJSONStorage(() => AsyncStorage),

@@ -4,7 +4,7 @@ import { Button, Sheet } from '@/components/ui';
 import { getUnseenNotes, isUpgrade, RELEASE_NOTES } from '@/domain/discover/releaseNotes';
 import { useServices } from '@/hooks/useServices';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useSettingsStore } from '@/store/settingsStore';
+import { useAppSettings } from '@/store/settingsStore';
 
 import { ReleaseNoteView } from './ReleaseNoteView';
 
@@ -12,12 +12,12 @@ import { ReleaseNoteView } from './ReleaseNoteView';
 export function WhatsNewPopup(): ReactNode {
   const { t } = useLocale();
   const { appVersion } = useServices();
-  const [previousVersion] = useState(() => useSettingsStore.getState().lastSeenVersion);
+  const [previousVersion] = useState(() => useAppSettings.getState().lastSeenVersion);
   const [isOpen, setIsOpen] = useState(() => isUpgrade(appVersion, previousVersion));
 
   useEffect(() => {
     if (previousVersion === null || isUpgrade(appVersion, previousVersion)) {
-      useSettingsStore.setState({ lastSeenVersion: appVersion });
+      useAppSettings.setState({ lastSeenVersion: appVersion });
     }
   }, [appVersion, previousVersion]);
 

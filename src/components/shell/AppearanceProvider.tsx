@@ -7,7 +7,7 @@ import { TamaguiProvider } from 'tamagui';
 
 import { useServices } from '@/hooks/useServices';
 import { LocaleProvider } from '@/i18n/LocaleProvider';
-import { useSettingsStore } from '@/store/settingsStore';
+import { useAppSettings } from '@/store/settingsStore';
 import { tamaguiConfig } from '@/theme/tamaguiConfig';
 import { FONT_ASSETS } from '@/theme/typography';
 
@@ -16,9 +16,9 @@ const FONTS = { ...FONT_ASSETS, ...Ionicons.font };
 /** Provides the theme, the language and the fonts. The splash screen stays up until they load. */
 export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const { onFinishHydration, hasHydrated } = useSettingsStore.persist;
+  const { onFinishHydration, hasHydrated } = useAppSettings.persist;
   const areSettingsLoaded = useSyncExternalStore(onFinishHydration, hasHydrated);
-  const preference = useSettingsStore((settings) => settings.theme);
+  const preference = useAppSettings((settings) => settings.theme);
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = preference === 'system' ? systemTheme : preference;
   const services = useServices();

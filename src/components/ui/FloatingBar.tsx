@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { XStack, type XStackProps } from 'tamagui';
 
 import { useFloatingBarOffset } from '@/hooks/useBottomClearance';
-import { FLOATING_SHADOW, SCREEN_GUTTER, TAB_BAR_HEIGHT } from '@/theme/metrics';
+import { FLOATING_SHADOW, SCREEN_GUTTER, FLOATING_BAR_HEIGHT } from '@/theme/metrics';
 
 /** The capsule that floats over the bottom of a screen. */
 export function FloatingBar(props: XStackProps): ReactNode {
@@ -12,7 +12,7 @@ export function FloatingBar(props: XStackProps): ReactNode {
       left={SCREEN_GUTTER}
       right={SCREEN_GUTTER}
       bottom={useFloatingBarOffset()}
-      height={TAB_BAR_HEIGHT}
+      height={FLOATING_BAR_HEIGHT}
       paddingHorizontal={10}
       alignItems="center"
       borderRadius="$full"

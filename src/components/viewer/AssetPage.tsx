@@ -6,7 +6,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 
 import { PageOverlay } from './PageOverlay';
 import { PhotoPage, type PhotoPageProps } from './PhotoPage';
-import { VideoPage } from './VideoPage';
+import { VideoAssetView } from './VideoAssetView';
 
 /** A photo or a video, or a placeholder with retry when it cannot be loaded. */
 export function AssetPage(props: Omit<PhotoPageProps, 'onError'>): ReactNode {
@@ -35,7 +35,7 @@ export function AssetPage(props: Omit<PhotoPageProps, 'onError'>): ReactNode {
     );
   }
   if (asset.mediaType === 'video') {
-    return <VideoPage asset={asset} stage={stage} isOpen={isOpen} onError={reportError} />;
+    return <VideoAssetView asset={asset} stage={stage} isOpen={isOpen} onError={reportError} />;
   }
   return <PhotoPage {...props} onError={reportError} />;
 }

@@ -8,7 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Rect, Size } from '@/domain/geometry';
 import { getImageFrame } from '@/domain/viewer/imageGeometry';
 
-const DOUBLE_TAP_SCALE = 3;
+const DOUBLE_TAP_ZOOM_FACTOR = 3;
 const MAX_SCALE = 8;
 const ZOOMED_SCALE_THRESHOLD = 1.02;
 /** expo-image decodes at the size of its view, so a zoomed image is laid out this much larger. */
@@ -65,7 +65,7 @@ export function ZoomableImage({
 
   useImperativeHandle(ref, () => ({
     toggleZoom() {
-      const targetScale = scale.get() > ZOOMED_SCALE_THRESHOLD ? 1 : DOUBLE_TAP_SCALE;
+      const targetScale = scale.get() > ZOOMED_SCALE_THRESHOLD ? 1 : DOUBLE_TAP_ZOOM_FACTOR;
       zoomableRef.current?.zoom({
         scale: targetScale,
         x: zoomArea.width / 2,
@@ -86,7 +86,7 @@ export function ZoomableImage({
           ref={zoomableRef}
           scale={scale}
           maxScale={MAX_SCALE}
-          doubleTapScale={DOUBLE_TAP_SCALE}
+          doubleTapScale={DOUBLE_TAP_ZOOM_FACTOR}
           isSingleTapEnabled
           isDoubleTapEnabled
           onSingleTap={onTap}

@@ -9,7 +9,7 @@ import {
   type SharedZoom,
 } from '@/domain/culling/sharedZoom';
 
-const DOUBLE_TAP_SCALE = 3;
+const DOUBLE_TAP_ZOOM_FACTOR = 3;
 
 /** Pinch, drag and double tap in one pane. They write the zoom of both, on the UI thread. */
 export function usePaneGesture(zoom: SharedValue<SharedZoom>, pane: PaneLayout): ComposedGesture {
@@ -26,7 +26,9 @@ export function usePaneGesture(zoom: SharedValue<SharedZoom>, pane: PaneLayout):
     .onStart(({ x, y }) => {
       const isZoomed = zoom.get().scale > 1;
       zoom.set(
-        withTiming(isZoomed ? FIT_ZOOM : scaleZoom(FIT_ZOOM, pane, DOUBLE_TAP_SCALE, { x, y })),
+        withTiming(
+          isZoomed ? FIT_ZOOM : scaleZoom(FIT_ZOOM, pane, DOUBLE_TAP_ZOOM_FACTOR, { x, y }),
+        ),
       );
     });
   return Gesture.Race(Gesture.Simultaneous(pinch, drag), doubleTap);

@@ -12,7 +12,7 @@ import { PictureAccessibility } from './PictureAccessibility';
 import type { Stage } from './stage';
 import { VideoControls } from './VideoControls';
 
-interface VideoPageProps {
+interface VideoAssetViewProps {
   asset: AssetRef;
   stage: Stage;
   isOpen: boolean;
@@ -20,7 +20,7 @@ interface VideoPageProps {
 }
 
 /** Only the open page has a player, so a video stops as soon as it is swiped away. */
-export function VideoPage(props: VideoPageProps): ReactNode {
+export function VideoAssetView(props: VideoAssetViewProps): ReactNode {
   return (
     <>
       <FullImage assetId={props.asset.id} version={props.asset.modifiedAt} />
@@ -29,7 +29,7 @@ export function VideoPage(props: VideoPageProps): ReactNode {
   );
 }
 
-function OpenVideo({ asset, stage, onError }: VideoPageProps): ReactNode {
+function OpenVideo({ asset, stage, onError }: VideoAssetViewProps): ReactNode {
   const { VideoSurface } = useServices();
   const { surfaceProps, controls, hasStarted } = useVideoPlayback(asset.id, onError);
   return (
