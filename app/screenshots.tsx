@@ -42,7 +42,7 @@ export default function ScreenshotsScreen(): ReactNode {
             action={
               age === 'old'
                 ? { title: t('cleanup.showAllScreenshots'), onPress: () => setAge('all') }
-                : { title: t('common.back'), onPress: goBack }
+                : { title: t('similar.backToCleanup'), onPress: goBack }
             }
           />
         }

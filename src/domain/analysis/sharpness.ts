@@ -14,7 +14,7 @@ const MIN_NOISE_FLOOR = 1.8;
 const FULL_TONAL_RANGE = 180;
 /** The detail ratio that maps to `BLURRY_SHARPNESS`, and the scale of the curve above it. */
 const BLURRY_RATIO = 1.45;
-const RATIO_SCALE = 0.8;
+const RATIO_SCALE = 0.6;
 /** From this detail ratio in the unhalved thumbnail, a photo is not blurry. */
 const FINE_DETAIL_RATIO = 1.2;
 /** Skipping rows cuts the cost at no measured loss of accuracy. */
