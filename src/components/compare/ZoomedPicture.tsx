@@ -56,7 +56,12 @@ export function ZoomedPicture({ asset, zoom, pane, onResize }: ZoomedPictureProp
           </Text>
         ) : (
           <Animated.View testID="compare-canvas" style={[canvasSize, zoomStyle]}>
-            <FullImage key={asset.id} assetId={asset.id} onError={() => setFailedId(asset.id)} />
+            <FullImage
+              key={asset.id}
+              assetId={asset.id}
+              version={asset.modifiedAt}
+              onError={() => setFailedId(asset.id)}
+            />
           </Animated.View>
         )}
       </View>
