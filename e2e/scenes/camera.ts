@@ -96,6 +96,17 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'cameraRetryFailed',
+    path: '/camera',
+    settings: { failures: ['save'] },
+    async prepare(page, t) {
+      await startCamera(page, t);
+      await pressButton(page, t('camera.shutter'));
+      await pressButton(page, t('common.retry'));
+      await page.getByRole('button', { name: t('camera.discard.action') }).waitFor();
+    },
+  },
+  {
     name: 'cameraStarting',
     path: '/camera?scene=slow',
     async prepare(page, t) {

@@ -126,6 +126,17 @@ describe('the session', () => {
     expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
   });
 
+  it('reports a rejected setting in place of the tip', async () => {
+    const setExposureBias = jest.fn().mockRejectedValue(new Error('Device is busy'));
+    const session = { ...camera.openSession(), setExposureBias };
+    jest.spyOn(camera, 'openSession').mockReturnValue(session);
+
+    await openCamera();
+
+    expect(screen.getByText(/^The camera didn’t take that setting/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Pick one subject/)).toBeNull();
+  });
+
   it('applies the bias again after a lens switch', async () => {
     await openCamera();
     await pressControl('Black outfit');
@@ -277,6 +288,20 @@ describe('saving', () => {
     expect(screen.getByText(/^Still not saved/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
     expect(screen.queryByText(UNSAVED_MESSAGE)).toBeNull();
+  });
+
+  it('discards a photo that the library keeps rejecting, after a confirmation', async () => {
+    await openCamera();
+    jest.spyOn(services.photoLibrary, 'savePhoto').mockRejectedValue(new Error('Invalid file'));
+    await pressControl('Take photo');
+    await pressControl('Try again');
+    await pressControl('Discard');
+    expect(await services.captureFiles.listUnsaved()).toHaveLength(1);
+
+    await pressControl('Discard for good');
+
+    expect(await services.captureFiles.listUnsaved()).toEqual([]);
+    expect(screen.queryByText(/^Still not saved/)).toBeNull();
   });
 
   it('retries a failed save from Home after a relaunch', async () => {

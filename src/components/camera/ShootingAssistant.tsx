@@ -5,6 +5,7 @@ import { YStack } from 'tamagui';
 import { Chip } from '@/components/ui';
 import { STYLE_RULES, type ShootingStyle } from '@/domain/camera/shootingStyle';
 import { useCameraControls } from '@/hooks/camera/useCameraControls';
+import { useCameraOutcome } from '@/hooks/camera/useCameraOutcome';
 import { useCameraSession } from '@/hooks/camera/useCameraSession';
 import { useFraming } from '@/hooks/camera/useFraming';
 import { useShutter } from '@/hooks/camera/useShutter';
@@ -40,14 +41,15 @@ export function ShootingAssistant(props: ShootingAssistantProps): ReactNode {
   const [lens, setLens] = useState<Lens>(lenses.includes('back') ? 'back' : 'front');
   const otherLens = lenses.find((candidate) => candidate !== lens);
 
-  const shutter = useShutter();
+  const [outcome, setOutcome] = useCameraOutcome();
+  const shutter = useShutter(setOutcome);
   const isFocused = useIsScreenFocused();
   const isAppActive = useIsAppActive();
   // Stopping the camera in mid-capture would lose the photo.
   const isRunning = (isFocused && isAppActive) || shutter.isCapturing;
   const sessionState = useCameraSession(lens, isRunning);
   const { session, hasFailed, isSteady, rotation } = sessionState;
-  const controls = useCameraControls(session, style);
+  const controls = useCameraControls(session, style, () => setOutcome('controlFailed'));
   const framing = useFraming({
     session: isFramingOn ? session : null,
     isSteady,
@@ -98,7 +100,8 @@ export function ShootingAssistant(props: ShootingAssistantProps): ReactNode {
         sessionState={sessionState}
         controls={controls}
         framing={isFramingOn ? framing : null}
-        shutter={shutter}
+        isCapturing={shutter.isCapturing}
+        outcome={outcome}
         style={style}
       >
         {isRunning && !hasFailed && (

@@ -8,8 +8,8 @@ import type { FramingState } from '@/domain/camera/framing';
 import { fitPreview, PREVIEW_ASPECT_RATIO } from '@/domain/camera/previewGeometry';
 import type { ShootingStyle } from '@/domain/camera/shootingStyle';
 import type { CameraControls } from '@/hooks/camera/useCameraControls';
+import type { CameraOutcome } from '@/hooks/camera/useCameraOutcome';
 import type { CameraSessionState } from '@/hooks/camera/useCameraSession';
-import type { Shutter } from '@/hooks/camera/useShutter';
 import { useUnsavedPhotos } from '@/hooks/camera/useUnsavedPhotos';
 import { useViewfinderGesture } from '@/hooks/camera/useViewfinderGesture';
 
@@ -24,13 +24,14 @@ interface ViewfinderProps extends PropsWithChildren {
   controls: CameraControls;
   /** Null while AI Framing is off. */
   framing: StoreApi<FramingState> | null;
-  shutter: Shutter;
+  isCapturing: boolean;
+  outcome: CameraOutcome | null;
   style: ShootingStyle;
 }
 
 /** The preview with its overlays. On a short screen it shrinks, and still shows the whole photo. */
 export function Viewfinder(props: ViewfinderProps): ReactNode {
-  const { sessionState, controls, framing, shutter, style, children } = props;
+  const { sessionState, controls, framing, isCapturing, outcome, style, children } = props;
   const { session, hasFailed, restart } = sessionState;
   const { width } = useWindowDimensions();
   const fullHeight = width / PREVIEW_ASPECT_RATIO;
@@ -38,7 +39,7 @@ export function Viewfinder(props: ViewfinderProps): ReactNode {
   const size = fitPreview({ width, height });
   const { gesture, draggedBias } = useViewfinderGesture(size, session?.capabilities, controls);
   // One card at a time, so that the messages leave the scene visible.
-  const showsBanner = useUnsavedPhotos().count > 0 && !shutter.outcome;
+  const showsBanner = useUnsavedPhotos().count > 0 && !outcome;
 
   return (
     <View
@@ -60,7 +61,7 @@ export function Viewfinder(props: ViewfinderProps): ReactNode {
                 size={size}
               />
             )}
-            <ShutterBlink isCapturing={shutter.isCapturing} />
+            <ShutterBlink isCapturing={isCapturing} />
           </View>
         </GestureDetector>
         {!session && <PreviewCover hasFailed={hasFailed} onRetry={restart} />}
@@ -70,7 +71,7 @@ export function Viewfinder(props: ViewfinderProps): ReactNode {
           {session && framing && <FramingHint framing={framing} />}
           {controls.focus?.isLocked && <LockLabel />}
         </YStack>
-        {!hasFailed && !showsBanner && <TipCard style={style} outcome={shutter.outcome} />}
+        {!hasFailed && !showsBanner && <TipCard style={style} outcome={outcome} />}
       </YStack>
       {/* As wide as the screen, because a narrowed preview has no room for it with large text. */}
       {!hasFailed && showsBanner && <UnsavedPhotosBanner alignSelf="stretch" margin="$md" />}

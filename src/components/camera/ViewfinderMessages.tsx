@@ -6,7 +6,7 @@ import { Badge, Icon, Text } from '@/components/ui';
 import type { FramingState } from '@/domain/camera/framing';
 import type { ShootingStyle } from '@/domain/camera/shootingStyle';
 import { useAnnouncement } from '@/hooks/camera/useAnnouncement';
-import type { ShotOutcome } from '@/hooks/camera/useShutter';
+import type { CameraOutcome } from '@/hooks/camera/useCameraOutcome';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { METERING_COLOR } from './overlayColors';
@@ -15,6 +15,7 @@ const OUTCOME_ICONS = {
   saved: 'checkmark-circle',
   savedCropped: 'crop',
   captureFailed: 'alert-circle',
+  controlFailed: 'alert-circle',
 } as const;
 
 export function FramingHint({ framing }: { framing: StoreApi<FramingState> }): ReactNode {
@@ -64,10 +65,10 @@ export function LockLabel(): ReactNode {
 
 interface TipCardProps {
   style: ShootingStyle;
-  outcome: ShotOutcome | null;
+  outcome: CameraOutcome | null;
 }
 
-/** The style's tip, which gives way to the outcome of a shot. */
+/** The style's tip, which gives way to the outcome of a shot or a failed control. */
 export function TipCard({ style, outcome }: TipCardProps): ReactNode {
   const { t } = useLocale();
   const outcomeMessage = outcome && t(`camera.outcome.${outcome}`);

@@ -1,21 +1,38 @@
 import type { ReactNode } from 'react';
 import { XStack, YStack, type XStackProps } from 'tamagui';
 
+import { SPACE } from '@/theme/metrics';
+
 import { Button } from './Button';
 import { CARD_STYLE } from './Card';
 import { Icon, type IconName } from './Icon';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 
+interface BannerAction {
+  title: string;
+  onPress(): void;
+}
+
 interface BannerProps extends XStackProps {
   icon: IconName;
   message: string;
   /** 0–1; adds a bar beneath the message. */
   progress?: number;
-  action?: { title: string; onPress(): void };
+  action?: BannerAction;
+  /** Moves both actions beneath the message. */
+  secondaryAction?: BannerAction;
 }
 
-export function Banner({ icon, message, progress, action, ...props }: BannerProps): ReactNode {
+export function Banner({
+  icon,
+  message,
+  progress,
+  action,
+  secondaryAction,
+  ...props
+}: BannerProps): ReactNode {
+  const actionButton = action && <Button variant="link" size="small" {...action} />;
   return (
     <XStack
       {...CARD_STYLE}
@@ -32,10 +49,14 @@ export function Banner({ icon, message, progress, action, ...props }: BannerProp
           {message}
         </Text>
         {progress !== undefined && <ProgressBar value={progress} label={message} height={4} />}
+        {secondaryAction && (
+          <XStack marginVertical={-SPACE.sm} gap="$sm" justifyContent="flex-end" flexWrap="wrap">
+            <Button variant="link" size="small" {...secondaryAction} />
+            {actionButton}
+          </XStack>
+        )}
       </YStack>
-      {action && (
-        <Button variant="link" size="small" title={action.title} onPress={action.onPress} />
-      )}
+      {!secondaryAction && actionButton}
     </XStack>
   );
 }

@@ -5,10 +5,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { getSliderRange, type ExposureRange } from '@/domain/camera/exposure';
 import { STYLE_RULES, type ShootingStyle } from '@/domain/camera/shootingStyle';
 import type { Point } from '@/domain/geometry';
-import { useLocale } from '@/i18n/LocaleProvider';
 import type { CameraSession } from '@/platform/CameraServices';
-
-import { useAction } from '../useAction';
 
 export interface Focus {
   /** Normalised to the preview. */
@@ -32,9 +29,8 @@ export interface CameraControls {
 export function useCameraControls(
   session: CameraSession | null,
   style: ShootingStyle,
+  onError: () => void,
 ): CameraControls {
-  const { t } = useLocale();
-  const runAction = useAction();
   const [sessionFocus, setSessionFocus] = useState<{ session: CameraSession; focus: Focus }>();
   const [exposure, setExposure] = useState({ style, bias: STYLE_RULES[style].exposureBias });
   if (exposure.style !== style) setExposure({ style, bias: STYLE_RULES[style].exposureBias });
@@ -43,13 +39,9 @@ export function useCameraControls(
   const biasRange = lensRange ? getSliderRange(lensRange) : null;
   const bias = biasRange ? clamp(exposure.bias, biasRange.min, biasRange.max) : 0;
 
-  function runControl(control: () => Promise<void>): void {
-    runAction(control, t('camera.controlError'));
-  }
-
-  const applyBias = useEffectEvent((target: CameraSession, value: number) =>
-    runControl(() => target.setExposureBias(value)),
-  );
+  const applyBias = useEffectEvent((target: CameraSession, value: number) => {
+    target.setExposureBias(value).catch(onError);
+  });
   useEffect(() => {
     if (session?.capabilities.exposureRange) applyBias(session, bias);
   }, [session, bias]);
@@ -58,12 +50,10 @@ export function useCameraControls(
     if (!session) return;
     setSessionFocus({ session, focus });
     if (!focus.isLocked && !session.capabilities.canFocusAtPoint) return;
-    runControl(() =>
-      session.focusAt(focus.point, focus.isLocked).catch((error: unknown) => {
-        setSessionFocus(undefined);
-        throw error;
-      }),
-    );
+    session.focusAt(focus.point, focus.isLocked).catch(() => {
+      setSessionFocus(undefined);
+      onError();
+    });
   }
 
   return {
@@ -78,7 +68,7 @@ export function useCameraControls(
     },
     releaseFocus() {
       setSessionFocus(undefined);
-      if (session) runControl(() => session.resetFocus());
+      session?.resetFocus().catch(onError);
     },
   };
 }

@@ -1,6 +1,10 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { countUnsavedPhotos, retryUnsavedPhotos } from '@/services/camera/photoSaving';
+import {
+  countUnsavedPhotos,
+  discardUnsavedPhotos,
+  retryUnsavedPhotos,
+} from '@/services/camera/photoSaving';
 
 import { useRuntime } from '../useRuntime';
 
@@ -11,20 +15,28 @@ export interface UnsavedPhotos {
   isRetrying: boolean;
   hasRetryFailed: boolean;
   retry(): void;
+  discard(): Promise<void>;
 }
 
 /** The photos whose save failed, in this launch or an earlier one. */
 export function useUnsavedPhotos(): UnsavedPhotos {
   const runtime = useRuntime();
+  const queryClient = useQueryClient();
   const { data: count = 0 } = useQuery({
     ...UNSAVED_PHOTOS_QUERY,
     queryFn: () => countUnsavedPhotos(runtime),
   });
-  const { mutate, isPending, isError } = useMutation({
+  const { mutate, reset, isPending, isError } = useMutation({
     networkMode: 'always',
     mutationFn: () => retryUnsavedPhotos(runtime),
-    onSettled: (_data, _error, _variables, _result, { client }) =>
-      client.invalidateQueries(UNSAVED_PHOTOS_QUERY),
+    onSettled: () => queryClient.invalidateQueries(UNSAVED_PHOTOS_QUERY),
   });
-  return { count, isRetrying: isPending, hasRetryFailed: isError, retry: () => mutate() };
+
+  async function discard(): Promise<void> {
+    await discardUnsavedPhotos(runtime);
+    await queryClient.invalidateQueries(UNSAVED_PHOTOS_QUERY);
+    reset();
+  }
+
+  return { count, isRetrying: isPending, hasRetryFailed: isError, retry: () => mutate(), discard };
 }

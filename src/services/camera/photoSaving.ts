@@ -46,6 +46,14 @@ export function retryUnsavedPhotos(context: SavingContext): Promise<void> {
   });
 }
 
+/** Deletes the files of the photos whose save failed. None of them is in the library. */
+export function discardUnsavedPhotos({ services }: SavingContext): Promise<void> {
+  return savingMutex.runExclusive(async () => {
+    const fileUris = await services.captureFiles.listUnsaved();
+    await Promise.all(fileUris.map((fileUri) => services.captureFiles.deleteFile(fileUri)));
+  });
+}
+
 /** Waits for running saves, so that it counts only the photos whose save failed. */
 export function countUnsavedPhotos({ services }: SavingContext): Promise<number> {
   return savingMutex.runExclusive(async () => (await services.captureFiles.listUnsaved()).length);

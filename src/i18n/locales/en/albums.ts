@@ -32,7 +32,7 @@ export const albums = {
   add: 'Add',
   next: 'Next',
   titleLabel: 'Album name',
-  titlePlaceholder: 'Summer holiday',
+  titlePlaceholder: 'Summer vacation',
   titleErrors: {
     empty: 'Enter a name for the album.',
     tooLong: 'Use %{maxLength} characters or fewer.',

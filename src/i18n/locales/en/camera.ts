@@ -42,19 +42,28 @@ export const camera = {
   lock: 'Lock focus and exposure',
   unlock: 'Unlock focus and exposure',
   locked: 'AE/AF lock',
-  controlError: 'The camera didn’t take that setting. Try again.',
   starting: 'Starting the camera',
   saving: 'Saving',
   outcome: {
     saved: 'Saved to your library',
     savedCropped: 'Saved, and cropped for better framing',
     captureFailed: 'The photo wasn’t taken. Try again.',
+    controlFailed: 'The camera didn’t take that setting. Try again.',
   },
   unsaved: {
     one: '%{count} photo isn’t saved yet.',
     other: '%{count} photos aren’t saved yet.',
   },
   retryFailed: 'Still not saved. Free some space first.',
+  discard: {
+    action: 'Discard',
+    title: { one: 'Discard this photo?', other: 'Discard %{count} photos?' },
+    message: {
+      one: 'It never reached your library, so it can’t be recovered.',
+      other: 'They never reached your library, so they can’t be recovered.',
+    },
+    confirm: 'Discard for good',
+  },
   asking: {
     title: 'Allow the camera',
     message: 'Keeplight helps you frame each shot. What the camera sees stays on your phone.',
