@@ -1,9 +1,6 @@
 import type { Services } from '@/platform/Services';
 
-import {
-  createFakeAnalysisServices,
-  type FakeAnalysisServices,
-} from './fakes/analysis/createFakeAnalysisServices';
+import { FakeAnalyzer } from './fakes/analysis/FakeAnalyzer';
 import {
   createFakeCameraServices,
   type FakeCameraServices,
@@ -13,16 +10,14 @@ import {
   createFakePlaceServices,
   type FakePlaceServices,
 } from './fakes/places/createFakePlaceServices';
-import {
-  createFakeViewerServices,
-  type FakeViewerServices,
-} from './fakes/viewer/createFakeViewerServices';
+import { createFakeViewerServices } from './fakes/viewer/createFakeViewerServices';
 import { openNodeConnection } from './openNodeConnection';
 
-export type TestServices = { photoLibrary: FakePhotoLibrary } & FakeAnalysisServices &
-  FakeCameraServices &
+export type TestServices = {
+  photoLibrary: FakePhotoLibrary;
+  analyzer: FakeAnalyzer;
+} & FakeCameraServices &
   FakePlaceServices &
-  FakeViewerServices &
   Services;
 
 /** Every `openDatabase` call returns the same in-memory database, so that it survives a relaunch. */
@@ -36,9 +31,9 @@ export function createTestServices(libraryOptions: FakeLibraryOptions = {}): Tes
     openDatabase: () => Promise.resolve(connection),
     openSystemSettings: jest.fn(() => Promise.resolve()),
     setNativeTheme: jest.fn(),
-    ...createFakeAnalysisServices(photoLibrary),
-    ...createFakeCameraServices(photoLibrary),
-    ...createFakePlaceServices(photoLibrary),
-    ...createFakeViewerServices(photoLibrary),
+    analyzer: new FakeAnalyzer(),
+    ...createFakeCameraServices(),
+    ...createFakePlaceServices(),
+    ...createFakeViewerServices(),
   };
 }

@@ -3,7 +3,7 @@ import { Appearance, Linking } from 'react-native';
 
 import type { Services } from '@/platform/Services';
 
-import { createAnalysisServices } from './analysis/createAnalysisServices';
+import { deviceAnalyzer } from './analysis/deviceAnalyzer';
 import { createCameraServices } from './camera/createCameraServices';
 import { createPhotoLibrary } from './library/createPhotoLibrary';
 import { openDeviceDatabase } from './openDeviceDatabase';
@@ -12,11 +12,11 @@ import { createViewerServices } from './viewer/createViewerServices';
 
 export function createDeviceServices(): Services {
   return {
-    ...createAnalysisServices(),
     ...createCameraServices(),
     ...createPlaceServices(),
     ...createViewerServices(),
     appVersion: getAppVersion(),
+    analyzer: deviceAnalyzer,
     photoLibrary: createPhotoLibrary(),
     openDatabase: openDeviceDatabase,
     openSystemSettings: () => Linking.openSettings(),

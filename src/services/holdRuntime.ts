@@ -19,17 +19,17 @@ export function holdRuntime(
   onResult: (result: RuntimeResult) => void,
 ): () => void {
   let isHeld = true;
-  function report(result: RuntimeResult): void {
+  function reportResult(result: RuntimeResult): void {
     if (isHeld) onResult(result);
   }
 
   const opening = Promise.resolve(lastClosings.get(services)).then(() => openRuntime(services));
   opening.then(
     async (runtime) => {
-      report({ runtime });
-      report({ error: await runtime.database.waitForDamage() });
+      reportResult({ runtime });
+      reportResult({ error: await runtime.database.waitForDamage() });
     },
-    (error: unknown) => report({ error }),
+    (error: unknown) => reportResult({ error }),
   );
 
   return () => {

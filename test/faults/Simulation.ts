@@ -32,12 +32,20 @@ export class Simulation {
     const { model, runtime } = this;
     switch (step.type) {
       case 'queue':
-        await queueAssets(runtime, await this.decide(step.ids, { isPending: true }), 'manual');
+        await queueAssets(
+          runtime,
+          await this.recordDecisions(step.ids, { isPending: true }),
+          'manual',
+        );
         return;
       case 'restore':
-        return restoreAssets(runtime, await this.decide(step.ids, { isPending: false }));
+        return restoreAssets(runtime, await this.recordDecisions(step.ids, { isPending: false }));
       case 'review':
-        return setAssetsReviewed(runtime, await this.decide(step.ids, { isReviewed: true }), true);
+        return setAssetsReviewed(
+          runtime,
+          await this.recordDecisions(step.ids, { isReviewed: true }),
+          true,
+        );
       case 'keepGroup':
       case 'choosePick':
         return this.decideGroup(step.type, step.id);
@@ -58,9 +66,9 @@ export class Simulation {
       case 'relaunch':
         await runtime.close();
         this.runtime = await launchRuntime(model.services);
-        return this.sync();
+        return this.syncAndVerify();
       case 'sync':
-        return this.sync();
+        return this.syncAndVerify();
     }
   }
 
@@ -83,7 +91,10 @@ export class Simulation {
   }
 
   /** Records `decisions` for the visible members of `ids`, and returns those. */
-  private async decide(ids: readonly string[], decisions: Partial<Decisions>): Promise<string[]> {
+  private async recordDecisions(
+    ids: readonly string[],
+    decisions: Partial<Decisions>,
+  ): Promise<string[]> {
     const rows = (await this.readVisibleRows()).filter(({ id }) => ids.includes(id));
     rows.forEach((row) => Object.assign(this.model.getPhoto(row).decisions, decisions));
     return rows.map(({ id }) => id);
@@ -95,16 +106,16 @@ export class Simulation {
     if (!groupId) return;
     const memberIds = rows.filter((row) => row.groupId === groupId).map(({ id }) => id);
     if (type === 'keepGroup') {
-      await this.decide(memberIds, { isKept: true, isPending: false });
+      await this.recordDecisions(memberIds, { isKept: true, isPending: false });
       await keepGroup(this.runtime, groupId);
     } else {
-      await this.decide(memberIds, { isPicked: false });
-      await this.decide([assetId], { isPicked: true, isPending: false });
+      await this.recordDecisions(memberIds, { isPicked: false });
+      await this.recordDecisions([assetId], { isPicked: true, isPending: false });
       await choosePick(this.runtime, groupId, assetId);
     }
   }
 
-  private async sync(): Promise<void> {
+  private async syncAndVerify(): Promise<void> {
     const previousRows = await readIndex(this.runtime);
     await syncLibrary(this.runtime);
     const rows = await this.readVisibleRows();

@@ -33,7 +33,7 @@ async function readOutcome(runtime: Runtime, { photoLibrary }: TestServices): Pr
 async function expectRecoveryAtEachWrite({ arrange, act, recover = act }: Scenario): Promise<void> {
   const launchAndAct = async (services: Services): Promise<unknown> =>
     act(await launchRuntime(services));
-  async function relaunch(services: TestServices): Promise<unknown> {
+  async function relaunchAndRecover(services: TestServices): Promise<unknown> {
     const runtime = await launchRuntime(services);
     expect(await findDriftedTables(runtime.database)).toEqual([]);
     await recover(runtime);
@@ -44,7 +44,7 @@ async function expectRecoveryAtEachWrite({ arrange, act, recover = act }: Scenar
   for (let wasKilled = true; wasKilled;) {
     const services = await arrange();
     wasKilled = await runWithKill(services, outcomes.length, launchAndAct);
-    outcomes.push(await relaunch(services));
+    outcomes.push(await relaunchAndRecover(services));
   }
 
   const uninterruptedOutcome = outcomes.pop();

@@ -65,7 +65,7 @@ async function writeFixture(): Promise<void> {
     photoLibrary,
     analyzer: createAnalyzer(),
     openDatabase: async () => connection,
-    ...createFakePlaceServices(photoLibrary),
+    ...createFakePlaceServices(),
   });
   const librarySync = createLibrarySync(context);
   const analysisQueue = createAnalysisQueue(context);

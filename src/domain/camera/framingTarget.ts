@@ -1,6 +1,6 @@
 import { clamp, minBy } from 'es-toolkit';
 
-import type { Point, Rect } from '../geometry';
+import { getArea, getCenter, getDistance, type Point, type Rect } from '../geometry';
 import { FRAME_CENTER, mapUprightToPreview, type PhoneRotation } from './previewGeometry';
 
 /** Boxes are normalised to the upright frame, and can extend past its edges. */
@@ -24,15 +24,11 @@ export function selectTarget(
   const minFaceArea = MIN_RELATIVE_FACE_AREA * Math.max(0, ...faces.map(getArea));
   const mainFaces = faces.filter((face) => getArea(face) >= minFaceArea);
   const boxes = mainFaces.length === 0 && salientBox ? [salientBox] : mainFaces;
-  const centers = boxes.map((box) => mapUprightToPreview(getCenter(box), rotation));
+  const centers = boxes.map((box) => mapUprightToPreview(clampToFrame(getCenter(box)), rotation));
   const anchor = previous ?? FRAME_CENTER;
-  return minBy(centers, ({ x, y }) => Math.hypot(x - anchor.x, y - anchor.y)) ?? null;
+  return minBy(centers, (center) => getDistance(center, anchor)) ?? null;
 }
 
-function getArea({ width, height }: Rect): number {
-  return width * height;
-}
-
-function getCenter({ x, y, width, height }: Rect): Point {
-  return { x: clamp(x + width / 2, 0, 1), y: clamp(y + height / 2, 0, 1) };
+function clampToFrame({ x, y }: Point): Point {
+  return { x: clamp(x, 0, 1), y: clamp(y, 0, 1) };
 }

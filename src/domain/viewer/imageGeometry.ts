@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 
 import type { TextBlock } from '../analysis/assetAnalysis';
-import type { Point, Rect, Size } from '../geometry';
+import { getFitScale, type Point, type Rect, type Size } from '../geometry';
 
 /** A scale about the viewport's centre, followed by a translation in points. */
 export interface ZoomTransform {
@@ -18,7 +18,7 @@ const TEXT_HIT_SLOP = 8;
 /** Where a letterboxed image appears in the viewport. An image of unknown size fills it. */
 export function getImageFrame(image: Size, viewport: Size, zoom: ZoomTransform = NO_ZOOM): Rect {
   const content = image.width > 0 && image.height > 0 ? image : viewport;
-  const fitScale = Math.min(viewport.width / content.width, viewport.height / content.height);
+  const fitScale = getFitScale(content, viewport);
   const width = content.width * fitScale * zoom.scale;
   const height = content.height * fitScale * zoom.scale;
   return {
@@ -47,7 +47,7 @@ export function findTextBlockAt(
 ): TextBlock | undefined {
   const imagePoint = { x: point.x - imageFrame.x, y: point.y - imageFrame.y };
   const getBlockDistance = ({ box }: TextBlock): number =>
-    getDistance(imagePoint, scaleBox(box, imageFrame));
+    getDistanceToRect(imagePoint, scaleBox(box, imageFrame));
   return minBy(
     textBlocks.filter((block) => getBlockDistance(block) <= TEXT_HIT_SLOP),
     getBlockDistance,
@@ -55,7 +55,7 @@ export function findTextBlockAt(
 }
 
 /** 0 for a point inside `rect`. */
-function getDistance(point: Point, rect: Rect): number {
+function getDistanceToRect(point: Point, rect: Rect): number {
   return Math.hypot(
     Math.max(rect.x - point.x, 0, point.x - rect.x - rect.width),
     Math.max(rect.y - point.y, 0, point.y - rect.y - rect.height),

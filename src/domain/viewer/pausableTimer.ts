@@ -9,7 +9,7 @@ export function createPausableTimer(durationMs: number, onElapsed: () => void): 
   let hasElapsed = false;
   let run: { startedAt: number; timeout: ReturnType<typeof setTimeout> } | null = null;
 
-  function finish(): void {
+  function handleTimeout(): void {
     hasElapsed = true;
     run = null;
     onElapsed();
@@ -18,7 +18,7 @@ export function createPausableTimer(durationMs: number, onElapsed: () => void): 
   return {
     resume() {
       if (run || hasElapsed) return;
-      run = { startedAt: Date.now(), timeout: setTimeout(finish, remainingMs) };
+      run = { startedAt: Date.now(), timeout: setTimeout(handleTimeout, remainingMs) };
     },
     pause() {
       if (!run) return;

@@ -33,25 +33,25 @@ export function useFraming(input: FramingInput): StoreApi<FramingState> {
     if (!session || !isSteady) return;
     let isRunning = true;
 
-    function dispatch(event: FramingEvent): void {
+    function applyEvent(event: FramingEvent): void {
       store.setState((state) => updateFraming(state, event), true);
     }
 
-    async function trackTarget(source: CameraSession): Promise<void> {
+    async function runDetectionLoop(source: CameraSession): Promise<void> {
       while (isRunning) {
         // A frame that cannot be read counts as one without a subject.
         const detection = await source.detectSubjects(rotation, prefersFace).catch(() => null);
         const target = detection && selectTarget(detection, rotation, store.getState().target);
-        if (isRunning) dispatch({ type: 'detection', target });
+        if (isRunning) applyEvent({ type: 'detection', target });
         await delay(DETECTION_INTERVAL_MS);
       }
     }
 
-    dispatch({ type: 'steadiness', isSteady: true });
-    void trackTarget(session);
+    applyEvent({ type: 'steadiness', isSteady: true });
+    void runDetectionLoop(session);
     return () => {
       isRunning = false;
-      dispatch({ type: 'steadiness', isSteady: false });
+      applyEvent({ type: 'steadiness', isSteady: false });
     };
   }, [session, isSteady, rotation, prefersFace, store]);
 

@@ -119,11 +119,11 @@ export function createAnalysisQueue(context: WorkflowContext<'analyzer'>): Analy
     },
     analyzeFirst(assetIds, signal, onProgress) {
       const controller = new AbortController();
-      const abort = (): void => controller.abort();
-      if (signal.aborted) abort();
-      signal.addEventListener('abort', abort);
+      const abortRequest = (): void => controller.abort();
+      if (signal.aborted) abortRequest();
+      signal.addEventListener('abort', abortRequest);
       const request = processRequest(assetIds, controller.signal, onProgress).finally(() => {
-        signal.removeEventListener('abort', abort);
+        signal.removeEventListener('abort', abortRequest);
         priorityRequests.delete(controller);
       });
       priorityRequests.set(controller, request);

@@ -1,6 +1,5 @@
 import type { CameraServices } from '@/platform/CameraServices';
 
-import type { FakePhotoLibrary } from '../FakePhotoLibrary';
 import { FakeCamera } from './FakeCamera';
 import { FakeCaptureFiles } from './FakeCaptureFiles';
 
@@ -9,7 +8,7 @@ export interface FakeCameraServices extends CameraServices {
   captureFiles: FakeCaptureFiles;
 }
 
-export function createFakeCameraServices(_photoLibrary: FakePhotoLibrary): FakeCameraServices {
+export function createFakeCameraServices(): FakeCameraServices {
   const captureFiles = new FakeCaptureFiles();
   return { camera: new FakeCamera(captureFiles), captureFiles };
 }

@@ -1,6 +1,5 @@
 import type { PlaceServices } from '@/platform/PlaceServices';
 
-import type { FakePhotoLibrary } from '../FakePhotoLibrary';
 import { FakeNetworkState } from './FakeNetworkState';
 import { FakePlaceLookup } from './FakePlaceLookup';
 
@@ -9,6 +8,6 @@ export interface FakePlaceServices extends PlaceServices {
   network: FakeNetworkState;
 }
 
-export function createFakePlaceServices(_photoLibrary: FakePhotoLibrary): FakePlaceServices {
+export function createFakePlaceServices(): FakePlaceServices {
   return { placeLookup: new FakePlaceLookup(), network: new FakeNetworkState(), mapProvider: null };
 }

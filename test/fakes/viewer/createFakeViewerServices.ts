@@ -6,15 +6,11 @@ import type {
   ViewerServices,
 } from '@/platform/ViewerServices';
 
-import type { FakePhotoLibrary } from '../FakePhotoLibrary';
-
-export type FakeViewerServices = ViewerServices;
-
 /**
  * Empty host views: a test reads their props and fires `end` or `error` on them. They are built
  * without react-native because tests in plain Node also load these services.
  */
-export function createFakeViewerServices(_photoLibrary: FakePhotoLibrary): FakeViewerServices {
+export function createFakeViewerServices(): ViewerServices {
   return {
     TextSelectionLayer: (props) =>
       createElement('View', { testID: 'text-selection-layer', ...props }),
