@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { YStack } from 'tamagui';
 
-import { ListGroup, ListRow, Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
+import { ListGroup, Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
 import licenses from '@/domain/discover/licenses.json';
 import { useLocale } from '@/i18n/LocaleProvider';
 
@@ -15,7 +16,12 @@ export default function LicensesScreen(): ReactNode {
         </Text>
         <ListGroup>
           {Object.entries(licenses).map(([name, license]) => (
-            <ListRow key={name} title={name} subtitle={license} />
+            <YStack key={name} paddingVertical="$sm">
+              <Text weight={500}>{name}</Text>
+              <Text variant="label" color="$textHint">
+                {license}
+              </Text>
+            </YStack>
           ))}
         </ListGroup>
       </ScreenScrollView>

@@ -5,7 +5,7 @@ import type { Translate } from '@/i18n/translator';
 import { changeDevSettings } from '../browser';
 import type { Scene } from '../Scene';
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
+function pressTopmostButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).filter({ visible: true }).last().click();
 }
 
@@ -17,12 +17,12 @@ async function openAlbumSheet(page: Page, t: Translate): Promise<void> {
   const tiles = page.getByTestId(/^tile-/);
   await tiles.nth(1).click({ delay: 600 });
   await tiles.nth(2).click();
-  await pressButton(page, t('grid.addToAlbum'));
+  await pressTopmostButton(page, t('grid.addToAlbum'));
   await page.getByText('Iceland').waitFor();
 }
 
 async function submitTitle(page: Page, t: Translate, title: string): Promise<void> {
-  await pressButton(page, t('albums.newAlbum'));
+  await pressTopmostButton(page, t('albums.newAlbum'));
   await page.getByLabel(t('albums.titleLabel')).fill(title);
   await page.keyboard.press('Enter');
 }
@@ -79,7 +79,7 @@ const TAB_SCENES: Scene[] = [
     name: 'albumEmpty',
     async prepare(page, t) {
       await submitTitle(page, t, '夏日旅行');
-      await pressButton(page, /^夏日旅行/);
+      await pressTopmostButton(page, /^夏日旅行/);
       await page.getByText(t('albums.emptyAlbumTitle')).waitFor();
     },
   },
@@ -87,8 +87,8 @@ const TAB_SCENES: Scene[] = [
     name: 'albumChoosePhotos',
     async prepare(page, t) {
       await submitTitle(page, t, '夏日旅行');
-      await pressButton(page, /^夏日旅行/);
-      await pressButton(page, t('albums.choosePhotos'));
+      await pressTopmostButton(page, /^夏日旅行/);
+      await pressTopmostButton(page, t('albums.choosePhotos'));
       await page
         .getByTestId(/^tile-/)
         .first()
@@ -99,7 +99,7 @@ const TAB_SCENES: Scene[] = [
     name: `album-${mode}`,
     async prepare(page, t) {
       await showUserAlbums(page, t);
-      await pressButton(page, /^Iceland/);
+      await pressTopmostButton(page, /^Iceland/);
       await page.getByRole('tab', { name: t(`albums.displayModes.${mode}`) }).click();
     },
   })),
@@ -118,7 +118,7 @@ export const scenes: Scene[] = [
     settings: { platform: 'android' },
     async prepare(page, t) {
       await openAlbumSheet(page, t);
-      await pressButton(page, /Iceland/);
+      await pressTopmostButton(page, /Iceland/);
     },
   },
   {

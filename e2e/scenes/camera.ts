@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 import type { MessageKey, Translate } from '@/i18n/translator';
 
 import { answerSystemDialog } from '../browser';
+import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
 
 const DARK_SCENE_PATH = '/camera?scene=people,night_sky';
@@ -29,10 +30,6 @@ export async function getCenter(page: Page, testId: string): Promise<{ x: number
   const box = await page.getByTestId(testId).boundingBox();
   if (!box) throw new Error(`The element with test id "${testId}" is not visible`);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-}
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 function waitForMessage(key: MessageKey): Scene['prepare'] {

@@ -8,7 +8,24 @@ import {
 } from '../deletionSteps';
 import type { Scene } from '../Scene';
 
+/** Opens a tab for the first time once every read fails. */
+function defineLoadErrorScene(tab: 'albums' | 'cleanup' | 'footprints' | 'discover'): Scene {
+  return {
+    name: `${tab}LoadError`,
+    async prepare(page, t) {
+      await getTileIds(page);
+      await changeDevSettings(page, { failures: ['databaseFile'] });
+      await page.getByRole('tab', { name: t(`common.tabs.${tab}`) }).click();
+      await page
+        .getByRole('button', { name: t('common.retry') })
+        .last()
+        .waitFor();
+    },
+  };
+}
+
 export const scenes: Scene[] = [
+  ...(['albums', 'cleanup', 'footprints', 'discover'] as const).map(defineLoadErrorScene),
   {
     name: 'diskFull',
     settings: { failures: ['diskSpace'] },

@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 import type { Translate } from '@/i18n/translator';
 
 import { changeDevSettings } from '../browser';
+import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
 
 async function waitForNames(page: Page, t: Translate): Promise<void> {
@@ -12,10 +13,6 @@ async function waitForNames(page: Page, t: Translate): Promise<void> {
   await page.getByText(/Germany|德国/).waitFor();
   await page.getByText(t('places.unknownReason.naming')).waitFor({ state: 'detached' });
   await showTab(page, t, 'city');
-}
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 async function showTab(page: Page, t: Translate, tab: 'country' | 'city' | 'trip'): Promise<void> {

@@ -2,11 +2,8 @@ import type { Page } from 'playwright-core';
 
 import type { Translate } from '@/i18n/translator';
 
+import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function finishMonth(page: Page, t: Translate): Promise<void> {
   await pressButton(page, t('review.decisions.queue'));

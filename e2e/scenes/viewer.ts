@@ -1,11 +1,6 @@
-import type { Page } from 'playwright-core';
-
+import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
 import { openSample, VIEWER_SAMPLES } from '../viewerActions';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 export const scenes: Scene[] = [
   { name: 'photo', prepare: (page) => openSample(page, VIEWER_SAMPLES.photo) },

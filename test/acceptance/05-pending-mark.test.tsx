@@ -10,7 +10,7 @@ async function queuePhotoFromDetail(): Promise<void> {
   await renderApp(createTestServices({ assets }));
   fireEvent.press(await screen.findByTestId('tile-queued'));
   await screen.findByTestId('filmstrip');
-  await pressButton('Add to pending deletion');
+  await pressButton('Add to Pending deletion');
 }
 
 it('shows the pending mark in Detail', async () => {

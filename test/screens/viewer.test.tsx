@@ -76,7 +76,7 @@ describe('the list', () => {
   it('keeps the open asset when it leaves the list', async () => {
     await openViewer('newest', { isFavorite: true });
 
-    await pressButton('Remove from favorites');
+    await pressButton('Remove from Favorites');
 
     expect(screen.getByRole('button', { name: 'Favorite' })).toBeOnTheScreen();
     expectOpenAsset('newest');
@@ -94,7 +94,7 @@ describe('the list', () => {
   it('closes when the list empties', async () => {
     await openViewer('newest', { isFavorite: true, fromDay: '2026-05-04' });
 
-    await pressButton('Remove from favorites');
+    await pressButton('Remove from Favorites');
 
     expect(screen.queryByTestId('viewer')).toBeNull();
   });
@@ -166,7 +166,7 @@ describe('actions', () => {
 
   it('removes the pending mark on Restore', async () => {
     await openViewer('middle');
-    await pressButton('Add to pending deletion');
+    await pressButton('Add to Pending deletion');
 
     await pressButton('Restore');
 

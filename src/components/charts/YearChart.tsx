@@ -2,14 +2,14 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { View, XStack, YStack } from 'tamagui';
+import { View, XStack } from 'tamagui';
 
 import { Card, Text, Touchable } from '@/components/ui';
 import { getKindShares, type Measure, type YearTotals } from '@/domain/totalsBreakdown';
 import { useChartFormat } from '@/hooks/charts/useChartFormat';
 import { useOpenSegment } from '@/hooks/charts/useOpenSegment';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { SPACE } from '@/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
 const BAR_WIDTH = 32;
@@ -87,6 +87,7 @@ function YearBar({ totals, measure, height }: YearBarProps): ReactNode {
   const { t } = useLocale();
   const { kindColors, formatValue } = useChartFormat(measure);
   const openSegment = useOpenSegment(measure);
+  const { surface } = useColors();
   const { year } = totals;
   const segments = getKindShares(totals.kinds, measure).map(({ kind, start, end }) => ({
     kind,
@@ -94,45 +95,61 @@ function YearBar({ totals, measure, height }: YearBarProps): ReactNode {
     height: (end - start) * height,
   }));
   return (
-    <YStack alignItems="center">
-      <Text aria-hidden variant="caption" weight={600} style={styles.value}>
-        {formatValue(totals)}
-      </Text>
-      <View width={BAR_WIDTH} height={height} borderRadius={5} overflow="hidden">
-        <Svg width={BAR_WIDTH} height={height}>
-          {segments.map(({ kind, top, height: segmentHeight }) => (
-            <Rect
-              key={kind}
-              y={top}
-              width={BAR_WIDTH}
-              height={segmentHeight > 3 ? segmentHeight - 1 : segmentHeight}
-              fill={kindColors[kind]}
-            />
-          ))}
-        </Svg>
-        {segments.map(({ kind, ...frame }) => (
-          <Pressable
-            key={kind}
-            role="button"
-            aria-label={`${t(`common.kinds.${kind}`)}, ${year}`}
-            onPress={() => openSegment({ kind, year })}
-            style={({ pressed }) => [styles.segment, frame, pressed && styles.pressed]}
-          />
-        ))}
-      </View>
+    <View position="relative">
       <Touchable
         label={`${year}, ${formatValue(totals)}`}
         onPress={() => openSegment({ year })}
         minWidth="$touch"
-        height="$touch"
-        paddingTop="$sm"
         alignItems="center"
       >
-        <Text variant="caption" color="$textHint">
-          {year}
+        <Text variant="caption" weight={600} style={styles.value}>
+          {formatValue(totals)}
         </Text>
+        <View width={BAR_WIDTH} height={height} borderRadius={5} overflow="hidden">
+          <Svg width={BAR_WIDTH} height={height}>
+            {segments.map(({ kind, top, height: segmentHeight }) => (
+              <Rect
+                key={kind}
+                y={top}
+                width={BAR_WIDTH}
+                height={segmentHeight > 3 ? segmentHeight - 1 : segmentHeight}
+                fill={kindColors[kind]}
+              />
+            ))}
+          </Svg>
+        </View>
+        <View height={MIN_TOUCH_SIZE} paddingTop="$sm" paddingHorizontal={2}>
+          <Text variant="caption" color="$textHint">
+            {year}
+          </Text>
+        </View>
       </Touchable>
-    </YStack>
+      {/* A tap on a segment that is too thin to aim at opens the whole year. */}
+      <View
+        position="absolute"
+        left={0}
+        right={0}
+        bottom={MIN_TOUCH_SIZE}
+        height={height}
+        pointerEvents="box-none"
+      >
+        {segments
+          .filter((segment) => segment.height >= MIN_TOUCH_SIZE)
+          .map(({ kind, ...frame }) => (
+            <Pressable
+              key={kind}
+              role="button"
+              aria-label={`${t(`common.kinds.${kind}`)}, ${year}`}
+              onPress={() => openSegment({ kind, year })}
+              style={({ pressed }) => [
+                styles.segment,
+                frame,
+                pressed && { backgroundColor: surface, opacity: 0.4 },
+              ]}
+            />
+          ))}
+      </View>
+    </View>
   );
 }
 
@@ -146,5 +163,4 @@ const styles = StyleSheet.create({
   fade: { position: 'absolute', top: 0, bottom: 0, width: SPACE.lg, pointerEvents: 'none' },
   value: { fontSize: 11, marginBottom: SPACE.xs, marginHorizontal: SPACE.xs },
   segment: { position: 'absolute', left: 0, right: 0 },
-  pressed: { backgroundColor: 'rgba(0,0,0,0.2)' },
 });

@@ -13,8 +13,8 @@ export const access = {
   limitedMessage: 'Showing selected photos only',
   changeSelection: 'Change',
   progress: {
-    listing: 'Reading your library · %{done} of %{total}',
-    details: 'Adding sizes and places · %{done} of %{total}',
+    listing: 'Reading your library · %{done}\u00A0of\u00A0%{total}',
+    details: 'Adding sizes and places · %{done}\u00A0of\u00A0%{total}',
   },
   syncError: 'Your library couldn’t be read in full.',
   syncDiskFull:

@@ -74,7 +74,7 @@ export const camera = {
   },
   noCamera: {
     title: 'No camera found',
-    message: 'This device has no camera to shoot with.',
+    message: 'Keeplight can’t use any camera on this device.',
   },
   failed: {
     title: 'The camera didn’t start',

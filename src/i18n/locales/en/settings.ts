@@ -1,9 +1,9 @@
 export const settings = {
   title: 'Settings',
   theme: 'Theme',
-  themes: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  themes: { system: 'Auto', light: 'Light', dark: 'Dark' },
   language: 'Language',
-  languages: { system: 'Automatic', en: 'English', zh: '简体中文' },
+  languages: { system: 'Auto', en: 'English', zh: '简体中文' },
   analysisTitle: 'Photo analysis',
   analysisDone: 'Analysis is up to date',
   reanalyze: 'Analyze again',

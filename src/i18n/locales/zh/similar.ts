@@ -69,7 +69,7 @@ export const similar: typeof english = {
     userPick: '你的选择',
     userKeep: '你已保留',
     userDelete: '你已标记删除',
-    inAlbum: '在相簿中',
+    inAlbum: '在相册中',
     oldestCopy: '最早保存',
     exactCopy: '副本',
   },
