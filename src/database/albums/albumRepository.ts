@@ -1,7 +1,7 @@
 import type { LibraryAlbum } from '@/platform/PhotoLibrary';
 
 import type { SqlExecutor } from '../Database';
-import { sql, sqlList } from '../sql';
+import { sql, sqlList, type SqlQuery } from '../sql';
 
 /** Returns the number of albums inserted or changed. */
 export function upsertAlbums(
@@ -20,40 +20,49 @@ export function removeAlbumsExcept(executor: SqlExecutor, ids: readonly string[]
   return executor.run(sql`DELETE FROM albums WHERE id NOT IN ${sqlList(ids)}`);
 }
 
-/** Compares an album's stored members, indexed or not, with `assetIds`. */
-export async function getMemberChanges(
+/** Selects `asset_id` of the album's stored members, indexed or not. */
+function selectStoredMembers(albumId: string): SqlQuery {
+  return sql`SELECT asset_id FROM album_assets WHERE album_id = ${albumId}
+    UNION ALL SELECT asset_id FROM unindexed_album_assets WHERE album_id = ${albumId}`;
+}
+
+export async function countStoredMembers(executor: SqlExecutor, albumId: string): Promise<number> {
+  const row = await executor.getFirst<{ count: number }>(
+    sql`SELECT count(*) AS count FROM (${selectStoredMembers(albumId)})`,
+  );
+  return row?.count ?? 0;
+}
+
+/** The album's stored members that are not in `assetIds`. */
+export async function findUnlistedMemberIds(
   executor: SqlExecutor,
   albumId: string,
   assetIds: readonly string[],
-): Promise<{ addedIds: string[]; removedIds: string[] }> {
-  const row = await executor.getFirst<{ added: string; removed: string }>(sql`
-    WITH listed AS MATERIALIZED (SELECT value AS asset_id FROM json_each(${JSON.stringify(assetIds)})),
-      stored AS MATERIALIZED (
-        SELECT asset_id FROM album_assets WHERE album_id = ${albumId}
-        UNION ALL SELECT asset_id FROM unindexed_album_assets WHERE album_id = ${albumId})
-    SELECT
-      (SELECT json_group_array(DISTINCT asset_id) FROM listed WHERE asset_id NOT IN stored) AS added,
-      (SELECT json_group_array(asset_id) FROM stored WHERE asset_id NOT IN listed) AS removed`);
-  return {
-    addedIds: JSON.parse(row?.added ?? '[]') as string[],
-    removedIds: JSON.parse(row?.removed ?? '[]') as string[],
-  };
+): Promise<string[]> {
+  const row = await executor.getFirst<{ json: string }>(sql`
+    WITH listed AS MATERIALIZED ${sqlList(assetIds)}
+    SELECT json_group_array(asset_id) AS json FROM (${selectStoredMembers(albumId)})
+    WHERE asset_id NOT IN listed`);
+  return JSON.parse(row?.json ?? '[]') as string[];
 }
 
-/** Call in a transaction, so that no asset is indexed between the two statements. */
+/**
+ * Skips the stored members, and returns the number added. Call it in a transaction, so that no asset
+ * is indexed between the two statements.
+ */
 export async function addMembers(
   transaction: SqlExecutor,
   albumId: string,
   assetIds: readonly string[],
-): Promise<void> {
-  const rows = sql`SELECT ${albumId}, value FROM json_each(${JSON.stringify(assetIds)})`;
-  const isIndexed = sql`EXISTS (SELECT 1 FROM assets WHERE assets.id = value)`;
-  await transaction.run(
-    sql`INSERT INTO album_assets ${rows} WHERE ${isIndexed} ON CONFLICT DO NOTHING`,
+): Promise<number> {
+  const newRows = sql`SELECT ${albumId}, value FROM json_each(${JSON.stringify(assetIds)})
+    WHERE NOT EXISTS (SELECT 1 FROM album_assets WHERE album_id = ${albumId} AND asset_id = value)`;
+  const indexedCount = await transaction.run(sql`INSERT INTO album_assets ${newRows}
+    AND EXISTS (SELECT 1 FROM assets WHERE assets.id = value) ON CONFLICT DO NOTHING`);
+  const unindexedCount = await transaction.run(
+    sql`INSERT INTO unindexed_album_assets ${newRows} ON CONFLICT DO NOTHING`,
   );
-  await transaction.run(
-    sql`INSERT INTO unindexed_album_assets ${rows} WHERE NOT ${isIndexed} ON CONFLICT DO NOTHING`,
-  );
+  return indexedCount + unindexedCount;
 }
 
 /** Removes index rows only. The system library is not touched. */

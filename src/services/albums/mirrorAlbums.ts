@@ -1,8 +1,9 @@
-import { chunk } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
 
 import {
   addMembers,
-  getMemberChanges,
+  countStoredMembers,
+  findUnlistedMemberIds,
   removeAlbumsExcept,
   removeMembers,
   upsertAlbums,
@@ -57,17 +58,21 @@ async function mirrorMembers(
   signal: AbortSignal,
 ): Promise<void> {
   await scheduler.waitForIdle(signal);
-  const assetIds = await services.photoLibrary.listAlbumAssetIds(albumId);
-  const { addedIds, removedIds } = await getMemberChanges(database, albumId, assetIds);
-  if (addedIds.length + removedIds.length === 0) return;
+  const assetIds = uniq(await services.photoLibrary.listAlbumAssetIds(albumId));
+  for (const ids of chunk(assetIds, MEMBER_BATCH_SIZE)) {
+    const addedCount = await database.runTransaction((transaction) =>
+      addMembers(transaction, albumId, ids),
+    );
+    if (addedCount > 0) changes.publishThrottled('albums');
+    await scheduler.waitForIdle(signal);
+  }
 
+  // Every listed member is now stored, so a removal shows as a difference in count.
+  if ((await countStoredMembers(database, albumId)) === assetIds.length) return;
+  const removedIds = await findUnlistedMemberIds(database, albumId, assetIds);
   for (const ids of chunk(removedIds, MEMBER_BATCH_SIZE)) {
     await removeMembers(database, albumId, ids);
+    changes.publishThrottled('albums');
     await scheduler.waitForIdle(signal);
   }
-  for (const ids of chunk(addedIds, MEMBER_BATCH_SIZE)) {
-    await database.runTransaction((transaction) => addMembers(transaction, albumId, ids));
-    await scheduler.waitForIdle(signal);
-  }
-  changes.publishThrottled('albums');
 }
