@@ -50,7 +50,7 @@ export async function startTouch(page: Page, ...points: Point[]): Promise<Touch>
   };
 }
 
-export async function swipe(page: Page, from: Point, to: Point): Promise<void> {
+export async function performSwipe(page: Page, from: Point, to: Point): Promise<void> {
   const touch = await startTouch(page, from);
   await touch.moveTo(to);
   await touch.release();

@@ -7,7 +7,7 @@ import { createTranslator } from '@/i18n/translator';
 
 import { openCompare } from '../cullingSteps';
 import { setUpBrowser } from '../setUpBrowser';
-import { startTouch, swipe } from '../viewerActions';
+import { performSwipe, startTouch } from '../viewerActions';
 
 const ANIMATION_DURATION_MS = 800;
 
@@ -33,7 +33,7 @@ void describe('Compare', () => {
     const touch = await startTouch(page, { x: 160, y: 220 }, { x: 230, y: 220 });
     await touch.moveTo({ x: 95, y: 220 }, { x: 295, y: 220 });
     await touch.release();
-    await swipe(page, { x: 120, y: 560 }, { x: 260, y: 560 });
+    await performSwipe(page, { x: 120, y: 560 }, { x: 260, y: 560 });
 
     const [first, second] = await readTransforms(page);
     assert.ok(initial && first && first.scale > 1.5 * initial.scale && first.x > 50);

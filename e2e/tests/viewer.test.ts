@@ -6,7 +6,7 @@ import type { Locator, Page } from 'playwright-core';
 import type { Point } from '@/domain/geometry';
 
 import { setUpBrowser } from '../setUpBrowser';
-import { longPress, openSample, startTouch, swipe, VIEWER_SAMPLES } from '../viewerActions';
+import { longPress, openSample, performSwipe, startTouch, VIEWER_SAMPLES } from '../viewerActions';
 
 const ANIMATION_DURATION_MS = 800;
 
@@ -87,7 +87,7 @@ void describe('Detail', () => {
   void it('opens the next asset on a swipe to the left', async () => {
     const page = await openViewer(VIEWER_SAMPLES.photo);
 
-    await swipe(page, { x: 340, y: 420 }, { x: 50, y: 420 });
+    await performSwipe(page, { x: 340, y: 420 }, { x: 50, y: 420 });
 
     assert.equal(await getOpenAssetId(page), VIEWER_SAMPLES.olderPhoto);
   });
@@ -96,7 +96,7 @@ void describe('Detail', () => {
     const page = await openViewer(VIEWER_SAMPLES.photo);
     await zoomIn(page);
 
-    await swipe(page, { x: 340, y: 420 }, { x: 50, y: 420 });
+    await performSwipe(page, { x: 340, y: 420 }, { x: 50, y: 420 });
 
     assert.equal(await getOpenAssetId(page), VIEWER_SAMPLES.photo);
   });
@@ -106,7 +106,7 @@ void describe('Detail', () => {
     await page.getByRole('button', { name: 'Pause' }).click();
     const center = await getCenter(page.getByRole('slider'));
 
-    await swipe(page, { x: center.x - 80, y: center.y }, center);
+    await performSwipe(page, { x: center.x - 80, y: center.y }, center);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
 
     assert.equal(await page.getByRole('slider').getAttribute('aria-valuetext'), '0:18');
@@ -115,7 +115,7 @@ void describe('Detail', () => {
   void it('closes on a swipe down', async () => {
     const page = await openViewer(VIEWER_SAMPLES.photo);
 
-    await swipe(page, { x: 195, y: 380 }, { x: 195, y: 680 });
+    await performSwipe(page, { x: 195, y: 380 }, { x: 195, y: 680 });
     await page.getByTestId('viewer').waitFor({ state: 'detached' });
 
     assert.equal(new URL(page.url()).pathname, '/');

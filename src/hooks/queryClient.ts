@@ -23,15 +23,15 @@ export async function invalidateTopics(
   queryClient: QueryClient,
   topics: readonly ChangeTopic[],
 ): Promise<void> {
-  const predicate = (query: Query): boolean =>
+  const dependsOnTopics = (query: Query): boolean =>
     query.meta?.topics.some((topic) => topics.includes(topic)) ?? false;
   const runningQueries = queryClient
     .getQueryCache()
-    .findAll({ predicate, fetchStatus: 'fetching' });
+    .findAll({ predicate: dependsOnTopics, fetchStatus: 'fetching' });
   await Promise.allSettled(runningQueries.map((query) => query.promise));
   // Invalidation alone does not restart a first load, which may have read another query's stale data.
-  void queryClient.cancelQueries({ predicate });
-  await queryClient.invalidateQueries({ predicate });
+  void queryClient.cancelQueries({ predicate: dependsOnTopics });
+  await queryClient.invalidateQueries({ predicate: dependsOnTopics });
 }
 
 /** Loads what the focused screen has missed while it was covered. */

@@ -13,8 +13,8 @@ interface AssetActions {
   queueWithUndo(assetIds: readonly string[], source: PendingSource): void;
   /** Offers to undo a queueing that the caller has already made. */
   showQueuedToast(queuedIds: readonly string[]): void;
-  queue(assetIds: readonly string[], source: PendingSource): void;
-  restore(assetIds: readonly string[]): void;
+  queueWithoutUndo(assetIds: readonly string[], source: PendingSource): void;
+  restorePending(assetIds: readonly string[]): void;
   setFavorite(assetIds: readonly string[], isFavorite: boolean): void;
 }
 
@@ -26,7 +26,7 @@ export function useAssetActions(): AssetActions {
   const showToast = useToast();
 
   return useMemo(() => {
-    function restore(assetIds: readonly string[]): void {
+    function restorePending(assetIds: readonly string[]): void {
       runAction(() => restoreAssets(runtime, assetIds));
     }
 
@@ -34,14 +34,15 @@ export function useAssetActions(): AssetActions {
       if (queuedIds.length === 0) return showToast(t('grid.nothingQueued'));
       showToast(t('grid.queued', { count: queuedIds.length }), {
         icon: 'trash-outline',
-        action: { title: t('common.undo'), onPress: () => restore(queuedIds) },
+        action: { title: t('common.undo'), onPress: () => restorePending(queuedIds) },
       });
     }
 
     return {
-      restore,
+      restorePending,
       showQueuedToast,
-      queue: (assetIds, source) => runAction(() => queueAssets(runtime, assetIds, source)),
+      queueWithoutUndo: (assetIds, source) =>
+        runAction(() => queueAssets(runtime, assetIds, source)),
       queueWithUndo: (assetIds, source) =>
         runAction(async () => showQueuedToast(await queueAssets(runtime, assetIds, source))),
       setFavorite: (assetIds, isFavorite) =>

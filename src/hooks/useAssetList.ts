@@ -12,7 +12,7 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 import { useScreenFocusGetter } from './useIsScreenFocused';
 import { useRuntime } from './useRuntime';
 
-export const ASSET_PAGE_SIZE = 60;
+const ASSET_PAGE_SIZE = 60;
 
 /** How long a page stays in memory after its last tile has left the screen. */
 const PAGE_RETENTION_MS = 10_000;

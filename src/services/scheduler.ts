@@ -13,13 +13,13 @@ export function createScheduler(): Scheduler {
 
   function waitForResume(signal: AbortSignal): Promise<void> {
     return new Promise((resolve) => {
-      function resume(): void {
-        resumeListeners.delete(resume);
-        signal.removeEventListener('abort', resume);
+      function endWait(): void {
+        resumeListeners.delete(endWait);
+        signal.removeEventListener('abort', endWait);
         resolve();
       }
-      resumeListeners.add(resume);
-      signal.addEventListener('abort', resume);
+      resumeListeners.add(endWait);
+      signal.addEventListener('abort', endWait);
     });
   }
 
@@ -32,7 +32,7 @@ export function createScheduler(): Scheduler {
     setPaused(reason, isPaused) {
       if (isPaused) pauseReasons.add(reason);
       else pauseReasons.delete(reason);
-      if (pauseReasons.size === 0) resumeListeners.forEach((resume) => resume());
+      if (pauseReasons.size === 0) resumeListeners.forEach((listener) => listener());
     },
   };
 }

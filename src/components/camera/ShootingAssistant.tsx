@@ -65,11 +65,16 @@ export function ShootingAssistant(props: ShootingAssistantProps): ReactNode {
     if (!isSteady) releaseTappedFocus();
   }, [isSteady]);
 
-  function shoot(): void {
+  function handleShutterPress(): void {
     if (!session) return;
     const { phase, target } = framing.getState();
     const unalignedTarget = phase === 'guiding' ? target : null;
-    void shutter.shoot(session, { style, rotation, isMirrored: lens === 'front', unalignedTarget });
+    void shutter.capturePhoto(session, {
+      style,
+      rotation,
+      isMirrored: lens === 'front',
+      unalignedTarget,
+    });
   }
 
   return (
@@ -117,7 +122,7 @@ export function ShootingAssistant(props: ShootingAssistantProps): ReactNode {
           shutter={shutter}
           rotation={rotation}
           isReady={session !== null}
-          onShoot={shoot}
+          onShoot={handleShutterPress}
           onSwitchLens={otherLens && (() => !shutter.isCapturing && setLens(otherLens))}
         />
       </YStack>

@@ -11,7 +11,7 @@ import { useSelectionStore } from '@/store/selectionStore';
 /** The file size and a restore button. The picture stays undimmed, for a last look. */
 export function PendingTileOverlay({ asset }: { asset: AssetRef }): ReactNode {
   const { t, formatBytes } = useLocale();
-  const { restore } = useAssetActions();
+  const { restorePending } = useAssetActions();
   const name = useAssetLabel({ ...asset, isPending: false }) ?? asset.filename;
   const isSelecting = useSelectionStore((selection) => selection.isActive);
   return (
@@ -43,7 +43,7 @@ export function PendingTileOverlay({ asset }: { asset: AssetRef }): ReactNode {
       {!isSelecting && (
         <Touchable
           label={t('pending.restoreItem', { name })}
-          onPress={() => restore([asset.id])}
+          onPress={() => restorePending([asset.id])}
           position="absolute"
           top={0}
           right={0}

@@ -22,13 +22,13 @@ export function WhatsNewPopup(): ReactNode {
   }, [appVersion, previousVersion]);
 
   if (previousVersion === null) return null;
-  const close = (): void => setIsOpen(false);
+  const closePopup = (): void => setIsOpen(false);
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={close}
+      onClose={closePopup}
       title={t('discover.popupTitle')}
-      footer={<Button title={t('discover.continue')} onPress={close} />}
+      footer={<Button title={t('discover.continue')} onPress={closePopup} />}
     >
       {getUnseenNotes(RELEASE_NOTES, previousVersion).map((note) => (
         <ReleaseNoteView key={note.version} note={note} />

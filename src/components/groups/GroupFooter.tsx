@@ -31,7 +31,10 @@ export function GroupFooter({ group }: { group: PhotoGroup }): ReactNode {
       <GroupStatus
         icon="trash-outline"
         message={t('similar.pendingCount', { count: pendingIds.length })}
-        action={{ title: t('similar.restore'), onPress: () => actions.restore(pendingIds) }}
+        action={{
+          title: t('similar.restore'),
+          onPress: () => actions.restoreSuggestions(pendingIds),
+        }}
       />
     );
   }

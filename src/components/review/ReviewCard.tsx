@@ -5,8 +5,8 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { XStack } from 'tamagui';
 
 import { Icon, Text } from '@/components/ui';
-import type { Point, Size } from '@/domain/geometry';
-import { getCardSize, getFitScale } from '@/domain/review/cardLayout';
+import { getFitScale, type Point, type Size } from '@/domain/geometry';
+import { getCardSize } from '@/domain/review/cardLayout';
 import {
   getSwipeDecision,
   SWIPE_DISTANCE,

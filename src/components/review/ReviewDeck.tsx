@@ -17,13 +17,13 @@ import { DECISION_STYLES } from './decisionStyles';
 
 export function ReviewDeck({ session }: { session: ReviewSession }): ReactNode {
   const { t } = useLocale();
-  const { remainingIds, progress, undoableEntry, decide, undo } = session;
+  const { remainingIds, progress, undoableEntry, applyDecision, undoDecision } = session;
   const topAsset = useAsset(remainingIds[0]);
 
   function decideTopCard(decision: ReviewDecision): void {
     if (!topAsset) return;
     void Haptics.selectionAsync();
-    decide({ asset: topAsset, decision });
+    applyDecision({ asset: topAsset, decision });
   }
 
   return (
@@ -44,7 +44,7 @@ export function ReviewDeck({ session }: { session: ReviewSession }): ReactNode {
           background="$fill"
           foreground="$text"
           isDisabled={!undoableEntry}
-          onPress={undo}
+          onPress={undoDecision}
         />
         {DECISION_STYLES.map(({ decision, ...style }) => (
           <DeckButton

@@ -61,7 +61,7 @@ export function ReviewSummaryView({
               size="small"
               icon="arrow-undo"
               title={t('review.undoLast')}
-              onPress={session.undo}
+              onPress={session.undoDecision}
             />
           )}
         </YStack>

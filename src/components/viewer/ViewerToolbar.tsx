@@ -13,7 +13,7 @@ import { TOOLBAR_HEIGHT } from './stage';
 export function ViewerToolbar({ asset, onInfo }: { asset: AssetRef; onInfo(): void }): ReactNode {
   const { t } = useLocale();
   const { photoLibrary } = useServices();
-  const { queue, restore, setFavorite } = useAssetActions();
+  const { queueWithoutUndo, restorePending, setFavorite } = useAssetActions();
   const runAction = useAction();
   const { id, isFavorite, isPending } = asset;
   return (
@@ -36,7 +36,7 @@ export function ViewerToolbar({ asset, onInfo }: { asset: AssetRef; onInfo(): vo
         title={t(isPending ? 'viewer.restore' : 'viewer.queue')}
         label={isPending ? undefined : t('viewer.queueLabel')}
         isAccented={isPending}
-        onPress={() => (isPending ? restore([id]) : queue([id], 'manual'))}
+        onPress={() => (isPending ? restorePending([id]) : queueWithoutUndo([id], 'manual'))}
       />
     </XStack>
   );

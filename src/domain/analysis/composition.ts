@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit';
 
-import type { Rect } from '../geometry';
+import { getArea, getCenter, type Rect } from '../geometry';
 
 import type { Observations } from './observations';
 import { scaleToUnit } from './statistics';
@@ -27,13 +27,11 @@ export function scoreComposition({
   faces,
   salientBox,
 }: Pick<Observations, 'faces' | 'salientBox'>): number {
-  const faceBox = maxBy(faces, ({ box }) => box.width * box.height)?.box;
+  const faceBox = maxBy(faces, ({ box }) => getArea(box))?.box;
   const subject = faceBox ?? salientBox;
   if (!subject) return NO_SUBJECT_SCORE;
-  const offset = Math.hypot(
-    getGuideOffset(subject.x + subject.width / 2),
-    getGuideOffset(subject.y + subject.height / 2),
-  );
+  const center = getCenter(subject);
+  const offset = Math.hypot(getGuideOffset(center.x), getGuideOffset(center.y));
   const placement = scaleToUnit(offset, MAX_GUIDE_OFFSET, 0);
   return faceBox && touchesEdge(faceBox) ? placement * CROPPED_FACE_FACTOR : placement;
 }

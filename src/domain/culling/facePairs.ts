@@ -1,6 +1,6 @@
 import { clamp, minBy, sortBy } from 'es-toolkit';
 
-import type { Point, Rect } from '../geometry';
+import { getCenter, getDistance, type Rect } from '../geometry';
 import { MAX_SCALE, type PaneLayout, type SharedZoom } from './sharedZoom';
 
 /** The share of the pane that a face fills after a jump to it. */
@@ -45,16 +45,9 @@ export function getFaceZoom([firstBox, secondBox]: FacePair, firstPane: PaneLayo
 
 function findNearestBox(box: Rect, candidates: readonly Rect[]): Rect | undefined {
   const center = getCenter(box);
-  function getDistance(candidate: Rect): number {
-    const { x, y } = getCenter(candidate);
-    return Math.hypot(x - center.x, y - center.y);
-  }
+  const getBoxDistance = (candidate: Rect): number => getDistance(getCenter(candidate), center);
   return minBy(
-    candidates.filter((candidate) => getDistance(candidate) <= MAX_FACE_DISTANCE),
-    getDistance,
+    candidates.filter((candidate) => getBoxDistance(candidate) <= MAX_FACE_DISTANCE),
+    getBoxDistance,
   );
-}
-
-function getCenter({ x, y, width, height }: Rect): Point {
-  return { x: x + width / 2, y: y + height / 2 };
 }

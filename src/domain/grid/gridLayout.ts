@@ -86,7 +86,7 @@ function findSectionIndex({ sections }: GridLayout, offset: number): number {
   return findContainingIndex(sections, offset, (section) => section.top);
 }
 
-export function findSectionAt(layout: GridLayout, offset: number): GridSection | undefined {
+function findSectionAt(layout: GridLayout, offset: number): GridSection | undefined {
   return layout.sections[findSectionIndex(layout, offset)];
 }
 

@@ -1,9 +1,4 @@
-import type { Size } from '../geometry';
-
-/** The factor that makes `size` as large as it can be inside `bounds`. */
-export function getFitScale(size: Size, bounds: Size): number {
-  return Math.min(bounds.width / size.width, bounds.height / size.height);
-}
+import { getFitScale, type Size } from '../geometry';
 
 /** A card has its photo's shape, so nothing is cropped. An asset without dimensions gets a square. */
 export function getCardSize(asset: Size | undefined, bounds: Size): Size {

@@ -17,7 +17,7 @@ export interface Shutter {
   isCapturing: boolean;
   isSaving: boolean;
   lastShotId: string | null;
-  shoot(session: CameraSession, viewfinder: ViewfinderState): Promise<void>;
+  capturePhoto(session: CameraSession, viewfinder: ViewfinderState): Promise<void>;
 }
 
 const SAVE_MUTATION = { mutationKey: ['saveCapture'] };
@@ -28,7 +28,7 @@ export function useShutter(setOutcome: (outcome: CameraOutcome | null) => void):
   const [lastShotId = null, setLastShotId] = useStoredValue<string | null>('lastShotId', null);
   const [isCapturing, setIsCapturing] = useState(false);
 
-  const { mutate: save } = useMutation({
+  const { mutate: saveShot } = useMutation({
     ...SAVE_MUTATION,
     networkMode: 'always',
     mutationFn: (capture: Capture) => saveCapture(runtime, capture),
@@ -43,13 +43,13 @@ export function useShutter(setOutcome: (outcome: CameraOutcome | null) => void):
     onError: () => setOutcome('captureFailed'),
   });
 
-  async function shoot(session: CameraSession, viewfinder: ViewfinderState): Promise<void> {
+  async function capturePhoto(session: CameraSession, viewfinder: ViewfinderState): Promise<void> {
     if (isCapturing) return;
     const capturedAt = Date.now();
     setIsCapturing(true);
     setOutcome(null);
     try {
-      save({ ...viewfinder, ...(await session.takePhoto()), capturedAt });
+      saveShot({ ...viewfinder, ...(await session.takePhoto()), capturedAt });
     } catch {
       setOutcome('captureFailed');
     }
@@ -57,5 +57,5 @@ export function useShutter(setOutcome: (outcome: CameraOutcome | null) => void):
   }
 
   const isSaving = useIsMutating(SAVE_MUTATION) > 0;
-  return { isCapturing, isSaving, lastShotId, shoot };
+  return { isCapturing, isSaving, lastShotId, capturePhoto };
 }

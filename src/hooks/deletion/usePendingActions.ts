@@ -25,7 +25,7 @@ interface PendingActions {
 export function usePendingActions(): PendingActions {
   const runtime = useRuntime();
   const { t } = useLocale();
-  const { queue } = useAssetActions();
+  const { queueWithoutUndo } = useAssetActions();
   const navigation = useNavigation();
   const goBack = useGoBack();
   const runAction = useAction();
@@ -66,7 +66,7 @@ export function usePendingActions(): PendingActions {
         await restoreAssets(runtime, assetIds);
         showToast(t('grid.restored', { count: assetIds.length }), {
           icon: 'arrow-undo-outline',
-          action: { title: t('common.undo'), onPress: () => queue(assetIds, 'manual') },
+          action: { title: t('common.undo'), onPress: () => queueWithoutUndo(assetIds, 'manual') },
         });
       }),
   };

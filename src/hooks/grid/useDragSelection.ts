@@ -24,9 +24,9 @@ interface DragSelectionOptions extends Pick<ScrollWindow, 'offsetStore' | 'scrol
 
 interface DragController {
   setOptions(options: DragSelectionOptions): void;
-  start(point: Point): void;
-  move(point: Point): void;
-  finish(): void;
+  startDrag(point: Point): void;
+  moveDrag(point: Point): void;
+  finishDrag(): void;
 }
 
 function createDragController(initialOptions: DragSelectionOptions): DragController {
@@ -39,7 +39,7 @@ function createDragController(initialOptions: DragSelectionOptions): DragControl
     return getAssetIndexAt(layout, offsetStore.getState() + y - headerHeight, x / viewport.width);
   }
 
-  function move(point: Point): void {
+  function moveDrag(point: Point): void {
     if (!drag) return;
     drag.point = point;
     const index = getIndexAt(point);
@@ -58,15 +58,15 @@ function createDragController(initialOptions: DragSelectionOptions): DragControl
     const bottomDepth = Math.max(0, drag.point.y - (viewport.height - 1.5 * AUTO_SCROLL_MARGIN));
     if (topDepth === bottomDepth) return;
     scrollToOffset(offsetStore.getState() + (bottomDepth - topDepth) * AUTO_SCROLL_GAIN);
-    move(drag.point);
+    moveDrag(drag.point);
   }
 
   return {
-    move,
+    moveDrag,
     setOptions(nextOptions) {
       options = nextOptions;
     },
-    start(point) {
+    startDrag(point) {
       const { layout, offsetStore, headerHeight, viewport } = options;
       const offset = offsetStore.getState() + point.y - headerHeight;
       const target = findTargetAt(layout, offset, point.x / viewport.width);
@@ -82,7 +82,7 @@ function createDragController(initialOptions: DragSelectionOptions): DragControl
         timer: setInterval(scrollNearEdges, AUTO_SCROLL_INTERVAL_MS),
       };
     },
-    finish() {
+    finishDrag() {
       if (!drag) return;
       clearInterval(drag.timer);
       drag = null;
@@ -103,7 +103,7 @@ function createDragController(initialOptions: DragSelectionOptions): DragControl
 export function useDragSelection(options: DragSelectionOptions): PanGesture {
   const [controller] = useState(() => createDragController(options));
   useEffect(() => controller.setOptions(options));
-  useEffect(() => controller.finish, [controller]);
+  useEffect(() => controller.finishDrag, [controller]);
   const isEnabled =
     Number.isFinite(options.layout.metrics.columnCount) && options.layout.assetCount > 0;
 
@@ -116,9 +116,9 @@ export function useDragSelection(options: DragSelectionOptions): PanGesture {
         .maxPointers(1)
         // Later than the tile's own long press, which selects the first asset.
         .activateAfterLongPress(LONG_PRESS_DELAY_MS + 60)
-        .onStart(controller.start)
-        .onUpdate(controller.move)
-        .onFinalize(controller.finish),
+        .onStart(controller.startDrag)
+        .onUpdate(controller.moveDrag)
+        .onFinalize(controller.finishDrag),
     [controller, isEnabled],
   );
 }

@@ -38,7 +38,7 @@ export function useAssetItem(asset: AssetRef | undefined, isInDragRange = false)
   if (!asset)
     return { asset, isSelected, pressableProps: { accessible: false, testID: 'loading-tile' } };
 
-  const select = (): void => {
+  const selectAsset = (): void => {
     void Haptics.selectionAsync();
     setAssetsSelected([asset.id], true);
   };
@@ -51,9 +51,9 @@ export function useAssetItem(asset: AssetRef | undefined, isInDragRange = false)
       'aria-label': label,
       'aria-checked': isSelected,
       accessibilityActions: [{ name: 'longpress', label: t('grid.select') }],
-      onAccessibilityAction: select,
+      onAccessibilityAction: selectAsset,
       delayLongPress: LONG_PRESS_DELAY_MS,
-      onLongPress: select,
+      onLongPress: selectAsset,
       onPress: () =>
         isSelected === undefined ? openAsset(asset.id) : setAssetsSelected([asset.id], !isSelected),
     },

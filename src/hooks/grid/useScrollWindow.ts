@@ -70,17 +70,17 @@ export function useScrollWindow(options: ScrollWindowOptions): ScrollWindow {
   useLayoutEffect(applyJump, [applyJump]);
 
   useEffect(() => {
-    function settle(): void {
+    function handleSettle(): void {
       const offset = offsetStore.getState();
       isJumpUnsettled.current = false;
       onSettle?.(offset);
       if (offset > maxOffset + 1 || getCanvasOrigin(offset, contentHeight) !== jump.origin)
         scrollToOffset(offset);
     }
-    let timer = setTimeout(settle, SETTLE_DELAY_MS);
+    let timer = setTimeout(handleSettle, SETTLE_DELAY_MS);
     const unsubscribe = offsetStore.subscribe(() => {
       clearTimeout(timer);
-      timer = setTimeout(settle, SETTLE_DELAY_MS);
+      timer = setTimeout(handleSettle, SETTLE_DELAY_MS);
     });
     return () => {
       unsubscribe();

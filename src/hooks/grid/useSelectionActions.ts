@@ -26,7 +26,7 @@ export function useSelectionActions(
 ): SelectionActions {
   const { t } = useLocale();
   const runtime = useRuntime();
-  const { queue, queueWithUndo, setFavorite } = useAssetActions();
+  const { queueWithoutUndo, queueWithUndo, setFavorite } = useAssetActions();
   const runAction = useAction();
   const showToast = useToast();
   const { data: counts } = useDatabaseQuery({
@@ -62,7 +62,7 @@ export function useSelectionActions(
     const restoredIds = await getAllAssetIds(runtime.database, { ids, isPending: true });
     await restoreAssets(runtime, restoredIds);
     finishWithUndo(t('grid.restored', { count: restoredIds.length }), () =>
-      queue(restoredIds, pendingSource),
+      queueWithoutUndo(restoredIds, pendingSource),
     );
   }
 

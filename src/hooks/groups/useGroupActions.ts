@@ -23,7 +23,7 @@ interface GroupActions {
   /** The only bulk action: it applies the safety rules as it queues. */
   queueSuggestions(scope: SuggestionScope): void;
   isQueueing: boolean;
-  restore(assetIds: readonly string[]): void;
+  restoreSuggestions(assetIds: readonly string[]): void;
   choosePick(groupId: string, assetId: string): void;
   keepGroup(groupId: string): void;
   clearOverrides(groupId: string): void;
@@ -54,7 +54,7 @@ export function useGroupActions(): GroupActions {
     isQueueing: queueing.isPending,
     queueSuggestions: (scope) =>
       runAction(async () => showQueuedToast(await queueing.mutateAsync(scope))),
-    restore: (assetIds) => runAction(() => restoreSuggestions(runtime, assetIds)),
+    restoreSuggestions: (assetIds) => runAction(() => restoreSuggestions(runtime, assetIds)),
     choosePick: (groupId, assetId) =>
       decideWithUndo(t('similar.pickChanged'), () => choosePick(runtime, groupId, assetId)),
     keepGroup: (groupId) =>

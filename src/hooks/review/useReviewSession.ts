@@ -22,8 +22,8 @@ export interface ReviewSession {
   entries: readonly ReviewEntry[];
   /** The latest decision whose asset still exists. */
   undoableEntry: ReviewEntry | undefined;
-  decide(entry: ReviewEntry): void;
-  undo(): void;
+  applyDecision(entry: ReviewEntry): void;
+  undoDecision(): void;
 }
 
 /** Cards move at once. Writes follow in order, and one that fails moves its card back. */
@@ -83,7 +83,7 @@ export function useReviewSession(month: Month): ReviewSession {
     progress: 1 - remainingIds.length / Math.max(1, monthAssetCount),
     undoableEntry: findUndoableEntry(entries),
     reload: () => void refetch(),
-    decide(entry) {
+    applyDecision(entry) {
       if (entryStore.getState().some(({ asset }) => asset.id === entry.asset.id)) return;
       addEntry(entry);
       runWrite(
@@ -91,7 +91,7 @@ export function useReviewSession(month: Month): ReviewSession {
         () => removeEntry(entry),
       );
     },
-    undo() {
+    undoDecision() {
       const entry = findUndoableEntry(entryStore.getState());
       if (!entry) return;
       removeEntry(entry);

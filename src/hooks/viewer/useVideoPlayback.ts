@@ -43,7 +43,7 @@ export function useVideoPlayback(assetId: string, onError: () => void): VideoPla
     setCurrentTime(seconds);
   }
 
-  function rewind(): void {
+  function pauseAtStart(): void {
     surfaceRef.current?.pause();
     seekTo(0);
   }
@@ -56,7 +56,7 @@ export function useVideoPlayback(assetId: string, onError: () => void): VideoPla
           isMuted,
           onPlayingChange: setIsPlaying,
           onTimeChange: setCurrentTime,
-          onEnd: rewind,
+          onEnd: pauseAtStart,
           onError,
         }
       : null,

@@ -1,12 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 
 import type { LookupPermission } from '@/platform/PlaceServices';
 
 import { useIsAppActive } from '../useIsAppActive';
 import { useRuntime } from '../useRuntime';
-import { useIsOnline } from './useIsOnline';
 
 interface LookupPermissionState {
   /** Undefined while it loads. */
@@ -36,15 +34,4 @@ export function useLookupPermission(): LookupPermissionState {
       await refetch();
     },
   };
-}
-
-/** Why some assets have no place name. */
-export function useUnknownReason(
-  permission: LookupPermission | undefined,
-): 'permission' | 'offline' | 'naming' | 'failed' {
-  const isOnline = useIsOnline();
-  const isNaming = useStore(useRuntime().placeResolver.state, ({ isRunning }) => isRunning);
-  if (permission === 'requestable' || permission === 'blocked') return 'permission';
-  if (!isOnline) return 'offline';
-  return isNaming ? 'naming' : 'failed';
 }
