@@ -19,6 +19,8 @@ export type FontWeight = 300 | 400 | 500 | 600 | 700;
 
 const TITLE_MAX_SCALE = 1.3;
 const BODY_MAX_SCALE = 1.5;
+/** For labels that share one row of fixed width, such as tabs and segments. */
+export const ROW_LABEL_MAX_SCALE = 1.15;
 
 export const TEXT_VARIANTS = {
   display: { fontSize: 30, lineHeight: 36, weight: 700, maxScale: TITLE_MAX_SCALE },

@@ -40,7 +40,7 @@ describe('the Cleanup hub', () => {
     await renderApp(createTestServices({ assets }), '/cleanup');
     await advanceTime(1500);
 
-    expect(screen.getByText('You could free up, still counting')).toBeOnTheScreen();
+    expect(screen.getByText('You could free at least')).toBeOnTheScreen();
     expect(screen.queryByText(/0 B/)).toBeNull();
   });
 

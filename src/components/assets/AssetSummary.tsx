@@ -5,6 +5,7 @@ import { Icon, Text } from '@/components/ui';
 import type { AssetRef } from '@/domain/asset';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { RADIUS, SPACE } from '@/theme/metrics';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 import { AssetImage } from './AssetImage';
 
@@ -21,7 +22,7 @@ export function AssetSummary({ asset }: { asset: AssetRef | undefined }): ReactN
       {asset && (
         <>
           <View style={styles.titles}>
-            <Text weight={500} numberOfLines={1}>
+            <Text weight={500} numberOfLines={1} maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}>
               {t(`common.kind.${asset.kind}`)}
               {asset.duration ? ` · ${formatDuration(asset.duration)}` : ''}
             </Text>
@@ -29,13 +30,14 @@ export function AssetSummary({ asset }: { asset: AssetRef | undefined }): ReactN
               variant="label"
               color={asset.isPending ? '$dangerText' : '$textHint'}
               numberOfLines={1}
+              maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
             >
               {asset.isPending ? t('grid.pendingMark') : formatDate(asset.day, 'shortDate')}
             </Text>
           </View>
           {asset.isFavorite && <Icon name="heart" size={16} color="$accentText" />}
           {asset.isPending && <Icon name="trash" size={16} color="$dangerText" />}
-          <Text variant="label" weight={700}>
+          <Text variant="label" weight={700} maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}>
             {formatBytes(asset.fileSize)}
           </Text>
         </>

@@ -52,8 +52,9 @@ export function KindChart({ kinds, measure }: KindChartProps): ReactNode {
     <Card
       flexDirection={hasSideLegend ? 'row' : 'column'}
       alignItems="center"
-      gap="$lg"
-      paddingVertical={hasSideLegend ? '$xs' : '$md'}
+      gap={hasSideLegend ? '$lg' : '$sm'}
+      paddingTop={hasSideLegend ? '$xs' : '$lg'}
+      paddingBottom="$xs"
     >
       <GestureDetector gesture={tapGesture} touchAction="pan-y">
         <NativeView collapsable={false} style={styles.ring}>

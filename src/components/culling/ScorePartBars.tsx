@@ -4,6 +4,7 @@ import { View, XStack, YStack } from 'tamagui';
 import { ProgressBar, Text } from '@/components/ui';
 import type { ScoreParts } from '@/domain/culling/score';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 const PART_NAMES = ['sharpness', 'exposure', 'composition', 'aesthetics', 'eyesOpen'] as const;
 
@@ -14,7 +15,12 @@ export function ScorePartBars({ parts }: { parts: ScoreParts }): ReactNode {
     <XStack gap={6}>
       {PART_NAMES.map((name) => (
         <YStack key={name} flexGrow={1} flexShrink={1} minWidth="17%" gap={3}>
-          <Text variant="caption" color="$textHint" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="$textHint"
+            numberOfLines={1}
+            maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+          >
             {t(`culling.part.${name}`)}
           </Text>
           <ProgressBar

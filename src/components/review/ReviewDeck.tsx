@@ -11,6 +11,7 @@ import { useAsset } from '@/hooks/useAsset';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { ColorToken } from '@/theme/colors';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 import { CardStack } from './CardStack';
 import { DECISION_STYLES } from './decisionStyles';
@@ -70,7 +71,13 @@ function Caption({ asset }: { asset: AssetRef | undefined }): ReactNode {
     formatBytes(asset.fileSize),
   ];
   return (
-    <Text variant="label" color="$textSecondary" textAlign="center" numberOfLines={1}>
+    <Text
+      variant="label"
+      color="$textSecondary"
+      textAlign="center"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
       {/* The space keeps the line's height while the asset loads. */}
       {parts?.filter(Boolean).join(' · ') ?? '\u00A0'}
     </Text>
@@ -116,6 +123,7 @@ function DeckButton({
           color="$textSecondary"
           numberOfLines={1}
           flexShrink={1}
+          maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
         >
           {title}
         </Text>

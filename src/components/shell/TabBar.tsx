@@ -6,6 +6,7 @@ import { FloatingBar, Icon, Text, Touchable } from '@/components/ui';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useSelectionStore } from '@/store/selectionStore';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 const TABS = [
   { name: 'index', icon: 'images' },
@@ -66,6 +67,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
                 color="$onAccent"
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
                 flexShrink={1}
                 style={{ fontSize: 14 }}
               >

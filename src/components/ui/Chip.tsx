@@ -25,6 +25,8 @@ export function Chip({ title, icon, iconColor, trailingIcon, ...props }: ChipPro
     <Touchable minHeight={MIN_TOUCH_SIZE} maxWidth={280} justifyContent="center" {...props}>
       <XStack
         minHeight={34}
+        minWidth={MIN_TOUCH_SIZE}
+        justifyContent="center"
         paddingHorizontal="$md"
         gap={6}
         alignItems="center"

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { View, YStack } from 'tamagui';
 
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -14,10 +15,13 @@ interface EmptyStateProps {
   action?: { title: string; onPress(): void };
 }
 
+/** In points at a font scale of 1. In a shorter window the text and the action need the room. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 500;
 const CARD = { position: 'absolute', width: 84, height: 104, borderRadius: 20 } as const;
 
 /** Fills and centres itself in the space that its parent has left. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
   return (
     <YStack
       flexGrow={1}
@@ -27,20 +31,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       alignItems="center"
       justifyContent="center"
     >
-      <View width={170} height={120} marginBottom="$md" alignItems="center" justifyContent="center">
-        <View {...CARD} x={-34} y={6} rotate="-12deg" scale={0.88} backgroundColor="$fill" />
-        <View {...CARD} x={34} y={6} rotate="12deg" scale={0.88} backgroundColor="$accentTint" />
-        <View
-          {...CARD}
-          alignItems="center"
-          justifyContent="center"
-          borderWidth={3}
-          borderColor="$background"
-          backgroundColor="$accent"
-        >
-          <Icon name={icon} size={38} color="$white" />
-        </View>
-      </View>
+      {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && <Illustration icon={icon} />}
       <Text role="heading" variant="subtitle" textAlign="center">
         {title}
       </Text>
@@ -51,6 +42,25 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
         <Button title={action.title} onPress={action.onPress} marginTop="$lg" minWidth={180} />
       )}
     </YStack>
+  );
+}
+
+function Illustration({ icon }: { icon: IconName }): ReactNode {
+  return (
+    <View width={170} height={120} marginBottom="$md" alignItems="center" justifyContent="center">
+      <View {...CARD} x={-34} y={6} rotate="-12deg" scale={0.88} backgroundColor="$fill" />
+      <View {...CARD} x={34} y={6} rotate="12deg" scale={0.88} backgroundColor="$accentTint" />
+      <View
+        {...CARD}
+        alignItems="center"
+        justifyContent="center"
+        borderWidth={3}
+        borderColor="$background"
+        backgroundColor="$accent"
+      >
+        <Icon name={icon} size={38} color="$white" />
+      </View>
+    </View>
   );
 }
 

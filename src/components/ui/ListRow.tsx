@@ -1,4 +1,5 @@
 import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { View, XStack, YStack } from 'tamagui';
 
 import type { ColorToken } from '@/theme/colors';
@@ -7,6 +8,9 @@ import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** In points at a font scale of 1. In a narrower window the value moves beneath the titles. */
+const MIN_WIDTH_FOR_INLINE_VALUE = 260;
 
 interface ListRowProps {
   title: string;
@@ -32,6 +36,17 @@ export function ListRow(props: ListRowProps): ReactNode {
     trailing,
     onPress,
   } = props;
+  const { width, fontScale } = useWindowDimensions();
+  const isValueStacked = width / fontScale < MIN_WIDTH_FOR_INLINE_VALUE;
+  const valueText = value ? (
+    <Text
+      variant="label"
+      color="$textHint"
+      style={!isValueStacked && { maxWidth: '50%', textAlign: 'right' }}
+    >
+      {value}
+    </Text>
+  ) : null;
   const row = (
     <XStack minHeight={leading ? 68 : 50} paddingVertical="$sm" gap="$md" alignItems="center">
       {leading}
@@ -45,12 +60,9 @@ export function ListRow(props: ListRowProps): ReactNode {
             {subtitle}
           </Text>
         ) : null}
+        {isValueStacked && valueText}
       </YStack>
-      {value ? (
-        <Text variant="label" color="$textHint" textAlign="right" style={{ maxWidth: '50%' }}>
-          {value}
-        </Text>
-      ) : null}
+      {!isValueStacked && valueText}
       {trailing ?? (onPress && <Icon name="chevron-forward" size={16} color="$textHint" />)}
     </XStack>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import { useGoBack } from '@/hooks/useGoBack';
@@ -7,6 +7,8 @@ import { HEADER_HEIGHT } from '@/theme/metrics';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+const MIN_SIDE_WIDTH = 48;
 
 interface ScreenHeaderProps {
   title: string;
@@ -17,12 +19,13 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): ReactNode {
   const { t } = useLocale();
   const goBack = useGoBack();
+  const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <XStack minHeight={HEADER_HEIGHT} paddingHorizontal="$xs" alignItems="center">
-      <XStack flex={1} minWidth={48}>
+      <XStack flex={1} minWidth={MIN_SIDE_WIDTH}>
         <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
       </XStack>
-      <YStack maxWidth={actions ? '52%' : '72%'} alignItems="center">
+      <YStack flexShrink={1} alignItems="center">
         <Text role="heading" variant="heading" numberOfLines={1}>
           {title}
         </Text>
@@ -32,8 +35,11 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
           </Text>
         ) : null}
       </YStack>
-      <XStack flex={1} minWidth={48} justifyContent="flex-end">
-        {actions}
+      {/* The title is centred while it has room, and then gives way to the actions. */}
+      <XStack flex={1} minWidth={Math.max(MIN_SIDE_WIDTH, actionsWidth)} justifyContent="flex-end">
+        <XStack onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}>
+          {actions}
+        </XStack>
       </XStack>
     </XStack>
   );

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { XStack, type XStackProps } from 'tamagui';
 
-import { RAISED_SHADOW } from '@/theme/metrics';
+import { MIN_TOUCH_SIZE, RAISED_SHADOW } from '@/theme/metrics';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -40,6 +41,7 @@ export function SegmentedControl<Value extends string | number>({
             hitSlop={{ top: 6, bottom: 6 }}
             flexGrow={1}
             flexShrink={1}
+            minWidth={MIN_TOUCH_SIZE}
             minHeight={32}
             paddingHorizontal={isCapsule ? '$xl' : '$xs'}
             alignItems="center"
@@ -54,6 +56,7 @@ export function SegmentedControl<Value extends string | number>({
               color={isSelected ? '$text' : '$textSecondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
             >
               {option.title}
             </Text>

@@ -5,7 +5,7 @@ export const analysis = {
     paused: 'Analysis paused',
     stopped: 'Analysis stopped',
   },
-  progress: 'Step %{step} of 2 · %{finished} of %{total}',
+  progress: 'Step %{step} of 2 · %{finished}\u00A0of\u00A0%{total}',
   stoppedHint: 'Results couldn’t be saved. Check that your phone has free space.',
   pause: 'Pause analysis',
   resume: 'Resume analysis',

@@ -1,6 +1,6 @@
 export const cleanup = {
   reclaimable: 'You could free up',
-  reclaimableSoFar: 'You could free up, still counting',
+  reclaimableSoFar: 'You could free at least',
   reviewedCount: '%{reviewed} of %{total} reviewed',
   startReviewing: 'Start reviewing',
   continueReviewing: 'Continue reviewing',
@@ -25,7 +25,7 @@ export const cleanup = {
   all: 'All',
   threshold: '%{size} MB+',
   noLargeFilesTitle: 'No large files',
-  noLargeFilesMessage: 'Nothing here takes %{size} MB or more.',
+  noLargeFilesMessage: 'Nothing here takes %{size}\u00A0MB or more.',
   olderThan: 'Older than %{days} days',
   noScreenshotsTitle: 'No screenshots',
   noScreenshotsMessage: 'Your screenshots will show up here by month.',

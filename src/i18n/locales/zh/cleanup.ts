@@ -2,7 +2,7 @@ import type { cleanup as english } from '../en/cleanup';
 
 export const cleanup: typeof english = {
   reclaimable: '预计可释放',
-  reclaimableSoFar: '预计可释放（仍在统计）',
+  reclaimableSoFar: '至少可释放',
   reviewedCount: '已整理 %{reviewed} / %{total}',
   startReviewing: '开始整理',
   continueReviewing: '继续整理',
