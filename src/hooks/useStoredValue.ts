@@ -23,6 +23,8 @@ export function useStoredValue<Value>(
   const setValue = useCallback(
     (value: Value) => {
       queryClient.setQueryData(['storedValue', key], value);
+      // A first load that is still running would replace `value` with the previous one.
+      void queryClient.cancelQueries({ queryKey: ['storedValue', key] });
       runAction(() => setStoredValue(database, key, value));
     },
     [database, key, queryClient, runAction],

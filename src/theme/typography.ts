@@ -17,9 +17,9 @@ export const FONT_ASSETS = {
 
 export type FontWeight = 300 | 400 | 500 | 600 | 700;
 
-const TITLE_MAX_SCALE = 1.3;
+export const TITLE_MAX_SCALE = 1.3;
 const BODY_MAX_SCALE = 1.5;
-/** For labels that share one row of fixed width, such as tabs and segments. */
+/** For labels that share a fixed width, such as tabs, segments and badges. */
 export const ROW_LABEL_MAX_SCALE = 1.15;
 
 export const TEXT_VARIANTS = {

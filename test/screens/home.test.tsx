@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import * as storedValueRepository from '@/database/storedValueRepository';
 import { buildAsset, parseLocalTime } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import type { FakeAsset } from '@test/fakes/FakePhotoLibrary';
@@ -29,6 +30,19 @@ describe('the timeline', () => {
 
     expect(screen.getByText('No photos yet')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Take a photo' })).toBeOnTheScreen();
+  });
+
+  it('keeps a mode that is chosen before the saved one has loaded', async () => {
+    const loadSpy = jest
+      .spyOn(storedValueRepository, 'getStoredValue')
+      .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 2000, null)));
+    await renderApp(createTestServices());
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Journal' }));
+    await advanceTime(2000);
+    loadSpy.mockRestore();
+
+    expect(screen.getByRole('tab', { name: 'Journal' })).toBeSelected();
   });
 
   it('shows an error in place of the skeleton when the first sync fails', async () => {

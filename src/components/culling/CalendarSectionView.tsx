@@ -11,11 +11,10 @@ import {
 } from '@/domain/culling/periodCalendar';
 import type { Day } from '@/domain/day';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 const TITLE_HEIGHT = 48;
 const ROW_HEIGHT = 52;
-/** The rows have a fixed height, which larger text would overflow. */
-const MAX_FONT_SCALE = 1.2;
 
 interface SelectionProps {
   period: Period;
@@ -34,7 +33,7 @@ export function CalendarSectionView({
   const isYear = selectionProps.period.granularity === 'month';
   const rows = isYear ? buildMonthRows(section) : buildDayRows(section, weekStartsOn);
   return (
-    <YStack paddingHorizontal="$sm">
+    <YStack paddingHorizontal={6}>
       <View height={TITLE_HEIGHT} padding="$md" paddingBottom="$sm" justifyContent="flex-end">
         <Text role="heading" variant="heading">
           {isYear ? section.key : formatDate(section.key, 'longMonth')}
@@ -61,7 +60,7 @@ function CalendarCellView({
   const { t, formatDate, formatCount } = useLocale();
   const isMonth = period.granularity === 'month';
   const isSelected = day >= period.fromDay && day <= period.toDay;
-  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE, numberOfLines: 1 };
+  const textProps = { maxFontSizeMultiplier: ROW_LABEL_MAX_SCALE, numberOfLines: 1 };
   const title = isMonth ? formatDate(day, 'monthName') : Number(day.slice(-2));
   const unselectedColor = newestDay ? '$text' : '$textHint';
   const unselectedBackground = newestDay ? '$accentTint' : 'transparent';
@@ -77,6 +76,7 @@ function CalendarCellView({
     >
       <Text
         {...textProps}
+        adjustsFontSizeToFit={isMonth}
         variant={isMonth ? 'label' : 'body'}
         weight={newestDay ? 600 : 400}
         color={isSelected ? '$onAccent' : unselectedColor}

@@ -8,6 +8,7 @@ import type { Day } from '@/domain/day';
 import { usePeriodTitle } from '@/hooks/culling/usePeriodTitle';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 interface PeriodBarProps {
   period: Period;
@@ -49,7 +50,12 @@ export function PeriodBar({
         alignItems="center"
         justifyContent="center"
       >
-        <Text weight={600} textAlign="center" flexShrink={1}>
+        <Text
+          weight={600}
+          textAlign="center"
+          flexShrink={1}
+          maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+        >
           {title}
         </Text>
         <Icon name="caret-down" size={12} color="$accentText" />

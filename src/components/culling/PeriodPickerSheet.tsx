@@ -47,7 +47,7 @@ function WeekdayRow(): ReactNode {
   return (
     <XStack
       aria-hidden
-      paddingHorizontal="$sm"
+      paddingHorizontal={6}
       paddingVertical="$sm"
       borderBottomWidth={1}
       borderColor="$fill"

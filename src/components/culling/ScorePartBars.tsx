@@ -19,6 +19,7 @@ export function ScorePartBars({ parts }: { parts: ScoreParts }): ReactNode {
             variant="caption"
             color="$textHint"
             numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
           >
             {t(`culling.part.${name}`)}
@@ -42,13 +43,24 @@ export function ScorePartRows({ parts }: { parts: ScoreParts }): ReactNode {
     <YStack gap="$sm" padding="$md" borderRadius="$card" backgroundColor="$background">
       {PART_NAMES.map((name) => (
         <XStack key={name} gap="$md" alignItems="center">
-          <Text variant="label" color="$textSecondary" style={{ width: '30%' }}>
+          <Text
+            variant="label"
+            color="$textSecondary"
+            style={{ width: '30%' }}
+            maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+          >
             {t(`culling.part.${name}`)}
           </Text>
           <View flex={1}>
             <ProgressBar value={parts[name]} label={t(`culling.part.${name}`)} color="$text" />
           </View>
-          <Text variant="label" weight={600} textAlign="right" style={{ minWidth: '13%' }}>
+          <Text
+            variant="label"
+            weight={600}
+            textAlign="right"
+            style={{ minWidth: '13%' }}
+            maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+          >
             {Math.round(parts[name] * 100)}
           </Text>
         </XStack>

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { Button, Text } from '@/components/ui';
@@ -17,27 +18,32 @@ export function GroupHeader({ group, subtitle }: GroupHeaderProps): ReactNode {
   const router = useRouter();
   const { id, kind, members, createdAt } = group;
   return (
-    <XStack minHeight={44} paddingLeft={2} gap="$sm" alignItems="center">
-      <YStack flex={1}>
-        <Text role="heading" weight={600}>
+    <YStack paddingLeft={2}>
+      <XStack minHeight={44} gap="$sm" alignItems="center">
+        <Text role="heading" weight={600} flex={1}>
           {t(`similar.groupTitle.${kind}`, { count: members.length })}
           {kind !== 'duplicate' && <Text color="$textHint"> · {formatTime(createdAt)}</Text>}
         </Text>
-        {subtitle ? (
-          <Text variant="label" color="$textHint">
-            {subtitle}
-          </Text>
-        ) : null}
-      </YStack>
-      {kind !== 'duplicate' && kind !== 'lone' && (
-        <Button
-          variant="link"
-          size="small"
-          title={t('similar.compare')}
-          marginRight={-6}
-          onPress={() => router.push({ pathname: '/compare', params: { groupId: id } })}
-        />
-      )}
-    </XStack>
+        {kind !== 'duplicate' && kind !== 'lone' && (
+          <Button
+            variant="link"
+            size="small"
+            title={t('similar.compare')}
+            marginRight={-6}
+            onPress={() => router.push({ pathname: '/compare', params: { groupId: id } })}
+          />
+        )}
+      </XStack>
+      {subtitle ? (
+        <Text variant="label" color="$textHint" style={styles.subtitle}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </YStack>
   );
 }
+
+// The negative margin takes up the slack of the 44 pt row above.
+const styles = StyleSheet.create({
+  subtitle: { marginTop: -10, marginBottom: 4, pointerEvents: 'none' },
+});

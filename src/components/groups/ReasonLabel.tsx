@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Text } from '@/components/ui';
 import type { Reason } from '@/domain/culling/verdict';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 interface ReasonLabelProps {
   reasons: readonly Reason[];
@@ -14,9 +15,14 @@ interface ReasonLabelProps {
 export function ReasonLabel({ reasons, score = null, numberOfLines }: ReasonLabelProps): ReactNode {
   const { t } = useLocale();
   return (
-    <Text variant="caption" color="$textHint" numberOfLines={numberOfLines}>
+    <Text
+      variant="caption"
+      color="$textHint"
+      numberOfLines={numberOfLines}
+      maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+    >
       {score !== null && (
-        <Text variant="label" weight={700}>
+        <Text variant="label" weight={700} maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}>
           {score}{' '}
         </Text>
       )}

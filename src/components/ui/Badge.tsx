@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { XStack, type XStackProps } from 'tamagui';
 
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -32,7 +34,14 @@ export function Badge({ title, tone = 'overlay', icon, ...props }: BadgeProps): 
       {...props}
     >
       {icon && <Icon name={icon} size={13} color={foreground} />}
-      <Text variant="caption" weight={600} color={foreground} numberOfLines={1} flexShrink={1}>
+      <Text
+        variant="caption"
+        weight={600}
+        color={foreground}
+        numberOfLines={1}
+        flexShrink={1}
+        maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+      >
         {title}
       </Text>
     </XStack>

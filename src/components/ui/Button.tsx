@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
+import { TITLE_MAX_SCALE } from '@/theme/typography';
 import { useColor } from '@/theme/useColors';
 
 import { Icon, type IconName } from './Icon';
@@ -58,6 +59,7 @@ export function Button({
         weight={600}
         color={foreground}
         textAlign="center"
+        maxFontSizeMultiplier={TITLE_MAX_SCALE}
         flexShrink={1}
         style={{ fontSize: isLarge ? 16 : 14 }}
       >

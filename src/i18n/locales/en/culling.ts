@@ -56,7 +56,7 @@ export const culling = {
   },
   verdictTitle: 'Score and verdict',
   openVerdict: 'Score and verdict of the photo from %{time}: %{summary}',
-  scoreOutOf: 'out of 100',
+  scoreOutOf: 'out\u00A0of\u00A0100',
   makePick: 'Make this the pick',
   keepPhoto: 'Keep this photo',
   suggestDeleting: 'Mark for deletion',

@@ -36,7 +36,7 @@ export const similar = {
   resolvedSection: 'Sorted',
   allResolved: 'You’ve been through every group.',
   hint: {
-    similar: '“Queue rest” takes close seconds too. Shots marked Best or Keep always stay.',
+    similar: '“Queue rest” includes the runners-up. Shots marked Best or Keep always stay.',
     retake: 'Same scene, framed a little differently. You decide on these one group at a time.',
   },
   empty: {
