@@ -35,5 +35,8 @@ export const DEFAULT_DEV_SETTINGS: DevSettings = {
 /** The localStorage key under which zustand persists the settings. */
 export const DEV_SETTINGS_KEY = 'dev.settings';
 
+/** The localStorage key of the `libraryId` that was last served. */
+export const LIBRARY_ID_KEY = 'dev.libraryId';
+
 /** Names the `performance` entry for building the stand-in library, which launch timings exclude. */
 export const LIBRARY_SET_UP_MEASURE = 'dev.librarySetUp';

@@ -33,7 +33,7 @@ async function startApp(): Promise<void> {
 
   window.devContext = createDevContext(manifest);
   // The stand-in sorts its assets on the first call, which a phone's library has already done.
-  await window.devContext.photoLibrary.countAssets();
+  await window.devContext.photoLibrary.listAssetIds();
   performance.measure(LIBRARY_SET_UP_MEASURE, { start: setUpStartTime });
 
   const services = createDevServices(window.devContext);

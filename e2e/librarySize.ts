@@ -1,5 +1,11 @@
 import type { Page } from 'playwright-core';
 
+import { setAnalysisPaused } from '@/database/analysis/analysisBacklogRepository';
+import { FakePhotoLibrary } from '@test/fakes/FakePhotoLibrary';
+
+import { createDatabasePath, openBenchContext, runSync } from '../bench/benchLibrary';
+import { LIBRARY_ID_KEY } from '../dev/devSettings';
+import { generateAssets, type GeneratorOptions } from '../dev/library/generateAssets';
 import type { LibraryManifest } from '../dev/library/libraryManifest';
 import { changeDevSettings } from './browser';
 
@@ -8,17 +14,45 @@ import { changeDevSettings } from './browser';
  * opened with access denied, so that it has indexed nothing yet.
  */
 export async function relaunchWithLibrarySize(page: Page, assetCount: number): Promise<void> {
+  await relaunchWithGeneration(page, { assetCount, endTime: Date.now() }, page.url());
+}
+
+/** The same, over an index that Node has synced, which is much faster. Analysis is paused. */
+export async function relaunchWithSyncedLibrary(page: Page, assetCount: number): Promise<void> {
+  const photoLibrary = new FakePhotoLibrary({
+    assets: generateAssets({ assetCount }),
+    historyId: (await page.evaluate((key) => localStorage.getItem(key), LIBRARY_ID_KEY)) ?? '',
+  });
+  const path = createDatabasePath();
+  const context = await openBenchContext(photoLibrary, path);
+  await runSync(context);
+  await setAnalysisPaused(context.database, true);
+  context.changes.dispose();
+  await context.database.executeScript('PRAGMA journal_mode = DELETE');
+  await context.database.close();
+
+  await page.route(
+    ({ pathname }) => pathname === '/index.db',
+    (route) => route.fulfill({ path }),
+  );
+  await relaunchWithGeneration(page, { assetCount }, '/?database=/index.db');
+}
+
+async function relaunchWithGeneration(
+  page: Page,
+  generation: GeneratorOptions,
+  url: string,
+): Promise<void> {
   await page.route(
     '**/manifest',
     async (route) => {
       const response = await route.fetch();
       const manifest: LibraryManifest = await response.json();
-      const generation = { assetCount, endTime: Date.now() };
       await route.fulfill({ response, json: { ...manifest, generation } });
     },
     { times: 1 },
   );
-  await page.reload();
+  await page.goto(url);
   await page.waitForFunction(() => 'devContext' in window);
   await changeDevSettings(page, { access: 'all' });
 }

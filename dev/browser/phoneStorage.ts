@@ -8,11 +8,10 @@ import {
 import type { SqlConnection } from '@/platform/SqlConnection';
 import type { FakeAlbum } from '@test/fakes/FakePhotoLibrary';
 
-import { DEV_SETTINGS_KEY } from '../devSettings';
+import { DEV_SETTINGS_KEY, LIBRARY_ID_KEY } from '../devSettings';
 import type { LibraryEntry } from '../library/libraryManifest';
 
 const DATABASE_NAME = 'keeplight.db';
-const LIBRARY_ID_KEY = 'dev.libraryId';
 const LIBRARY_EDITS_KEY = 'dev.libraryEdits';
 
 /** What the simulated phone remembers on top of the read-only library directory. */

@@ -5,14 +5,13 @@ import { retry } from 'es-toolkit';
 import type { Locator, Page } from 'playwright-core';
 
 import { getTileIds } from '../deletionSteps';
-import { relaunchWithLibrarySize } from '../librarySize';
+import { relaunchWithSyncedLibrary } from '../librarySize';
 import { setUpBrowser } from '../setUpBrowser';
 import { startTouch } from '../viewerActions';
 
 const MAX_RENDERED_TILE_COUNT = 200;
 const HOVER_TIMEOUT_MS = 1500;
 const HOVER_RETRY_COUNT = 10;
-const SYNC_TIMEOUT_MS = 600_000;
 
 /** Resolves once loaded tiles cover the grid's viewport and none is still loading. */
 async function waitForFilledViewport(page: Page): Promise<void> {
@@ -102,9 +101,7 @@ void describe('the timeline', () => {
 
   void it('scrubs through 100,000 assets without blank rows, holding a window of them', async () => {
     const { page } = await launchApp({ settings: { access: 'denied' } });
-    await relaunchWithLibrarySize(page, 100_000);
-    // Sizes and locations follow the listing, and move no row.
-    await page.getByText(/^Adding sizes and places/).waitFor({ timeout: SYNC_TIMEOUT_MS });
+    await relaunchWithSyncedLibrary(page, 100_000);
 
     for (const mode of ['Month', 'Day', 'Expanded']) {
       await selectMode(page, mode);

@@ -46,18 +46,22 @@ export function reloadOutdatedQueries(queryClient: QueryClient): Promise<void> {
 }
 
 /**
- * Pauses background work while a screen loads, since both share one database connection and one
- * thread. Returns the function that ends this.
+ * Pauses background work while a screen waits for its first data, since both share one database
+ * connection. Reloads do not count: the work's own changes cause them. Returns the function that ends this.
  */
 export function pauseWorkDuringLoads(queryClient: QueryClient, scheduler: Scheduler): () => void {
   const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
     if (type !== 'updated' && type !== 'removed') return;
-    scheduler.setPaused('screenLoad', queryClient.isFetching({ predicate: isDatabaseQuery }) > 0);
+    scheduler.setPaused('screenLoad', queryClient.isFetching({ predicate: isAwaitingData }) > 0);
   });
   return () => {
     unsubscribe();
     scheduler.setPaused('screenLoad', false);
   };
+}
+
+function isAwaitingData(query: Query): boolean {
+  return isDatabaseQuery(query) && query.state.data === undefined;
 }
 
 function isDatabaseQuery(query: Query): boolean {

@@ -85,6 +85,17 @@ describe('the timeline', () => {
     expect(await screen.findByTestId('tile-photo-100')).toBeOnTheScreen();
   });
 
+  it('keeps its rows in view when the header grows above them', async () => {
+    await renderApp(createTestServices({ assets: buildAssets(200, DAY_MS) }));
+    await scrollGrid(100 * 297);
+
+    fireEvent(screen.getByTestId('grid-header'), 'layout', {
+      nativeEvent: { layout: { width: 390, height: 3000 } },
+    });
+
+    expect(await screen.findByTestId('tile-photo-100')).toBeOnTheScreen();
+  });
+
   it('opens in the saved mode after a relaunch', async () => {
     const services = createTestServices({ assets: buildAssets(3) });
     await renderApp(services);

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range, uniq } from 'es-toolkit';
 
+import * as gridItemModule from '@/hooks/grid/useGridItem';
 import { queueAssets } from '@/services/assetDecisions';
 import * as runtimeModule from '@/services/runtime';
 import { buildAsset, parseLocalTime } from '@test/builders';
@@ -18,10 +19,10 @@ async function renderHome(): Promise<TestServices> {
   return services;
 }
 
-/** A tile asks for its image's URI on each render. Returns a getter of the ids rendered since. */
-function recordTileRenders({ photoLibrary }: TestServices): () => string[] {
-  const getImageUri = jest.spyOn(photoLibrary, 'getImageUri');
-  return () => uniq(getImageUri.mock.calls.map(([assetId]) => assetId));
+/** A tile calls `useGridItem` on each render. Returns a getter of the indexes rendered since. */
+function recordTileRenders(): () => number[] {
+  const useGridItem = jest.spyOn(gridItemModule, 'useGridItem').mockClear();
+  return () => uniq(useGridItem.mock.calls.map(([index]) => index));
 }
 
 async function pressTab(name: string): Promise<void> {
@@ -31,25 +32,25 @@ async function pressTab(name: string): Promise<void> {
 
 it('renders only the marked tile when one photo becomes pending', async () => {
   const openRuntime = jest.spyOn(runtimeModule, 'openRuntime');
-  const services = await renderHome();
+  await renderHome();
   const runtime = await openRuntime.mock.results[0]?.value;
-  const getRenderedIds = recordTileRenders(services);
+  const getRenderedIndexes = recordTileRenders();
 
   await act(() => queueAssets(runtime, ['photo-4'], 'manual'));
   await advanceTime(2000);
 
   expect(screen.getByTestId('pending-badge')).toBeOnTheScreen();
-  expect(getRenderedIds()).toEqual(['photo-4']);
+  expect(getRenderedIndexes()).toEqual([4]);
 });
 
 it('renders no tile when the timeline is covered and shown again', async () => {
-  const services = await renderHome();
-  const getRenderedIds = recordTileRenders(services);
+  await renderHome();
+  const getRenderedIndexes = recordTileRenders();
 
   await pressTab('Footprints');
   await pressTab('Photos');
 
-  expect(getRenderedIds()).toEqual([]);
+  expect(getRenderedIndexes()).toEqual([]);
 });
 
 it('keeps the tiles of a timeline that stays covered for a minute', async () => {
@@ -65,12 +66,12 @@ it('keeps the tiles of a timeline that stays covered for a minute', async () => 
 it('defers the reload of a covered timeline until it is shown again', async () => {
   const services = await renderHome();
   await pressTab('Footprints');
-  const getRenderedIds = recordTileRenders(services);
+  const getRenderedIndexes = recordTileRenders();
 
   await act(() => services.photoLibrary.setFavorite(['photo-4'], true));
   await advanceTime(2000);
-  expect(getRenderedIds()).toEqual([]);
+  expect(getRenderedIndexes()).toEqual([]);
 
   await pressTab('Photos');
-  expect(getRenderedIds()).toEqual(['photo-4']);
+  expect(getRenderedIndexes()).toEqual([4]);
 });

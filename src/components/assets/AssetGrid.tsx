@@ -30,6 +30,7 @@ export interface AssetGridProps {
   TileOverlay?: ComponentType<{ asset: AssetRef }>;
   /** Makes the grid a picker: a tap always selects, and this replaces the selection bar. */
   pickerBar?: ReactNode;
+  /** Both offsets count from the first row, since the header can load later. */
   initialOffset?: number;
   onScrollSettle?(offset: number): void;
 }

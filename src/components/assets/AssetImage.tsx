@@ -1,5 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui';
@@ -20,7 +20,7 @@ interface AssetImageProps extends Pick<
 }
 
 /** A photo or a video's poster frame, with a placeholder when it cannot be decoded. */
-export function AssetImage({
+export const AssetImage = memo(function AssetImage({
   assetId,
   size = 'thumbnail',
   version,
@@ -49,7 +49,7 @@ export function AssetImage({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },

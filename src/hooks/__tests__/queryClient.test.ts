@@ -43,6 +43,15 @@ describe('pauseWorkDuringLoads', () => {
     expect(scheduler.setPaused).toHaveBeenLastCalledWith('screenLoad', false);
   });
 
+  it('does not pause for a reload', async () => {
+    await loadQuery('assets');
+    scheduler.setPaused.mockClear();
+
+    await queryClient.refetchQueries();
+
+    expect(scheduler.setPaused).not.toHaveBeenCalledWith('screenLoad', true);
+  });
+
   it('resumes when a loading query is cancelled', async () => {
     const load = loadQuery('assets', () => new Promise(() => undefined));
 

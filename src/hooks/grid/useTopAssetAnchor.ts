@@ -5,8 +5,8 @@ import { getAssetIndexAt, getAssetOffset, type GridLayout } from '@/domain/grid/
 import type { ScrollWindow } from './useScrollWindow';
 
 /**
- * Keeps the top asset on top when the mode or the width changes. Returns the function that names
- * another asset for the next such change.
+ * Keeps the top asset on top when the mode, the width or the header's height changes. Returns the
+ * function that names another asset for the next change of mode.
  */
 export function useTopAssetAnchor(
   layout: GridLayout,
@@ -14,8 +14,18 @@ export function useTopAssetAnchor(
   { offsetStore, scrollToOffset }: ScrollWindow,
 ): (assetIndex: number) => void {
   const previousLayout = useRef(layout);
+  const previousHeaderHeight = useRef(headerHeight);
   // Reused until the user scrolls, so that passing through Year does not lose the position.
   const anchor = useRef<{ assetIndex: number; offset: number } | null>(null);
+
+  useLayoutEffect(() => {
+    const previousHeight = previousHeaderHeight.current;
+    previousHeaderHeight.current = headerHeight;
+    const offset = offsetStore.getState();
+    if (headerHeight !== previousHeight && offset > previousHeight) {
+      scrollToOffset(offset + headerHeight - previousHeight);
+    }
+  }, [headerHeight, offsetStore, scrollToOffset]);
 
   useLayoutEffect(() => {
     const previous = previousLayout.current;

@@ -1,5 +1,5 @@
-import { clamp } from 'es-toolkit';
-import { useEffect, useState, type ReactNode } from 'react';
+import { clamp, throttle } from 'es-toolkit';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore, type StoreApi } from 'zustand';
@@ -17,6 +17,8 @@ import { useColors } from '@/theme/useColors';
 
 const HANDLE_HEIGHT = 48;
 const HIDE_DELAY_MS = 2000;
+/** Each jump replaces every row and loads a page, so the list follows a drag at this interval. */
+const JUMP_INTERVAL_MS = 150;
 
 interface DateScrubberProps {
   stops: readonly ScrubberStop[];
@@ -46,9 +48,13 @@ export function DateScrubber({
     return () => clearTimeout(timer);
   }, [offset, drag]);
 
+  const requestJump = useMemo(() => throttle(scrollToOffset, JUMP_INTERVAL_MS), [scrollToOffset]);
+  useEffect(() => requestJump.cancel, [requestJump]);
+
   const trackLength = height - HANDLE_HEIGHT;
   const fraction = drag?.fraction ?? getScrubberFraction(stops, offset);
-  const stopIndex = findStopIndex(stops, 'offset', offset + 1);
+  const targetOffset = drag ? getScrubberOffset(stops, drag.fraction) : offset;
+  const stopIndex = findStopIndex(stops, 'offset', targetOffset + 1);
   const month = stops[stopIndex]?.month;
   const isVisible = drag !== null || (offset !== idleOffset && offset > 0);
 
@@ -61,11 +67,12 @@ export function DateScrubber({
       const startFraction = drag?.startFraction ?? fraction;
       const nextFraction = clamp(startFraction + translationY / trackLength, 0, 1);
       setDrag({ startFraction, fraction: nextFraction });
-      scrollToOffset(
-        nextFraction === 0 ? 0 : headerHeight + getScrubberOffset(stops, nextFraction),
-      );
+      requestJump(nextFraction === 0 ? 0 : headerHeight + getScrubberOffset(stops, nextFraction));
     })
-    .onFinalize(() => setDrag(null));
+    .onFinalize(() => {
+      requestJump.flush();
+      setDrag(null);
+    });
 
   if (!month) return null;
   const monthText = formatDate(month, 'shortMonth');

@@ -59,13 +59,17 @@ export function GridScrollView(props: GridScrollViewProps): ReactNode {
   const layout = useMemo(() => buildGridLayout(outline, metrics), [outline, metrics]);
   const stops = useMemo(() => buildScrubberStops(outline, layout), [outline, layout]);
 
+  const onSettle = useCallback(
+    (offset: number) => onScrollSettle?.(Math.max(0, offset - headerHeight)),
+    [headerHeight, onScrollSettle],
+  );
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollWindow = useScrollWindow({
     scrollViewRef,
     contentHeight: headerHeight + layout.height + bottomInset,
     viewportHeight: viewport.height,
     initialOffset,
-    onSettle: onScrollSettle,
+    onSettle,
   });
   const { offsetStore, scrollToOffset, canvasOrigin } = scrollWindow;
   const setAnchor = useTopAssetAnchor(layout, headerHeight, scrollWindow);
@@ -148,6 +152,7 @@ export function GridScrollView(props: GridScrollViewProps): ReactNode {
           >
             {canvasOrigin === 0 && (
               <View
+                testID="grid-header"
                 onLayout={({ nativeEvent }) =>
                   nativeEvent.layout.width > 0 && setHeaderHeight(nativeEvent.layout.height)
                 }
