@@ -10,6 +10,8 @@ export const FAILURE_NAMES = [
   'save',
   'diskSpace',
   'databaseFile',
+  'databaseBusy',
+  'databaseSlow',
 ] as const;
 export type FailureName = (typeof FAILURE_NAMES)[number];
 

@@ -1,3 +1,6 @@
+import type { Page } from 'playwright-core';
+
+import type { FailureName } from '../../dev/devSettings';
 import { answerSystemDialog, changeDevSettings } from '../browser';
 import {
   confirmDeletion,
@@ -8,24 +11,32 @@ import {
 } from '../deletionSteps';
 import type { Scene } from '../Scene';
 
-/** Opens a tab for the first time once every read fails. */
-function defineLoadErrorScene(tab: 'albums' | 'cleanup' | 'footprints' | 'discover'): Scene {
-  return {
-    name: `${tab}LoadError`,
-    async prepare(page, t) {
-      await getTileIds(page);
-      await changeDevSettings(page, { failures: ['databaseFile'] });
-      await page.getByRole('tab', { name: t(`common.tabs.${tab}`) }).click();
-      await page
-        .getByRole('button', { name: t('common.retry') })
-        .last()
-        .waitFor();
-    },
-  };
+const TABS = ['albums', 'cleanup', 'footprints', 'discover'] as const;
+
+/** Opens a tab for the first time, once the database fails in the given way. */
+async function openTabWithFailure(page: Page, title: string, failure: FailureName): Promise<void> {
+  await getTileIds(page);
+  await changeDevSettings(page, { failures: [failure] });
+  await page.getByRole('tab', { name: title }).click();
 }
 
 export const scenes: Scene[] = [
-  ...(['albums', 'cleanup', 'footprints', 'discover'] as const).map(defineLoadErrorScene),
+  ...TABS.flatMap((tab): Scene[] => [
+    {
+      name: `${tab}Loading`,
+      prepare: (page, t) => openTabWithFailure(page, t(`common.tabs.${tab}`), 'databaseSlow'),
+    },
+    {
+      name: `${tab}LoadError`,
+      async prepare(page, t) {
+        await openTabWithFailure(page, t(`common.tabs.${tab}`), 'databaseBusy');
+        await page
+          .getByRole('button', { name: t('common.retry') })
+          .last()
+          .waitFor();
+      },
+    },
+  ]),
   {
     name: 'diskFull',
     settings: { failures: ['diskSpace'] },

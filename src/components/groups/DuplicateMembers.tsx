@@ -7,6 +7,7 @@ import { Badge, Button, IconButton, Text } from '@/components/ui';
 import { useAssetNavigation } from '@/hooks/useAssetNavigation';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { RADIUS } from '@/theme/metrics';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 import { ReasonLabel } from './ReasonLabel';
 import type { MembersProps } from './SimilarMembers';
@@ -30,10 +31,16 @@ export function DuplicateMembers({ group, onOpen, onChoosePick }: MembersProps):
         <XStack key={asset.id} gap="$md" alignItems="center">
           <AssetThumbnail asset={asset} onPress={onOpen} style={styles.thumbnail} />
           <YStack flex={1}>
-            <Text weight={500} numberOfLines={1} ellipsizeMode="middle">
+            <Text
+              variant="label"
+              weight={600}
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+            >
               {asset.filename}
             </Text>
-            <Text variant="label" color="$textHint">
+            <Text variant="label" color="$textHint" maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}>
               {formatDate(asset.day, 'shortDate')}
             </Text>
             <ReasonLabel reasons={reasons} />

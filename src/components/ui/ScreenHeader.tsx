@@ -4,6 +4,7 @@ import { XStack, YStack } from 'tamagui';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { HEADER_HEIGHT } from '@/theme/metrics';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -30,7 +31,12 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="$textHint" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="$textHint"
+            numberOfLines={1}
+            maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

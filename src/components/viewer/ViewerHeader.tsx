@@ -6,6 +6,7 @@ import type { AssetRef } from '@/domain/asset';
 import { useLocationText } from '@/hooks/viewer/useLocationText';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { HEADER_HEIGHT } from '@/theme/metrics';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 interface ViewerHeaderProps {
   asset: AssetRef;
@@ -26,10 +27,20 @@ export function ViewerHeader({ asset, onBack, onMore }: ViewerHeaderProps): Reac
     <XStack minHeight={HEADER_HEIGHT} paddingHorizontal="$xs" alignItems="center">
       <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
       <YStack flex={1} alignItems="center">
-        <Text role="heading" weight={600} numberOfLines={1}>
+        <Text
+          role="heading"
+          weight={600}
+          numberOfLines={1}
+          maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+        >
           {location ?? formatDate(asset.day, 'longDate')}
         </Text>
-        <Text variant="caption" color="$textSecondary" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="$textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+        >
           {details.join(' · ')}
         </Text>
       </YStack>

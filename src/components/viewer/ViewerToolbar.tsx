@@ -7,6 +7,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAssetActions } from '@/hooks/useAssetActions';
 import { useServices } from '@/hooks/useServices';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 import { TOOLBAR_HEIGHT } from './stage';
 
@@ -68,7 +69,13 @@ function ToolbarButton({
       onPress={onPress}
     >
       <Icon name={icon} size={24} color={color} />
-      <Text variant="caption" weight={500} color={color} numberOfLines={1}>
+      <Text
+        variant="caption"
+        weight={500}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+      >
         {title}
       </Text>
     </Touchable>
