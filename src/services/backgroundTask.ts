@@ -10,6 +10,8 @@ export interface BackgroundTask {
   state: StoreApi<TaskState>;
   /** Starts a run, or one more after the current one. Resolves when idle and never rejects. */
   requestRun(): Promise<void>;
+  /** Like `requestRun`, but rejects if the last run failed. */
+  runUntilIdle(): Promise<void>;
   /** Aborts the current run and drops a requested one. A later `requestRun` starts afresh. */
   cancel(): Promise<void>;
 }
@@ -37,12 +39,19 @@ export function createBackgroundTask(work: (signal: AbortSignal) => Promise<void
     state.setState({ isRunning: false });
   }
 
+  function requestRun(): Promise<void> {
+    isRunRequested = true;
+    if (!state.getState().isRunning) activeRuns = runWhileRequested();
+    return activeRuns;
+  }
+
   return {
     state,
-    requestRun() {
-      isRunRequested = true;
-      if (!state.getState().isRunning) activeRuns = runWhileRequested();
-      return activeRuns;
+    requestRun,
+    async runUntilIdle() {
+      await requestRun();
+      const { error } = state.getState();
+      if (error) throw error;
     },
     cancel() {
       isRunRequested = false;

@@ -4,7 +4,8 @@ import type { Database } from '@/database/Database';
 import type { LibraryAccess } from '@/platform/PhotoLibrary';
 import type { Services } from '@/platform/Services';
 
-import type { ChangeBus } from './changeBus';
+import type { BackgroundTask } from './backgroundTask';
+import type { ChangeBus, ChangeTopic } from './changeBus';
 import type { Scheduler } from './scheduler';
 
 /** What a workflow may use. Naming the services it needs lets Node run it without any views. */
@@ -22,4 +23,26 @@ export interface Workflow {
   start(): void;
   /** Resolves once the workflow no longer touches the database. */
   stop(): Promise<void>;
+}
+
+/** Runs `task` at the start, and after each change to one of `sourceTopics`. */
+export function createTaskWorkflow(
+  task: BackgroundTask,
+  changes: ChangeBus,
+  sourceTopics: readonly ChangeTopic[],
+): Workflow {
+  let unsubscribe: (() => void) | undefined;
+  return {
+    start() {
+      unsubscribe ??= changes.subscribe((topics) => {
+        if (topics.some((topic) => sourceTopics.includes(topic))) void task.requestRun();
+      });
+      void task.requestRun();
+    },
+    stop() {
+      unsubscribe?.();
+      unsubscribe = undefined;
+      return task.cancel();
+    },
+  };
 }

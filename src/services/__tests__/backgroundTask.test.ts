@@ -20,6 +20,12 @@ describe('a background task', () => {
     expect(task.state.getState()).toEqual({ isRunning: false, error });
   });
 
+  it('rejects from runUntilIdle when the run fails', async () => {
+    const task = createBackgroundTask(() => Promise.reject(new Error('work failed')));
+
+    await expect(task.runUntilIdle()).rejects.toThrow('work failed');
+  });
+
   it('ends without an error when it is cancelled while paused', async () => {
     const scheduler = createScheduler();
     scheduler.setPaused('background', true);

@@ -14,7 +14,7 @@ import {
 } from '@/database/analysis/assetAnalysisRepository';
 
 import { createBackgroundTask, type TaskState } from '../backgroundTask';
-import type { Workflow, WorkflowContext } from '../workflow';
+import { createTaskWorkflow, type Workflow, type WorkflowContext } from '../workflow';
 
 import { runHashPass, runRecognitionPass } from './analysisPasses';
 import { BATCH_SIZE, createBatchRunner, type Batch } from './batchRunner';
@@ -55,7 +55,7 @@ export function createAnalysisQueue(context: WorkflowContext<'analyzer'>): Analy
   /** The running `analyzeFirst` calls. The background passes wait for all of them. */
   const priorityRequests = new Map<AbortController, Promise<void>>();
   const task = createBackgroundTask(processBacklog);
-  let unsubscribe: (() => void) | undefined;
+  const backlogWorkflow = createTaskWorkflow(task, changes, ['assets']);
 
   async function deleteInBatches(deleteAnalyses: DeleteAnalyses): Promise<void> {
     let deletedCount: number;
@@ -106,16 +106,10 @@ export function createAnalysisQueue(context: WorkflowContext<'analyzer'>): Analy
   return {
     state: task.state,
     setPaused,
-    start() {
-      unsubscribe = changes.subscribe((topics) => {
-        if (topics.includes('assets')) void task.requestRun();
-      });
-      void task.requestRun();
-    },
+    start: backlogWorkflow.start,
     async stop() {
-      unsubscribe?.();
       priorityRequests.forEach((_request, controller) => controller.abort());
-      await Promise.allSettled([task.cancel(), ...priorityRequests.values()]);
+      await Promise.allSettled([backlogWorkflow.stop(), ...priorityRequests.values()]);
     },
     analyzeFirst(assetIds, signal, onProgress) {
       const controller = new AbortController();
@@ -129,11 +123,7 @@ export function createAnalysisQueue(context: WorkflowContext<'analyzer'>): Analy
       priorityRequests.set(controller, request);
       return request;
     },
-    async runUntilIdle() {
-      await task.requestRun();
-      const { error } = task.state.getState();
-      if (error) throw error;
-    },
+    runUntilIdle: task.runUntilIdle,
     async retrySkipped() {
       await deleteInBatches(deleteSkippedAnalyses);
       await setPaused(false);

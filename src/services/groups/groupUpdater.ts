@@ -2,7 +2,7 @@ import { getDirtyIds } from '@/database/groups/groupedPhotoRepository';
 
 import { createBackgroundTask, type BackgroundTask } from '../backgroundTask';
 import type { ChangeTopic } from '../changeBus';
-import type { Workflow, WorkflowContext } from '../workflow';
+import { createTaskWorkflow, type Workflow, type WorkflowContext } from '../workflow';
 import { regroupNextBatch } from './regroupBatch';
 
 const SOURCE_TOPICS: readonly ChangeTopic[] = [
@@ -27,8 +27,6 @@ export function createGroupUpdater({
   changes,
   scheduler,
 }: WorkflowContext): GroupUpdater {
-  let unsubscribe: (() => void) | undefined;
-
   const task = createBackgroundTask(async (signal) => {
     // Stops at the first partial batch: a running analysis would otherwise feed it one photo at a time.
     let hasMore = (await getDirtyIds(database, 1)).length > 0;
@@ -40,22 +38,9 @@ export function createGroupUpdater({
   });
 
   return {
+    ...createTaskWorkflow(task, changes, SOURCE_TOPICS),
     state: task.state,
     requestUpdate: task.requestRun,
-    start() {
-      unsubscribe = changes.subscribe((topics) => {
-        if (topics.some((topic) => SOURCE_TOPICS.includes(topic))) void task.requestRun();
-      });
-      void task.requestRun();
-    },
-    stop() {
-      unsubscribe?.();
-      return task.cancel();
-    },
-    async runUntilIdle() {
-      await task.requestRun();
-      const { error } = task.state.getState();
-      if (error) throw error;
-    },
+    runUntilIdle: task.runUntilIdle,
   };
 }

@@ -6,7 +6,7 @@ import { parseGeoKey } from '@/domain/places/geoKey';
 import type { Place } from '@/domain/places/place';
 
 import { createBackgroundTask, type TaskState } from '../backgroundTask';
-import type { Workflow, WorkflowContext } from '../workflow';
+import { createTaskWorkflow, type Workflow, type WorkflowContext } from '../workflow';
 
 export interface PlaceResolver extends Workflow {
   state: StoreApi<TaskState>;
@@ -29,7 +29,7 @@ export function createPlaceResolver({
   const failedKeys: string[] = [];
   /** A rate limit looks like any other failure, so each failure in a row doubles the pause. */
   let backoffFactor = 1;
-  let unsubscribers: (() => void)[] = [];
+  let unsubscribeFromNetwork: (() => void) | undefined;
 
   async function resolveUnnamedKeys(signal: AbortSignal): Promise<void> {
     while ((await placeLookup.getPermission()) === 'granted') {
@@ -44,13 +44,14 @@ export function createPlaceResolver({
     }
   }
 
+  /** A lookup that a stop or a loss of the network cut short is no failure, and is repeated. */
   async function resolveKey(geoKey: string, signal: AbortSignal): Promise<void> {
     const place = await lookUpPlace(geoKey, signal);
     if (place) {
       backoffFactor = 1;
       await saveCachedPlace(database, geoKey, place);
       changes.publishThrottled('places');
-    } else if (!signal.aborted) {
+    } else if (!signal.aborted && network.isOnline()) {
       backoffFactor = Math.min(backoffFactor * 2, MAX_BACKOFF_FACTOR);
       failedKeys.push(geoKey);
     }
@@ -60,37 +61,33 @@ export function createPlaceResolver({
   function lookUpPlace(geoKey: string, signal: AbortSignal): Promise<Place | null> {
     const { lat, lon } = parseGeoKey(geoKey);
     return new Promise((resolve) => {
-      const timer = setTimeout(settleEmpty, LOOKUP_TIMEOUT_MS);
-      function settle(place: Place | null): void {
+      const timer = setTimeout(abandonLookup, LOOKUP_TIMEOUT_MS);
+      function finishLookup(place: Place | null): void {
         clearTimeout(timer);
-        signal.removeEventListener('abort', settleEmpty);
+        signal.removeEventListener('abort', abandonLookup);
         resolve(place);
       }
-      function settleEmpty(): void {
-        settle(null);
+      function abandonLookup(): void {
+        finishLookup(null);
       }
-      signal.addEventListener('abort', settleEmpty);
-      placeLookup.lookup(lat, lon).then(settle, settleEmpty);
+      signal.addEventListener('abort', abandonLookup);
+      placeLookup.lookup(lat, lon).then(finishLookup, abandonLookup);
     });
   }
 
   const task = createBackgroundTask(resolveUnnamedKeys);
+  const taskWorkflow = createTaskWorkflow(task, changes, ['assets', 'assetDetails']);
 
   return {
     state: task.state,
     resolvePlaces: task.requestRun,
     start() {
-      unsubscribers = [
-        network.subscribe(() => void task.requestRun()),
-        changes.subscribe((topics) => {
-          if (topics.includes('assets') || topics.includes('assetDetails')) void task.requestRun();
-        }),
-      ];
-      void task.requestRun();
+      unsubscribeFromNetwork = network.subscribe(() => void task.requestRun());
+      taskWorkflow.start();
     },
     stop() {
-      unsubscribers.forEach((unsubscribe) => unsubscribe());
-      return task.cancel();
+      unsubscribeFromNetwork?.();
+      return taskWorkflow.stop();
     },
   };
 }

@@ -8,7 +8,7 @@ import { getDocumentTerms, SEARCH_INDEX_VERSION } from '@/domain/search/document
 
 import { createBackgroundTask } from '../backgroundTask';
 import type { ChangeTopic } from '../changeBus';
-import type { Workflow, WorkflowContext } from '../workflow';
+import { createTaskWorkflow, type Workflow, type WorkflowContext } from '../workflow';
 
 const BATCH_SIZE = 50;
 const VERSION_KEY = 'searchIndexVersion';
@@ -31,8 +31,6 @@ export function createSearchIndexer({
   changes,
   scheduler,
 }: WorkflowContext): SearchIndexer {
-  let unsubscribe: (() => void) | undefined;
-
   async function invalidateOutdatedIndex(): Promise<void> {
     if ((await getStoredValue(database, VERSION_KEY)) === SEARCH_INDEX_VERSION) return;
     await markAllDocumentsDirty(database);
@@ -62,21 +60,7 @@ export function createSearchIndexer({
   });
 
   return {
-    start() {
-      unsubscribe ??= changes.subscribe((topics) => {
-        if (topics.some((topic) => SOURCE_TOPICS.includes(topic))) void task.requestRun();
-      });
-      void task.requestRun();
-    },
-    stop() {
-      unsubscribe?.();
-      unsubscribe = undefined;
-      return task.cancel();
-    },
-    async runUntilIdle() {
-      await task.requestRun();
-      const { error } = task.state.getState();
-      if (error) throw error;
-    },
+    ...createTaskWorkflow(task, changes, SOURCE_TOPICS),
+    runUntilIdle: task.runUntilIdle,
   };
 }

@@ -143,6 +143,21 @@ describe('over time', () => {
     expect(placeLookup.requests).toHaveLength(1);
   });
 
+  it('repeats a lookup that failed because the network was lost meanwhile', async () => {
+    const context = await openLibraryAt([paris]);
+    const { network, placeLookup } = context.services;
+    const lookup = jest.spyOn(placeLookup, 'lookup').mockImplementationOnce(async () => {
+      network.setOnline(false);
+      return null;
+    });
+    await startResolver(context, 100);
+
+    network.setOnline(true);
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(lookup).toHaveBeenCalledTimes(2);
+  });
+
   it('stops without waiting for a slow lookup', async () => {
     const context = await openLibraryAt([paris, rome]);
     context.services.placeLookup.delayMs = 5000;
