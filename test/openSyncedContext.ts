@@ -11,11 +11,17 @@ export interface SyncedContext extends WorkflowContext {
   librarySync: LibrarySync;
 }
 
+const openContexts: WorkflowContext[] = [];
+
+// A throttled change leaves a timer running.
+afterAll(() => openContexts.forEach(({ changes }) => changes.dispose()));
+
 /** A workflow context over fakes and real SQLite, with the library already indexed. */
 export async function openSyncedContext(
   libraryOptions: FakeLibraryOptions = {},
 ): Promise<SyncedContext> {
   const context = await createWorkflowContext(createTestServices(libraryOptions));
+  openContexts.push(context);
   const librarySync = createLibrarySync(context);
   await librarySync.requestSync();
   const { error } = librarySync.status.getState();

@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 import type { MessageKey, Translate } from '@/i18n/translator';
 
 import { answerSystemDialog } from '../browser';
+import { getElementCenter } from '../getElementCenter';
 import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
 
@@ -17,19 +18,13 @@ export async function startCamera(page: Page, t: Translate): Promise<void> {
 
 /** Drags the scene by the dot's distance from the crosshair. */
 export async function alignTarget(page: Page, t: Translate): Promise<void> {
-  const center = await getCenter(page, 'viewfinder');
-  const target = await getCenter(page, 'framing-target');
+  const center = await getElementCenter(page.getByTestId('viewfinder'));
+  const target = await getElementCenter(page.getByTestId('framing-target'));
   await page.mouse.move(target.x, target.y);
   await page.mouse.down();
   await page.mouse.move(center.x, center.y, { steps: PAN_STEP_COUNT });
   await page.mouse.up();
   await page.getByText(t('camera.framing.aligned'), { exact: true }).waitFor();
-}
-
-export async function getCenter(page: Page, testId: string): Promise<{ x: number; y: number }> {
-  const box = await page.getByTestId(testId).boundingBox();
-  if (!box) throw new Error(`The element with test id "${testId}" is not visible`);
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
 function waitForMessage(key: MessageKey): Scene['prepare'] {

@@ -4,7 +4,8 @@ import { it } from 'node:test';
 import { createTranslator } from '@/i18n/translator';
 
 import { changeDevSettings } from '../browser';
-import { alignTarget, getCenter, startCamera } from '../scenes/camera';
+import { getElementCenter } from '../getElementCenter';
+import { alignTarget, startCamera } from '../scenes/camera';
 import { setUpBrowser } from '../setUpBrowser';
 
 const launchApp = setUpBrowser();
@@ -27,7 +28,7 @@ void it('saves an aligned shot uncropped and shows it as the last shot', async (
 void it('lowers the exposure to its limit when the sun is dragged down', async () => {
   const { page } = await launchApp({ path: '/camera' });
   await startCamera(page, t);
-  const { x, y } = await getCenter(page, 'viewfinder');
+  const { x, y } = await getElementCenter(page.getByTestId('viewfinder'));
   await page.mouse.click(x, y);
   await page.getByRole('slider').waitFor();
 

@@ -5,6 +5,7 @@ import type { Locator, Page } from 'playwright-core';
 
 import type { Point } from '@/domain/geometry';
 
+import { getElementCenter } from '../getElementCenter';
 import { setUpBrowser } from '../setUpBrowser';
 import { startTouch } from '../viewerActions';
 
@@ -20,11 +21,9 @@ async function dragFingers(page: Page, ...paths: [from: Point, to: Point][]): Pr
   await page.waitForTimeout(SETTLE_DURATION_MS);
 }
 
-async function getCenter(locator: Locator): Promise<Point> {
+async function getStableCenter(locator: Locator): Promise<Point> {
   await locator.click({ trial: true });
-  const box = await locator.boundingBox();
-  assert.ok(box);
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  return getElementCenter(locator);
 }
 
 void describe('Footprints', () => {
@@ -41,16 +40,16 @@ void describe('Footprints', () => {
 
   void it('pans with a drag that starts on a pin, without opening it', async () => {
     const { page, europePin } = await openFootprints();
-    const start = await getCenter(europePin);
+    const start = await getStableCenter(europePin);
 
     await dragFingers(page, [start, { x: start.x - 120, y: start.y }]);
 
-    assert.ok((await getCenter(europePin)).x < start.x - 80);
+    assert.ok((await getStableCenter(europePin)).x < start.x - 80);
   });
 
   void it('splits a pin when the map is pinched open around it', async () => {
     const { page, europePin } = await openFootprints();
-    const { x, y } = await getCenter(europePin);
+    const { x, y } = await getStableCenter(europePin);
     const label = await europePin.getAttribute('aria-label');
 
     await dragFingers(
@@ -71,7 +70,7 @@ void describe('Footprints', () => {
 
   void it('expands the sheet when its title is dragged up', async () => {
     const { page } = await openFootprints();
-    const start = await getCenter(page.getByRole('heading', { name: 'Footprints' }));
+    const start = await getStableCenter(page.getByRole('heading', { name: 'Footprints' }));
 
     await dragFingers(page, [start, { x: start.x, y: 100 }]);
 

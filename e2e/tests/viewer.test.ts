@@ -1,20 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import type { Locator, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
-import type { Point } from '@/domain/geometry';
-
+import { getElementCenter } from '../getElementCenter';
 import { setUpBrowser } from '../setUpBrowser';
 import { longPress, openSample, performSwipe, startTouch, VIEWER_SAMPLES } from '../viewerActions';
 
 const ANIMATION_DURATION_MS = 800;
-
-async function getCenter(locator: Locator): Promise<Point> {
-  const box = await locator.boundingBox();
-  assert.ok(box);
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-}
 
 function readClipboard(page: Page): Promise<string> {
   return page.evaluate(() => navigator.clipboard.readText());
@@ -45,7 +38,7 @@ void describe('Detail', () => {
 
   void it('copies the word that a long-press selects', async () => {
     const page = await openViewer(VIEWER_SAMPLES.receipt);
-    const { x, y } = await getCenter(page.getByText('Croissant 2.80'));
+    const { x, y } = await getElementCenter(page.getByText('Croissant 2.80'));
 
     await longPress(page, { x: x - 20, y });
     await page.keyboard.press('Control+c');
@@ -67,7 +60,7 @@ void describe('Detail', () => {
     const page = await openViewer(VIEWER_SAMPLES.receipt);
     await zoomIn(page);
 
-    await startTouch(page, await getCenter(page.getByText('Croissant 2.80')));
+    await startTouch(page, await getElementCenter(page.getByText('Croissant 2.80')));
     await page.getByRole('button', { name: 'Copy all' }).waitFor();
 
     assert.equal(await page.getByTestId('text-highlight').count(), 7);
@@ -104,7 +97,7 @@ void describe('Detail', () => {
   void it('seeks a video by dragging its slider', async () => {
     const page = await openViewer(VIEWER_SAMPLES.video);
     await page.getByRole('button', { name: 'Pause' }).click();
-    const center = await getCenter(page.getByRole('slider'));
+    const center = await getElementCenter(page.getByRole('slider'));
 
     await performSwipe(page, { x: center.x - 80, y: center.y }, center);
     await page.waitForTimeout(ANIMATION_DURATION_MS);

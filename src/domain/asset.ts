@@ -59,7 +59,7 @@ export function sumTotals(parts: readonly AssetTotals[]): AssetTotals {
   return sum;
 }
 
-/** Organizing progress as a whole percentage, rounded down. */
+/** Organising progress as a whole percentage, rounded down. */
 export function getReviewedPercent({ reviewedCount, assetCount }: AssetTotals): number {
   return assetCount === 0 ? 0 : Math.floor((reviewedCount * 100) / assetCount);
 }

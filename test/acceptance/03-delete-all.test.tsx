@@ -1,22 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { confirmDeleteAll, createServicesWithPending, pressButton } from '@test/deletionSteps';
 import { buildHourlyAssets } from '@test/indexQueries';
 import { advanceTime, renderApp } from '@test/renderApp';
-
-function getRenderedTileIds(): string[] {
-  return screen.getAllByTestId(/^tile-/).map((tile) => String(tile.props.testID));
-}
+import { confirmDeleteAll, createServicesWithPending } from '@test/steps/deletionSteps';
+import { getTileIds, pressButton, scrollGrid } from '@test/steps/screenSteps';
 
 it('deletes the pending items after two confirmations and returns Home to its offset', async () => {
   const pendingIds = ['photo-298', 'photo-299'];
   const services = await createServicesWithPending({ assets: buildHourlyAssets(300) }, pendingIds);
   await renderApp(services);
-  fireEvent.scroll(screen.getByTestId('asset-grid'), {
-    nativeEvent: { contentOffset: { y: 9000 } },
-  });
-  await advanceTime(500);
-  const tileIdsBefore = getRenderedTileIds();
+  await scrollGrid(9000);
+  const tileIdsBefore = getTileIds();
 
   await pressButton('Pending · 2');
   await confirmDeleteAll();
@@ -26,6 +20,6 @@ it('deletes the pending items after two confirmations and returns Home to its of
   expect(await services.photoLibrary.getAssets(pendingIds)).toEqual([]);
   expect(screen.queryByText('Pending deletion')).toBeNull();
   expect(screen.queryByRole('button', { name: /^Pending/ })).toBeNull();
-  expect(tileIdsBefore).not.toContain('tile-photo-0');
-  expect(getRenderedTileIds()).toEqual(tileIdsBefore);
+  expect(tileIdsBefore).not.toContain('photo-0');
+  expect(getTileIds()).toEqual(tileIdsBefore);
 });

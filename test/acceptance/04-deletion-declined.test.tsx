@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { confirmDeleteAll, createServicesWithPending, pressButton } from '@test/deletionSteps';
 import { buildHourlyAssets } from '@test/indexQueries';
 import { renderApp } from '@test/renderApp';
+import { confirmDeleteAll, createServicesWithPending } from '@test/steps/deletionSteps';
+import { pressButton } from '@test/steps/screenSteps';
 
 it('keeps both items pending and shows a toast when the system dialog is cancelled', async () => {
   const pendingIds = ['photo-0', 'photo-1'];

@@ -3,7 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildAsset } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/viewer/viewerActions';
+import { pressButton } from '@test/steps/screenSteps';
 
 async function queuePhotoFromDetail(): Promise<void> {
   const assets = [buildAsset({ id: 'queued' }), buildAsset({ id: 'kept' })];

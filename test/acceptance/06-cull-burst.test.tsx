@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import type { TestServices } from '../createTestServices';
-import { pressButton, runCulling } from '../cullingSteps';
-import { BURST_SHOTS, createShotServices } from '../fakes/culling/createShotServices';
-import { renderApp } from '../renderApp';
+import type { TestServices } from '@test/createTestServices';
+import { BURST_SHOTS, createShotServices } from '@test/fakes/culling/createShotServices';
+import { renderApp } from '@test/renderApp';
+import { runCulling } from '@test/steps/cullingSteps';
+import { pressAndAwaitUpdate } from '@test/steps/screenSteps';
 
 describe('culling a day with five burst shots, one of them blurred', () => {
   let services: TestServices;
@@ -25,7 +26,7 @@ describe('culling a day with five burst shots, one of them blurred', () => {
   });
 
   it('queues the blurred shot, with the source "cull"', async () => {
-    await pressButton('Queue 1 suggested · 3.0 MB');
+    await pressAndAwaitUpdate('Queue 1 suggested · 3.0 MB');
 
     const connection = await services.openDatabase();
     expect(await connection.getAllAsync('SELECT asset_id, source FROM pending_items', [])).toEqual([

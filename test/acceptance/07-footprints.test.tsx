@@ -1,9 +1,9 @@
 import { act, screen, within } from '@testing-library/react-native';
 
-import { createTestServices, type TestServices } from '../createTestServices';
-import { buildAssetAt } from '../fakes/places/buildAssetAt';
-import { KNOWN_CITIES } from '../fakes/places/knownCities';
-import { advanceTime, relaunchApp, renderApp } from '../renderApp';
+import { createTestServices, type TestServices } from '@test/createTestServices';
+import { buildAssetAt } from '@test/fakes/places/buildAssetAt';
+import { KNOWN_CITIES } from '@test/fakes/places/knownCities';
+import { advanceTime, relaunchApp, renderApp } from '@test/renderApp';
 
 const OFFLINE_NOTICE = 'No network. Showing a simple map.';
 

@@ -6,7 +6,8 @@ import { SelectableTextLayer } from '@/components/viewer/SelectableTextLayer';
 import { buildAsset } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import { renderApp } from '@test/renderApp';
-import { holdPhoto, openViewer, pressButton } from '@test/viewer/viewerActions';
+import { pressButton } from '@test/steps/screenSteps';
+import { holdPhoto, openViewer } from '@test/steps/viewerSteps';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-haptics', () => ({

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import exifr from 'exifr';
 
-import { pressControl, SETTLE_DURATION_MS } from '@test/camera/cameraActions';
 import { buildSensorJpeg, decodePhoto, getSavedJpeg } from '@test/camera/jpegFixtures';
 import { createTestServices, type TestServices } from '@test/createTestServices';
 import { FakeCamera } from '@test/fakes/camera/FakeCamera';
 import { SharpCaptureFiles } from '@test/fakes/camera/SharpCaptureFiles';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { pressButton, SETTLE_DURATION_MS } from '@test/steps/screenSteps';
 
 const PORTRAIT_ORIENTATION = 6;
 
@@ -29,7 +29,7 @@ it.each([
   const services = { ...createTestServices(), camera, captureFiles };
   await renderApp(services, '/camera');
 
-  await pressControl('Black outfit');
+  await pressButton('Black outfit');
   await takePhoto(services);
 
   const jpeg = getSavedJpeg(services);

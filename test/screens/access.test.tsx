@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@test/createTestServices';
-import { pressButton } from '@test/deletionSteps';
 import { buildHourlyAssets } from '@test/indexQueries';
 import { advanceTime, relaunchApp, renderApp, setAppState } from '@test/renderApp';
+import { pressButton } from '@test/steps/screenSteps';
 
 const assets = buildHourlyAssets(2);
 

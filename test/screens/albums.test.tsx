@@ -3,7 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAsset } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/createTestServices';
 import { buildAlbum } from '@test/fakes/albums/buildAlbum';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/steps/screenSteps';
 
 function createServices(platform: 'ios' | 'android'): TestServices {
   return createTestServices({
@@ -14,11 +15,6 @@ function createServices(platform: 'ios' | 'android'): TestServices {
     ],
     albums: [buildAlbum('Café', ['clip'])],
   });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(300);
 }
 
 async function openSheetForFavorite(services: TestServices): Promise<void> {

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { buildAsset } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/createTestServices';
 import { drawNoise } from '@test/fakes/analysis/drawScene';
 import { advanceTime, relaunchApp, renderApp } from '@test/renderApp';
+import { pressAndAwaitUpdate } from '@test/steps/screenSteps';
 
 const THUMBNAIL_DELAY_MS = 1000;
 
@@ -21,11 +22,6 @@ function createSlowServices(): TestServices {
   return services;
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(1500);
-}
-
 describe('analysis progress card', () => {
   it('shows the running step and its count', async () => {
     await renderApp(createSlowServices(), '/similar');
@@ -38,7 +34,7 @@ describe('analysis progress card', () => {
     const services = createSlowServices();
     await renderApp(services, '/similar');
 
-    await pressButton('Pause analysis');
+    await pressAndAwaitUpdate('Pause analysis');
     await relaunchApp(services, '/similar');
 
     expect(screen.getByText('Analysis paused')).toBeOnTheScreen();
@@ -47,9 +43,9 @@ describe('analysis progress card', () => {
   it('finishes and disappears once resumed', async () => {
     const services = createSlowServices();
     await renderApp(services, '/similar');
-    await pressButton('Pause analysis');
+    await pressAndAwaitUpdate('Pause analysis');
 
-    await pressButton('Resume analysis');
+    await pressAndAwaitUpdate('Resume analysis');
     await advanceTime(6 * THUMBNAIL_DELAY_MS);
 
     expect(services.analyzer.analyzedIds).toHaveLength(6);
@@ -76,7 +72,7 @@ describe('analysis progress card', () => {
     await renderApp(services, '/similar');
     await advanceTime(1000);
 
-    await pressButton(/3 items skipped/);
+    await pressAndAwaitUpdate(/3 items skipped/);
 
     expect(screen.getByText('2 are only in iCloud')).toBeOnTheScreen();
     expect(screen.getByText('1 couldn’t be read')).toBeOnTheScreen();
@@ -89,8 +85,8 @@ describe('analysis progress card', () => {
     await advanceTime(1000);
     services.analyzer.setAsset('p0', {});
 
-    await pressButton(/1 item skipped/);
-    await pressButton('Try again');
+    await pressAndAwaitUpdate(/1 item skipped/);
+    await pressAndAwaitUpdate('Try again');
 
     expect(services.analyzer.analyzedIds).toContain('p0');
     expect(screen.queryByText(/skipped/)).toBeNull();

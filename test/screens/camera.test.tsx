@@ -1,17 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { pressControl, SETTLE_DURATION_MS } from '@test/camera/cameraActions';
 import { createTestServices, type TestServices } from '@test/createTestServices';
 import type { FakeCamera } from '@test/fakes/camera/FakeCamera';
 import { advanceTime, relaunchApp, renderApp, setAppState } from '@test/renderApp';
+import { performGesture, pressButton } from '@test/steps/screenSteps';
 
 jest.mock('expo-haptics');
 
 const ANALYSIS_DURATION_MS = 3000;
-const UNSAVED_MESSAGE = '1 photo isn’t saved yet.';
+const DETECTION_DURATION_MS = 2000;
 
 let services: TestServices;
 let camera: FakeCamera;
@@ -26,10 +25,11 @@ function openCamera(): Promise<void> {
   return renderApp(services, '/camera');
 }
 
-async function performGesture(testId: string, ...events: object[]): Promise<void> {
-  const activeEvents = events.map((event) => ({ state: State.ACTIVE, ...event }));
-  act(() => fireGestureHandler(getByGestureTestId(testId), activeEvents));
-  await advanceTime(100);
+function performActiveGesture(testId: string, ...events: object[]): Promise<void> {
+  return performGesture(
+    testId,
+    events.map((event) => ({ state: State.ACTIVE, ...event })),
+  );
 }
 
 describe('access', () => {
@@ -45,7 +45,7 @@ describe('access', () => {
     camera.access = camera.answerToRequest = 'undetermined';
     await openCamera();
 
-    await pressControl('Open Settings');
+    await pressButton('Open Settings');
 
     expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
   });
@@ -81,9 +81,9 @@ describe('the session', () => {
 
   it('stops while Detail shows the last shot', async () => {
     await openCamera();
-    await pressControl('Take photo');
+    await pressButton('Take photo');
 
-    await pressControl('Open the last photo');
+    await pressButton('Open the last photo');
 
     expect(screen.getByTestId('filmstrip-saved-1')).toBeSelected();
     expect(screen.queryByTestId('camera-preview', { includeHiddenElements: true })).toBeNull();
@@ -92,7 +92,7 @@ describe('the session', () => {
   it('pauses analysis while it runs', async () => {
     await openCamera();
 
-    await pressControl('Take photo');
+    await pressButton('Take photo');
     await advanceTime(ANALYSIS_DURATION_MS);
 
     expect(services.analyzer.analyzedIds).toEqual([]);
@@ -100,9 +100,9 @@ describe('the session', () => {
 
   it('resumes analysis when the screen closes', async () => {
     await openCamera();
-    await pressControl('Take photo');
+    await pressButton('Take photo');
 
-    await pressControl('Close');
+    await pressButton('Close');
     await advanceTime(ANALYSIS_DURATION_MS);
 
     expect(services.analyzer.analyzedIds).toEqual(['saved-1']);
@@ -112,7 +112,7 @@ describe('the session', () => {
     await openCamera();
     fireEvent(screen.getByTestId('camera-preview'), 'error');
 
-    await pressControl('Try again');
+    await pressButton('Try again');
 
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
@@ -139,16 +139,16 @@ describe('the session', () => {
 
   it('applies the bias again after a lens switch', async () => {
     await openCamera();
-    await pressControl('Black outfit');
+    await pressButton('Black outfit');
 
-    await pressControl('Switch camera');
+    await pressButton('Switch camera');
 
     expect(camera.exposureBias).toBe(-0.7);
   });
 
   it('remembers the style after a relaunch', async () => {
     await openCamera();
-    await pressControl('Food');
+    await pressButton('Food');
 
     await relaunchApp(services, '/camera');
 
@@ -169,7 +169,7 @@ describe('controls', () => {
   it('passes the flash mode to the camera', async () => {
     await openCamera();
 
-    await pressControl('Flash off');
+    await pressButton('Flash off');
 
     expect(screen.getByTestId('camera-preview')).toHaveProp('flashMode', 'auto');
   });
@@ -177,16 +177,16 @@ describe('controls', () => {
   it('focuses at the tapped point', async () => {
     await openCamera();
 
-    await performGesture('camera-tap', { x: 375, y: 250 });
+    await performActiveGesture('camera-tap', { x: 375, y: 250 });
 
     expect(camera.focus).toEqual({ point: { x: 0.5, y: 0.25 }, isLocked: false });
   });
 
   it('stops at +2 EV when the sun is dragged far up', async () => {
     await openCamera();
-    await performGesture('camera-tap', { x: 100, y: 100 });
+    await performActiveGesture('camera-tap', { x: 100, y: 100 });
 
-    await performGesture('camera-exposure', { translationY: 0 }, { translationY: -500 });
+    await performActiveGesture('camera-exposure', { translationY: 0 }, { translationY: -500 });
 
     expect(camera.exposureBias).toBe(2);
   });
@@ -194,7 +194,7 @@ describe('controls', () => {
   it('shows the lock after a long press', async () => {
     await openCamera();
 
-    await performGesture('camera-lock', { x: 100, y: 100 });
+    await performActiveGesture('camera-lock', { x: 100, y: 100 });
 
     expect(camera.focus?.isLocked).toBe(true);
     expect(screen.getByText('AE/AF lock')).toBeOnTheScreen();
@@ -202,9 +202,9 @@ describe('controls', () => {
 
   it('releases the lock on a tap', async () => {
     await openCamera();
-    await performGesture('camera-lock', { x: 100, y: 100 });
+    await performActiveGesture('camera-lock', { x: 100, y: 100 });
 
-    await performGesture('camera-tap', { x: 200, y: 200 });
+    await performActiveGesture('camera-tap', { x: 200, y: 200 });
 
     expect(camera.focus).toBeNull();
   });
@@ -224,7 +224,7 @@ describe('AI Framing', () => {
     await openCamera();
 
     camera.placeSubject({ x: 0.5, y: 0.5 });
-    await advanceTime(2 * SETTLE_DURATION_MS);
+    await advanceTime(DETECTION_DURATION_MS);
 
     expect(screen.getByText('Aligned')).toBeOnTheScreen();
     expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
@@ -234,7 +234,7 @@ describe('AI Framing', () => {
     camera.placeSubject({ x: 0.7, y: 0.4 });
     await openCamera();
 
-    await pressControl('Take photo');
+    await pressButton('Take photo');
 
     expect(screen.getByText('Saved, and cropped for better framing')).toBeOnTheScreen();
   });
@@ -242,92 +242,10 @@ describe('AI Framing', () => {
   it('does not crop when it is off', async () => {
     camera.placeSubject({ x: 0.7, y: 0.5 });
     await openCamera();
-    await pressControl('AI Framing');
+    await pressButton('AI Framing');
 
-    await pressControl('Take photo');
+    await pressButton('Take photo');
 
     expect(screen.getByText('Saved to your library')).toBeOnTheScreen();
-  });
-});
-
-describe('saving', () => {
-  it('shows the photo on Home', async () => {
-    await openCamera();
-    await pressControl('Take photo');
-
-    await pressControl('Close');
-
-    expect(screen.getByTestId('tile-saved-1')).toBeOnTheScreen();
-  });
-
-  it('says so when the capture fails', async () => {
-    await openCamera();
-    jest.spyOn(services.captureFiles, 'writeTemporary').mockRejectedValue(new Error('No space'));
-
-    await pressControl('Take photo');
-
-    expect(screen.getByText('The photo wasn’t taken. Try again.')).toBeOnTheScreen();
-  });
-
-  it('says so when the photo cannot be kept for a retry', async () => {
-    await openCamera();
-    jest.spyOn(services.captureFiles, 'moveToUnsaved').mockRejectedValue(new Error('No space'));
-
-    await pressControl('Take photo');
-
-    expect(screen.getByText('The photo wasn’t taken. Try again.')).toBeOnTheScreen();
-  });
-
-  it('says in the banner that a retry has failed', async () => {
-    await openCamera();
-    jest.spyOn(services.photoLibrary, 'savePhoto').mockRejectedValue(new Error('No space'));
-    await pressControl('Take photo');
-
-    await pressControl('Try again');
-
-    expect(screen.getByText(/^Still not saved/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
-    expect(screen.queryByText(UNSAVED_MESSAGE)).toBeNull();
-  });
-
-  it('discards a photo that the library keeps rejecting, after a confirmation', async () => {
-    await openCamera();
-    jest.spyOn(services.photoLibrary, 'savePhoto').mockRejectedValue(new Error('Invalid file'));
-    await pressControl('Take photo');
-    await pressControl('Try again');
-    await pressControl('Discard');
-    expect(await services.captureFiles.listUnsaved()).toHaveLength(1);
-
-    await pressControl('Discard for good');
-
-    expect(await services.captureFiles.listUnsaved()).toEqual([]);
-    expect(screen.queryByText(/^Still not saved/)).toBeNull();
-  });
-
-  it('retries a failed save from Home after a relaunch', async () => {
-    await openCamera();
-    jest.spyOn(services.photoLibrary, 'savePhoto').mockRejectedValueOnce(new Error('No space'));
-    await pressControl('Take photo');
-    await relaunchApp(services);
-
-    await pressControl('Try again');
-
-    expect(services.photoLibrary.savedFileUris).toHaveLength(1);
-    expect(screen.queryByText(UNSAVED_MESSAGE)).toBeNull();
-  });
-
-  it('reports a save that fails after the screen has closed', async () => {
-    await openCamera();
-    jest
-      .spyOn(services.photoLibrary, 'savePhoto')
-      .mockImplementation(
-        () => new Promise((_resolve, reject) => setTimeout(reject, 2.5 * SETTLE_DURATION_MS)),
-      );
-    await pressControl('Take photo');
-
-    await pressControl('Close');
-    await advanceTime(SETTLE_DURATION_MS);
-
-    expect(screen.getByText(UNSAVED_MESSAGE)).toBeOnTheScreen();
   });
 });

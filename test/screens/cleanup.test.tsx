@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { sql } from '@/database/sql';
 import { buildAsset, parseLocalTime } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/createTestServices';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { getTileIds, performGesture, pressButton, pressTab } from '@test/steps/screenSteps';
 
 const DAY_MS = 86_400_000;
 
@@ -21,11 +21,6 @@ function createServices(): TestServices {
       buildAsset({ id: 'video', fileSize: 160_000_000, mediaType: 'video', duration: 60 }),
     ],
   });
-}
-
-async function getTileIds(): Promise<string[]> {
-  await advanceTime(200);
-  return screen.queryAllByTestId(/^tile-/).map((tile) => tile.props.testID);
 }
 
 describe('the Cleanup hub', () => {
@@ -60,16 +55,16 @@ describe('Large Files', () => {
   it('lists files of 20 MB or more, largest first', async () => {
     await renderApp(createServices(), '/large-files');
 
-    expect(await getTileIds()).toEqual(['tile-video', 'tile-photo']);
+    expect(getTileIds()).toEqual(['video', 'photo']);
   });
 
   it('combines the threshold with the type filter', async () => {
     await renderApp(createServices(), '/large-files');
 
-    fireEvent.press(screen.getByRole('tab', { name: '10 MB+' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Photos' }));
+    await pressTab('10 MB+');
+    await pressButton('Photos');
 
-    expect(await getTileIds()).toEqual(['tile-photo', 'tile-small']);
+    expect(getTileIds()).toEqual(['photo', 'small']);
   });
 
   it('records "large" as the source of what it queues', async () => {
@@ -91,28 +86,26 @@ describe('Space', () => {
   it('lists the assets of a tapped ring segment', async () => {
     await renderApp(createServices(), '/space');
 
-    act(() =>
-      fireGestureHandler(getByGestureTestId('kind-ring'), [{ state: State.ACTIVE, x: 10, y: 68 }]),
-    );
+    await performGesture('kind-ring', [{ state: State.ACTIVE, x: 10, y: 68 }]);
 
-    expect(await getTileIds()).toEqual(['tile-video']);
+    expect(getTileIds()).toEqual(['video']);
   });
 
   it('lists the assets of a pressed bar segment', async () => {
     await renderApp(createServices(), '/space');
 
-    fireEvent.press(screen.getByRole('button', { name: /^Videos, \d{4}$/ }));
+    await pressButton(/^Videos, \d{4}$/);
 
-    expect(await getTileIds()).toEqual(['tile-video']);
+    expect(getTileIds()).toEqual(['video']);
   });
 
   it('lists the whole year for a bar whose segments are too thin to press', async () => {
     await renderApp(createServices(), '/space');
     expect(screen.queryByRole('button', { name: 'Photos, 2024' })).toBeNull();
 
-    fireEvent.press(screen.getByRole('button', { name: /^2024, / }));
+    await pressButton(/^2024, /);
 
-    expect(await getTileIds()).toEqual(['tile-small']);
+    expect(getTileIds()).toEqual(['small']);
   });
 
   it('says that it is still counting while a size is unknown', async () => {
@@ -128,7 +121,7 @@ describe('Screenshots', () => {
       buildAsset({ isScreenshot: true, capturedAt: Date.now() - age * DAY_MS }),
     );
     await renderApp(createTestServices({ assets }), '/screenshots');
-    fireEvent.press(screen.getByRole('tab', { name: 'Older than 30 days' }));
+    await pressTab('Older than 30 days');
 
     fireEvent.press(await screen.findByRole('button', { name: 'Select' }));
     fireEvent.press(screen.getByRole('button', { name: 'Select all' }));

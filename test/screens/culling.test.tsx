@@ -1,14 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { TestServices } from '../createTestServices';
-import { pressButton, runCulling, UPDATE_DURATION_MS } from '../cullingSteps';
+import type { TestServices } from '@test/createTestServices';
 import {
   buildShotAsset,
   BURST_SHOTS,
   createShotServices,
   type Shot,
-} from '../fakes/culling/createShotServices';
-import { advanceTime, relaunchApp, renderApp } from '../renderApp';
+} from '@test/fakes/culling/createShotServices';
+import { advanceTime, relaunchApp, renderApp } from '@test/renderApp';
+import { runCulling } from '@test/steps/cullingSteps';
+import { pressAndAwaitUpdate, pressTab, UPDATE_DURATION_MS } from '@test/steps/screenSteps';
 
 const SPARSE_SHOTS: Shot[] = [
   { id: 'march', time: '2025-03-04T09:00' },
@@ -35,11 +36,6 @@ async function openResults(shots: Shot[]): Promise<TestServices> {
   return services;
 }
 
-async function selectTab(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('tab', { name }));
-  await advanceTime(UPDATE_DURATION_MS);
-}
-
 describe('choosing a period', () => {
   it('says so when the library has no photo to cull', async () => {
     await openCulling([{ id: 'shot', time: '2026-05-01T09:00', asset: { isScreenshot: true } }]);
@@ -49,19 +45,19 @@ describe('choosing a period', () => {
 
   it('skips a month that has only a video', async () => {
     await openCulling(SPARSE_SHOTS);
-    await selectTab('Month');
+    await pressTab('Month');
 
-    await pressButton('Earlier photos');
+    await pressAndAwaitUpdate('Earlier photos');
 
     expect(screen.getByText('Mar 2025 · 1 photo')).toBeOnTheScreen();
   });
 
   it('opens the week of a day chosen in the calendar', async () => {
     await openCulling(SPARSE_SHOTS);
-    await selectTab('Week');
-    await pressButton(/Choose a week/);
+    await pressTab('Week');
+    await pressAndAwaitUpdate(/Choose a week/);
 
-    await pressButton('May 2, 2025, 1 photo');
+    await pressAndAwaitUpdate('May 2, 2025, 1 photo');
 
     expect(screen.getByText('Apr 27 – May 3, 2025 · 1 photo')).toBeOnTheScreen();
   });
@@ -77,7 +73,7 @@ describe('a run', () => {
     await advanceTime(UPDATE_DURATION_MS);
     await runCulling();
 
-    await pressButton('Cancel');
+    await pressAndAwaitUpdate('Cancel');
 
     expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
   });
@@ -90,7 +86,7 @@ describe('a run', () => {
     await runCulling();
     await connection.execAsync('DROP TRIGGER fail_update');
 
-    await pressButton('Try again');
+    await pressAndAwaitUpdate('Try again');
 
     expect(screen.getByText('Single photos')).toBeOnTheScreen();
   });
@@ -141,35 +137,35 @@ describe('results', () => {
   it('marks the queued photo pending', async () => {
     await openResults(LONE_SHOTS);
 
-    await pressButton(/^Queue 1 suggested/);
+    await pressAndAwaitUpdate(/^Queue 1 suggested/);
 
     expect(screen.getAllByTestId('pending-badge')).toHaveLength(1);
   });
 
   it('suggests the photo again after an undo', async () => {
     await openResults(LONE_SHOTS);
-    await pressButton(/^Queue 1 suggested/);
+    await pressAndAwaitUpdate(/^Queue 1 suggested/);
 
-    await pressButton('Undo');
+    await pressAndAwaitUpdate('Undo');
 
     expect(screen.getByText(/^Queue 1 suggested/)).toBeOnTheScreen();
   });
 
   it('no longer suggests a photo that the user keeps', async () => {
     await openResults(LONE_SHOTS);
-    await pressButton(/: Delete, \d+, Blurry/);
+    await pressAndAwaitUpdate(/: Delete, \d+, Blurry/);
 
-    await pressButton('Keep this photo');
+    await pressAndAwaitUpdate('Keep this photo');
 
     expect(screen.getByText('Nothing to queue here')).toBeOnTheScreen();
   });
 
   it('does not offer to make a kept lone photo the pick', async () => {
     await openResults(LONE_SHOTS);
-    await pressButton(/: Delete, \d+, Blurry/);
-    await pressButton('Keep this photo');
+    await pressAndAwaitUpdate(/: Delete, \d+, Blurry/);
+    await pressAndAwaitUpdate('Keep this photo');
 
-    await pressButton(/: Pick, \d+, Kept by you/);
+    await pressAndAwaitUpdate(/: Pick, \d+, Kept by you/);
 
     expect(screen.getByRole('button', { name: 'Let Keeplight decide' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Make this the pick' })).toBeNull();
@@ -177,9 +173,9 @@ describe('results', () => {
 
   it('suggests a photo that the user marks', async () => {
     await openResults(LONE_SHOTS);
-    await pressButton(/: Pick, \d+/);
+    await pressAndAwaitUpdate(/: Pick, \d+/);
 
-    await pressButton('Mark for deletion');
+    await pressAndAwaitUpdate('Mark for deletion');
 
     expect(screen.getByText('Queue 2 suggested · 6.0 MB')).toBeOnTheScreen();
   });
@@ -187,7 +183,7 @@ describe('results', () => {
   it('opens a photo in the viewer', async () => {
     await openResults(LONE_SHOTS);
 
-    await pressButton(/^Photo, May 1, 2026, 12:00/);
+    await pressAndAwaitUpdate(/^Photo, May 1, 2026, 12:00/);
 
     expect(screen.getByTestId('full-image-blurred')).toBeOnTheScreen();
   });
@@ -196,12 +192,12 @@ describe('results', () => {
 describe('Compare', () => {
   async function openCompare(shots = BURST_SHOTS): Promise<TestServices> {
     const services = await openResults(shots);
-    await pressButton('Compare');
+    await pressAndAwaitUpdate('Compare');
     return services;
   }
 
   async function showBlurredShot(): Promise<void> {
-    await pressButton('Change the bottom photo');
+    await pressAndAwaitUpdate('Change the bottom photo');
     fireEvent.press(screen.getByRole('radio', { name: /Photo 3/ }));
     await advanceTime(UPDATE_DURATION_MS);
   }
@@ -218,7 +214,7 @@ describe('Compare', () => {
     await openCompare();
     await showBlurredShot();
 
-    await pressButton('Make this the pick');
+    await pressAndAwaitUpdate('Make this the pick');
 
     expect(screen.getByText(/Your choice · Blurry/)).toBeOnTheScreen();
     expect(screen.getAllByTestId(/^full-image-/)[1]).toHaveProp('testID', 'full-image-blurred');
@@ -227,7 +223,7 @@ describe('Compare', () => {
   it('jumps to a face', async () => {
     await openCompare(BURST_SHOTS.map((shot) => ({ ...shot, canned: { eyesClosed: false } })));
 
-    await pressButton('Faces');
+    await pressAndAwaitUpdate('Faces');
 
     expect(screen.getByText('Face 1 of 1')).toBeOnTheScreen();
   });

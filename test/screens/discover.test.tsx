@@ -4,6 +4,7 @@ import { access } from '@/i18n/locales/en/access';
 import { buildAsset } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { pressButton, pressLastButton, UPDATE_DURATION_MS } from '@test/steps/screenSteps';
 
 describe('Discover', () => {
   it('counts the library by type', async () => {
@@ -79,10 +80,9 @@ describe('Settings', () => {
     const services = createTestServices({ assets: [buildAsset()] });
     await renderApp(services, '/settings');
     const analyze = jest.spyOn(services.analyzer, 'analyze');
-    fireEvent.press(screen.getByRole('button', { name: 'Analyze again' }));
-
-    fireEvent.press(screen.getAllByRole('button', { name: 'Analyze again' }).at(-1) ?? screen.root);
-    await advanceTime(1000);
+    await pressButton('Analyze again');
+    await pressLastButton('Analyze again');
+    await advanceTime(UPDATE_DURATION_MS);
 
     expect(analyze).toHaveBeenCalledTimes(1);
   });

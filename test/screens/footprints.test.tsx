@@ -1,14 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Coordinates } from '@/domain/places/geoKey';
-
-import { buildAsset } from '../builders';
-import { createTestServices, type TestServices } from '../createTestServices';
-import { buildAssetAt } from '../fakes/places/buildAssetAt';
-import { KNOWN_CITIES } from '../fakes/places/knownCities';
-import { advanceTime, relaunchApp, renderApp, setAppState } from '../renderApp';
+import { buildAsset } from '@test/builders';
+import { createTestServices, type TestServices } from '@test/createTestServices';
+import { buildAssetAt } from '@test/fakes/places/buildAssetAt';
+import { KNOWN_CITIES } from '@test/fakes/places/knownCities';
+import { relaunchApp, renderApp, setAppState } from '@test/renderApp';
+import { pressButton, pressTab } from '@test/steps/screenSteps';
 
 const { berlin, kyoto, lyon, paris, rome } = KNOWN_CITIES;
 
@@ -16,16 +16,11 @@ function createServicesAt(...points: Coordinates[]): TestServices {
   return createTestServices({ assets: points.map((point) => buildAssetAt(point)) });
 }
 
-async function press(role: 'button' | 'tab', name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(600);
-}
-
 describe('the map', () => {
   it('opens a grid with as many items as the pressed pin counts', async () => {
     await renderApp(createServicesAt(paris, paris, lyon, kyoto), '/footprints');
 
-    await press('button', 'Map pin, 3 items');
+    await pressButton('Map pin, 3 items');
 
     expect(screen.getByRole('heading', { name: 'Paris & Lyon' })).toBeOnTheScreen();
     expect(screen.getByText('3 items')).toBeOnTheScreen();
@@ -34,9 +29,9 @@ describe('the map', () => {
   it('merges pins when zoomed out, and splits them again on "Show all places"', async () => {
     await renderApp(createServicesAt(paris, lyon), '/footprints');
 
-    await press('button', 'Zoom out');
+    await pressButton('Zoom out');
     expect(screen.getByRole('button', { name: 'Map pin, 2 items' })).toBeOnTheScreen();
-    await press('button', 'Show all places');
+    await pressButton('Show all places');
 
     expect(screen.getAllByRole('button', { name: 'Map pin, 1 item' })).toHaveLength(2);
   });
@@ -65,8 +60,8 @@ describe('the lists', () => {
   it('opens a grid of all the cities of a country', async () => {
     await renderApp(createServicesAt(paris, lyon, rome), '/footprints');
 
-    await press('tab', 'Countries');
-    await press('button', /France/);
+    await pressTab('Countries');
+    await pressButton(/France/);
 
     expect(screen.getByText('2 items')).toBeOnTheScreen();
   });
@@ -74,7 +69,7 @@ describe('the lists', () => {
   it('expands with a button as well as by dragging', async () => {
     await renderApp(createServicesAt(paris), '/footprints');
 
-    await press('button', 'Expand list');
+    await pressButton('Expand list');
 
     expect(screen.getByRole('button', { name: 'Collapse list' })).toBeOnTheScreen();
   });
@@ -110,7 +105,7 @@ describe('the location permission', () => {
     expect(screen.getByText(/never reads where you are/)).toBeOnTheScreen();
     expect(services.placeLookup.permissionRequestCount).toBe(0);
 
-    await press('button', 'Allow');
+    await pressButton('Allow');
 
     expect(await screen.findByText('Paris')).toBeOnTheScreen();
   });
@@ -119,7 +114,7 @@ describe('the location permission', () => {
     const services = createServicesAt(paris);
     services.placeLookup.permission = 'blocked';
     await renderApp(services, '/footprints');
-    await press('button', 'Open Settings');
+    await pressButton('Open Settings');
     expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
 
     await setAppState('background');
@@ -143,8 +138,8 @@ describe('trips', () => {
   it('opens a trip with its name, dates and a map of its own assets', async () => {
     await renderApp(createTripServices(), '/footprints');
 
-    await press('tab', 'Trips');
-    await press('button', /May 1 – May 2, 2026/);
+    await pressTab('Trips');
+    await pressButton(/May 1 – May 2, 2026/);
 
     expect(screen.getByRole('heading', { name: 'Trip' })).toBeOnTheScreen();
     expect(screen.getAllByText('Rome')[0]).toBeOnTheScreen();
@@ -156,7 +151,7 @@ describe('trips', () => {
     services.placeLookup.isFailing = true;
     await renderApp(services, '/footprints');
 
-    await press('tab', 'Trips');
+    await pressTab('Trips');
 
     expect(screen.getByText('Trip in May 2026')).toBeOnTheScreen();
   });
@@ -164,7 +159,7 @@ describe('trips', () => {
   it('explains what a trip is when there is none', async () => {
     await renderApp(createServicesAt(berlin), '/footprints');
 
-    await press('tab', 'Trips');
+    await pressTab('Trips');
 
     expect(screen.getByText('No trips yet')).toBeOnTheScreen();
   });

@@ -1,13 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import * as storedValueRepository from '@/database/storedValueRepository';
 import { buildAsset, parseLocalTime } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import type { FakeAsset } from '@test/fakes/FakePhotoLibrary';
 import { advanceTime, relaunchApp, renderApp } from '@test/renderApp';
+import { performGesture, scrollGrid } from '@test/steps/screenSteps';
 
 const DAY_MS = 86_400_000;
 const NEWEST_TIME = parseLocalTime('2026-05-01T12:00');
@@ -17,11 +17,6 @@ function buildAssets(count: number, intervalMs = 60_000): FakeAsset[] {
   return range(count).map((index) =>
     buildAsset({ id: `photo-${index}`, capturedAt: NEWEST_TIME - index * intervalMs }),
   );
-}
-
-async function scrollGrid(y: number): Promise<void> {
-  fireEvent.scroll(screen.getByTestId('asset-grid'), { nativeEvent: { contentOffset: { y } } });
-  await advanceTime(500);
 }
 
 describe('the timeline', () => {
@@ -127,12 +122,7 @@ describe('the timeline', () => {
   it('changes from Day to Month on a pinch inwards', async () => {
     await renderApp(createTestServices({ assets: buildAssets(3) }));
 
-    act(() =>
-      fireGestureHandler(getByGestureTestId('grid-pinch'), [
-        { state: State.ACTIVE },
-        { state: State.END, scale: 0.5 },
-      ]),
-    );
+    await performGesture('grid-pinch', [{ state: State.ACTIVE }, { state: State.END, scale: 0.5 }]);
 
     expect(await screen.findByRole('tab', { name: 'Month', selected: true })).toBeOnTheScreen();
   });
@@ -159,13 +149,11 @@ describe('the selection', () => {
   it('takes every asset between the start and the end of a drag', async () => {
     await renderApp(createTestServices({ assets: buildAssets(9) }));
 
-    act(() =>
-      fireGestureHandler(getByGestureTestId('drag-selection'), [
-        { state: State.ACTIVE, x: 300, y: 100 },
-        { x: 600, y: 400 },
-        { state: State.END },
-      ]),
-    );
+    await performGesture('drag-selection', [
+      { state: State.ACTIVE, x: 300, y: 100 },
+      { x: 600, y: 400 },
+      { state: State.END },
+    ]);
 
     expect(await screen.findByText('5 selected')).toBeOnTheScreen();
   });
@@ -173,12 +161,10 @@ describe('the selection', () => {
   it('takes a whole day from a long press on its header', async () => {
     await renderApp(createTestServices({ assets: buildAssets(9) }));
 
-    act(() =>
-      fireGestureHandler(getByGestureTestId('drag-selection'), [
-        { state: State.ACTIVE, x: 300, y: 20 },
-        { state: State.END },
-      ]),
-    );
+    await performGesture('drag-selection', [
+      { state: State.ACTIVE, x: 300, y: 20 },
+      { state: State.END },
+    ]);
 
     expect(await screen.findByText('9 selected')).toBeOnTheScreen();
   });

@@ -2,9 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAsset, parseLocalTime } from '@test/builders';
 import type { TestServices } from '@test/createTestServices';
-import { confirmDeleteAll, createServicesWithPending, pressButton } from '@test/deletionSteps';
 import type { FakeLibraryOptions } from '@test/fakes/FakePhotoLibrary';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { confirmDeleteAll, createServicesWithPending } from '@test/steps/deletionSteps';
+import { pressButton } from '@test/steps/screenSteps';
 
 const PHOTO = buildAsset({ id: 'photo', isFavorite: true, fileSize: 2_000_000 });
 const VIDEO = buildAsset({

@@ -1,20 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { range, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import * as gridItemModule from '@/hooks/grid/useGridItem';
 import { queueAssets } from '@/services/assetDecisions';
 import * as runtimeModule from '@/services/runtime';
-import { buildAsset, parseLocalTime } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/createTestServices';
+import { buildHourlyAssets } from '@test/indexQueries';
 import { advanceTime, renderApp } from '@test/renderApp';
-
-const NEWEST_TIME = parseLocalTime('2026-05-01T12:00');
+import { pressTab } from '@test/steps/screenSteps';
 
 async function renderHome(): Promise<TestServices> {
-  const assets = range(9).map((index) =>
-    buildAsset({ id: `photo-${index}`, capturedAt: NEWEST_TIME - index * 3_600_000 }),
-  );
-  const services = createTestServices({ assets });
+  const services = createTestServices({ assets: buildHourlyAssets(9) });
   await renderApp(services);
   return services;
 }
@@ -23,11 +19,6 @@ async function renderHome(): Promise<TestServices> {
 function recordTileRenders(): () => number[] {
   const useGridItem = jest.spyOn(gridItemModule, 'useGridItem').mockClear();
   return () => uniq(useGridItem.mock.calls.map(([index]) => index));
-}
-
-async function pressTab(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('tab', { name }));
-  await advanceTime(500);
 }
 
 it('renders only the marked tile when one photo becomes pending', async () => {

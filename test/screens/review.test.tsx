@@ -1,12 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { subYears } from 'date-fns/subYears';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildAsset, parseLocalTime } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/createTestServices';
-import { confirmDeleteAll } from '@test/deletionSteps';
-import { advanceTime, relaunchApp, renderApp } from '@test/renderApp';
+import { relaunchApp, renderApp } from '@test/renderApp';
+import { confirmDeleteAll } from '@test/steps/deletionSteps';
+import { getTileIds, performGesture, pressButton } from '@test/steps/screenSteps';
 
 function createServices(): TestServices {
   return createTestServices({
@@ -19,15 +19,9 @@ function createServices(): TestServices {
   });
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(300);
-}
-
 async function swipeCard(translationX: number, translationY: number): Promise<void> {
   const end = { state: State.END, translationX, translationY, velocityX: 0, velocityY: 0 };
-  act(() => fireGestureHandler(getByGestureTestId('top-card'), [{ state: State.ACTIVE }, end]));
-  await advanceTime(300);
+  await performGesture('top-card', [{ state: State.ACTIVE }, end]);
 }
 
 describe('swipe review', () => {
@@ -159,8 +153,6 @@ describe('On this day', () => {
 
     await pressButton(/4 years ago/);
 
-    expect(screen.getAllByTestId(/^tile-/).map((tile) => tile.props.testID)).toEqual([
-      'tile-memory',
-    ]);
+    expect(getTileIds()).toEqual(['memory']);
   });
 });

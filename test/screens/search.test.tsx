@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildAsset, parseLocalTime } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/createTestServices';
 import { advanceTime, relaunchApp, renderApp } from '@test/renderApp';
+import { pressButton } from '@test/steps/screenSteps';
 
 const PLACEHOLDER = 'Subjects, text, places, dates';
 
@@ -32,11 +33,6 @@ async function submitQuery(query: string): Promise<void> {
   await typeQuery(query);
   fireEvent(screen.getByPlaceholderText(PLACEHOLDER), 'submitEditing');
   await advanceTime(100);
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(400);
 }
 
 it('shows how each term was read as a chip', async () => {

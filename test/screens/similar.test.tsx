@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildAsset, parseLocalTime } from '../builders';
-import { createTestServices, type TestServices } from '../createTestServices';
-import { drawScene, type SceneOptions } from '../fakes/analysis/drawScene';
-import { advanceTime, relaunchApp, renderApp } from '../renderApp';
+import { buildAsset, parseLocalTime } from '@test/builders';
+import { createTestServices, type TestServices } from '@test/createTestServices';
+import { drawScene, type SceneOptions } from '@test/fakes/analysis/drawScene';
+import { advanceTime, relaunchApp, renderApp } from '@test/renderApp';
+import { pressAndAwaitUpdate, UPDATE_DURATION_MS } from '@test/steps/screenSteps';
 
 interface Shot extends SceneOptions {
   id: string;
@@ -11,9 +12,6 @@ interface Shot extends SceneOptions {
   fileSize?: number;
   isFavorite?: boolean;
 }
-
-/** Outlasts the throttling of background changes. */
-const UPDATE_DURATION_MS = 1500;
 
 const SIMILAR_SHOTS: Shot[] = [
   { id: 'sharp', time: '2026-05-01T10:00', seed: 1 },
@@ -43,11 +41,6 @@ async function openScreen(shots: Shot[], route = '/similar'): Promise<TestServic
   return services;
 }
 
-async function press(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(UPDATE_DURATION_MS);
-}
-
 describe('Similar', () => {
   it('marks the best shot and says why the others lost', async () => {
     await openScreen(SIMILAR_SHOTS);
@@ -59,16 +52,16 @@ describe('Similar', () => {
   it('marks the rest of a group pending', async () => {
     await openScreen(SIMILAR_SHOTS);
 
-    await press('Keep best, queue rest');
+    await pressAndAwaitUpdate('Keep best, queue rest');
 
     expect(screen.getByText('2 in Pending deletion')).toBeOnTheScreen();
   });
 
   it('offers the photos again after undoing the action for all groups', async () => {
     await openScreen(SIMILAR_SHOTS);
-    await press('Keep best, queue 2 · 6.0 MB');
+    await pressAndAwaitUpdate('Keep best, queue 2 · 6.0 MB');
 
-    await press('Undo');
+    await pressAndAwaitUpdate('Undo');
 
     expect(screen.getByText('Keep best, queue 2 · 6.0 MB')).toBeOnTheScreen();
   });
@@ -81,7 +74,7 @@ describe('Similar', () => {
 
   it('keeps a changed pick after a relaunch', async () => {
     const services = await openScreen(SIMILAR_SHOTS);
-    await press(/^Make the photo from 10:01/);
+    await pressAndAwaitUpdate(/^Make the photo from 10:01/);
 
     await relaunchApp(services, '/similar');
     await advanceTime(UPDATE_DURATION_MS);
@@ -92,7 +85,7 @@ describe('Similar', () => {
 
   it('keeps a whole group after a relaunch', async () => {
     const services = await openScreen(SIMILAR_SHOTS);
-    await press('Keep all');
+    await pressAndAwaitUpdate('Keep all');
 
     await relaunchApp(services, '/similar');
     await advanceTime(UPDATE_DURATION_MS);
@@ -123,7 +116,7 @@ describe('Similar', () => {
       '/cleanup',
     );
 
-    await press(/1 retake group/);
+    await pressAndAwaitUpdate(/1 retake group/);
 
     expect(screen.getByText(/^2 takes/)).toBeOnTheScreen();
   });
@@ -145,7 +138,7 @@ describe('Similar', () => {
     it('explains why the last copy was not queued', async () => {
       await openScreen(SHOTS);
 
-      await press('Keep best, queue rest');
+      await pressAndAwaitUpdate('Keep best, queue rest');
 
       expect(screen.getByText(/last shot left in another group/)).toBeOnTheScreen();
       expect(screen.queryByRole('button', { name: /^Keep best/ })).toBeNull();
@@ -153,9 +146,9 @@ describe('Similar', () => {
 
     it('resolves the group once the last copy is kept', async () => {
       await openScreen(SHOTS);
-      await press('Keep best, queue rest');
+      await pressAndAwaitUpdate('Keep best, queue rest');
 
-      await press('Keep');
+      await pressAndAwaitUpdate('Keep');
 
       expect(screen.getByText('1 in Pending deletion')).toBeOnTheScreen();
     });
@@ -177,7 +170,7 @@ describe('Duplicates', () => {
   it('queues the later copy', async () => {
     await openScreen(COPIES, '/duplicates');
 
-    await press('Queue 1 copy · 2.0 MB');
+    await pressAndAwaitUpdate('Queue 1 copy · 2.0 MB');
 
     expect(screen.getByRole('button', { name: /2026.*Pending deletion/ })).toBeOnTheScreen();
   });
@@ -185,7 +178,7 @@ describe('Duplicates', () => {
   it('keeps the copy that the user chooses', async () => {
     await openScreen(COPIES, '/duplicates');
 
-    await press('Keep copy.jpg instead');
+    await pressAndAwaitUpdate('Keep copy.jpg instead');
 
     expect(screen.getByRole('button', { name: 'Keep original.jpg instead' })).toBeOnTheScreen();
   });

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getFirstAssets } from '@/database/assetListRepository';
 import { openDatabase } from '@/database/openDatabase';
 import { buildAsset, parseLocalTime } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/createTestServices';
 import { advanceTime, renderApp, setAppState } from '@test/renderApp';
-import { openViewer, pressButton } from '@test/viewer/viewerActions';
+import { performGesture, pressButton } from '@test/steps/screenSteps';
+import { openViewer } from '@test/steps/viewerSteps';
 
 const SYNC_DURATION_MS = 3000;
 
@@ -41,13 +41,10 @@ async function getReviewedIds(): Promise<string[]> {
 }
 
 async function swipeDown(translationY: number): Promise<void> {
-  act(() =>
-    fireGestureHandler(getByGestureTestId('viewer-dismiss'), [
-      { state: State.ACTIVE },
-      { state: State.END, translationY, velocityY: 0 },
-    ]),
-  );
-  await advanceTime(200);
+  await performGesture('viewer-dismiss', [
+    { state: State.ACTIVE },
+    { state: State.END, translationY, velocityY: 0 },
+  ]);
 }
 
 describe('the list', () => {
@@ -199,58 +196,6 @@ describe('actions', () => {
     await pressButton('Try again');
 
     expect(screen.getByTestId('full-image-newest')).toBeOnTheScreen();
-  });
-});
-
-describe('a video', () => {
-  beforeEach(async () => {
-    await openViewer('video');
-    await screen.findByTestId('video-surface');
-  });
-
-  it('starts muted', () => {
-    expect(screen.getByTestId('video-surface').props).toMatchObject({
-      isPlaying: true,
-      isMuted: true,
-    });
-  });
-
-  it('pauses on Pause', async () => {
-    await pressButton('Pause');
-
-    expect(screen.getByTestId('video-surface')).toHaveProp('isPlaying', false);
-  });
-
-  it('plays sound on Unmute', async () => {
-    await pressButton('Unmute');
-
-    expect(screen.getByTestId('video-surface')).toHaveProp('isMuted', false);
-  });
-
-  it('seeks a tenth forward with a screen reader', () => {
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'increment' },
-    });
-
-    expect(screen.getByTestId('video-surface')).toHaveProp('seconds', 6);
-  });
-
-  it('pauses in the background', async () => {
-    await setAppState('background');
-
-    expect(screen.getByTestId('video-surface')).toHaveProp('isPlaying', false);
-  });
-
-  it('releases its player when another asset opens', () => {
-    fireEvent.press(screen.getByTestId('filmstrip-oldest'));
-
-    expect(screen.queryByTestId('video-surface', { includeHiddenElements: true })).toBeNull();
-  });
-
-  it('shows the placeholder when playback fails', () => {
-    fireEvent(screen.getByTestId('video-surface'), 'error');
-
-    expect(screen.getByText('This can’t be shown')).toBeOnTheScreen();
   });
 });
 

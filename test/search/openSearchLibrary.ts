@@ -19,10 +19,6 @@ export interface SearchLibrary extends SyncedContext {
   addToAlbum(assetId: string, title: string): Promise<void>;
 }
 
-const openContexts: SyncedContext[] = [];
-
-afterAll(() => openContexts.forEach(({ changes }) => changes.dispose()));
-
 /** A synced, analysed and indexed library. The keys of `assets` are the asset ids. */
 export async function openSearchLibrary(
   assets: Record<string, SearchAsset>,
@@ -31,7 +27,6 @@ export async function openSearchLibrary(
   const context = await openSyncedContext({
     assets: entries.map(([id, asset]) => buildAsset({ ...asset, id })),
   });
-  openContexts.push(context);
   const { database, services } = context;
   entries.forEach(([id, asset]) => services.analyzer.setAsset(id, asset));
   await createAnalysisQueue(context).runUntilIdle();

@@ -18,7 +18,7 @@ export function normalizeTitle(text: string): string {
   return text.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
-/** `title` is normalized. Returns null when it can name a new album. */
+/** `title` is normalised. Returns null when it can name a new album. */
 export function findTitleError(
   title: string,
   albumModel: AlbumModel,

@@ -38,7 +38,11 @@ export function extractDetail(signature: Uint8Array): SignatureDetail {
  * Sign bits locate that shift 16 cells at a time, so only one of 49 correlations is computed.
  */
 export function getShiftedCorrelation(first: SignatureDetail, second: SignatureDetail): number {
-  return correlate(first.values, second.values, findBestShift(first.signRows, second.signRows));
+  return computeCorrelation(
+    first.values,
+    second.values,
+    findBestShift(first.signRows, second.signRows),
+  );
 }
 
 function findBestShift(firstRows: Uint16Array, secondRows: Uint16Array): Shift {
@@ -67,7 +71,7 @@ function findBestShift(firstRows: Uint16Array, secondRows: Uint16Array): Shift {
   return bestShift;
 }
 
-function correlate(first: Float32Array, second: Float32Array, shift: Shift): number {
+function computeCorrelation(first: Float32Array, second: Float32Array, shift: Shift): number {
   const startX = Math.max(0, -shift.x);
   const endX = Math.min(SIZE, SIZE - shift.x);
   const endY = Math.min(SIZE, SIZE - shift.y);

@@ -28,10 +28,6 @@ export interface GroupedLibrary extends SyncedContext {
   listGroups(collection?: GroupCollection): Promise<PhotoGroup[]>;
 }
 
-const openContexts: SyncedContext[] = [];
-
-afterEach(() => openContexts.splice(0).forEach(({ changes }) => changes.dispose()));
-
 /** An indexed library with stored analyses. By default all photos share a dHash but are no copies. */
 export async function openGroupedLibrary(photos: readonly PhotoSpec[]): Promise<GroupedLibrary> {
   const context = await openSyncedContext({
@@ -45,7 +41,6 @@ export async function openGroupedLibrary(photos: readonly PhotoSpec[]): Promise<
       }),
     ),
   });
-  openContexts.push(context);
   const { database } = context;
   const groupUpdater = createGroupUpdater(context);
 

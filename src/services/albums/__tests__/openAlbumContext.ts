@@ -12,11 +12,6 @@ export interface SyncedAlbumContext extends SyncedContext {
   getCountsByTitle(): Promise<Record<string, number>>;
 }
 
-const openContexts: SyncedContext[] = [];
-
-// A throttled change leaves a timer running.
-afterEach(() => openContexts.splice(0).forEach(({ changes }) => changes.dispose()));
-
 /** Assets a, b and c, oldest first. Pets holds a and b, and Trips holds c. */
 export async function openAlbumContext(
   platform: 'ios' | 'android' = 'ios',
@@ -28,7 +23,6 @@ export async function openAlbumContext(
     ),
     albums: [buildAlbum('Pets', ['a', 'b']), buildAlbum('Trips', ['c'])],
   });
-  openContexts.push(context);
   const albumSync = createAlbumSync(context);
   await albumSync.requestSync();
   return {

@@ -96,7 +96,7 @@ describe('library changes', () => {
     expect(analyzer.analyzedIds).toEqual(['a', 'a']);
   });
 
-  it('uncount a photo that is removed during its analysis', async () => {
+  it('take a photo that is removed during its analysis out of the progress', async () => {
     const { queue, analyzer, services, librarySync, getProgress } = await openQueue(PHOTOS);
     runDuringNextAnalysis(analyzer, () => {
       services.photoLibrary.removeAssets(['a']);

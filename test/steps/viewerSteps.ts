@@ -9,7 +9,7 @@ import type { Point } from '@/domain/geometry';
 
 import { advanceTime } from '../renderApp';
 
-const SETTLE_DURATION_MS = 200;
+const LAYOUT_DURATION_MS = 200;
 const HOLD_DURATION_MS = 500;
 
 /** Opens Detail in a 400 × 800 viewport. */
@@ -20,12 +20,7 @@ export async function openViewer(assetId: string, filter: AssetFilter = {}): Pro
   fireEvent(screen.getByTestId('viewer'), 'layout', {
     nativeEvent: { layout: { width: 400, height: 800 } },
   });
-  await advanceTime(SETTLE_DURATION_MS);
-}
-
-export async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(SETTLE_DURATION_MS);
+  await advanceTime(LAYOUT_DURATION_MS);
 }
 
 /** Rests a finger on the open photo, and returns the function that lifts it. */
