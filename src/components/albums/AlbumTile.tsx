@@ -6,6 +6,7 @@ import type { Album } from '@/domain/albums/album';
 import { useAlbumNavigation } from '@/hooks/albums/useAlbumNavigation';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { RADIUS } from '@/theme/metrics';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 import { AlbumCover } from './AlbumCover';
 
@@ -23,10 +24,15 @@ export function AlbumTile({ album, size }: { album: Album; size: number }): Reac
     >
       <AlbumCover album={album} size={size} borderRadius={RADIUS.card} />
       <XStack gap={6} paddingHorizontal={2}>
-        <Text weight={600} numberOfLines={1} flexShrink={1}>
+        <Text
+          weight={600}
+          numberOfLines={1}
+          flexShrink={1}
+          maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+        >
           {title}
         </Text>
-        <Text color="$textHint" flexShrink={0}>
+        <Text color="$textHint" flexShrink={0} maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}>
           {formatCount(assetCount)}
         </Text>
       </XStack>

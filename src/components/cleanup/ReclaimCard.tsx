@@ -1,8 +1,9 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { Button, Card, ProgressRing, Skeleton, Text } from '@/components/ui';
+import { Banner, Button, Card, ProgressRing, Skeleton, Text } from '@/components/ui';
 import { getReviewedPercent, type AssetTotals } from '@/domain/asset';
 import { useReclaimableBytes } from '@/hooks/cleanup/useReclaimableBytes';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -10,7 +11,20 @@ import { useLocale } from '@/i18n/LocaleProvider';
 export function ReclaimCard({ totals }: { totals: AssetTotals }): ReactNode {
   const { t, formatBytes } = useLocale();
   const router = useRouter();
-  const { data: byteCount } = useReclaimableBytes();
+  const queryClient = useQueryClient();
+  const { data: byteCount, isError } = useReclaimableBytes();
+  if (isError) {
+    // The hub's other cards have no retry of their own.
+    const refetchHub = (): void => void queryClient.refetchQueries({ type: 'active' });
+    return (
+      <Banner
+        icon="alert-circle-outline"
+        message={t('discover.summaryError')}
+        action={{ title: t('common.retry'), onPress: refetchHub }}
+      />
+    );
+  }
+
   const isCounting = totals.unsizedCount > 0;
   return (
     <Card gap="$md">

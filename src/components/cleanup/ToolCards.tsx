@@ -112,19 +112,23 @@ function SpaceCard({ totals }: { totals: AssetTotals }): ReactNode {
       : t('cleanup.totalSize', { size: formatBytes(totals.byteCount) });
   return (
     <ToolCard href="/space" icon="pie-chart-outline" title={t('home.space')} detail={detail}>
-      <XStack flex={1} padding={2} gap={6} alignItems="flex-end" justifyContent="center">
-        {years.map(({ year, byteCount }) => (
-          <View
-            key={year}
-            flex={1}
-            maxWidth={28}
-            height={`${10 + (90 * byteCount) / maxBytes}%`}
-            borderRadius={5}
-            backgroundColor="$accent"
-            opacity={byteCount === maxBytes ? 1 : 0.3}
-          />
-        ))}
-      </XStack>
+      {years.length === 0 ? (
+        <ToolCovers icon="pie-chart-outline" />
+      ) : (
+        <XStack flex={1} padding={2} gap={6} alignItems="flex-end" justifyContent="center">
+          {years.map(({ year, byteCount }) => (
+            <View
+              key={year}
+              flex={1}
+              maxWidth={28}
+              height={`${10 + (90 * byteCount) / maxBytes}%`}
+              borderRadius={5}
+              backgroundColor="$accent"
+              opacity={byteCount === maxBytes ? 1 : 0.3}
+            />
+          ))}
+        </XStack>
+      )}
     </ToolCard>
   );
 }

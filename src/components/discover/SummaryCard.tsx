@@ -8,6 +8,7 @@ import { useFreedSpace } from '@/hooks/deletion/useFreedSpace';
 import { usePlaceCounts } from '@/hooks/places/usePlaceCounts';
 import { useLibraryTotals } from '@/hooks/useAssetTotals';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 export function SummaryCard(): ReactNode {
   const { t, formatCount, formatBytes, formatTotalSize } = useLocale();
@@ -80,7 +81,7 @@ function Figure({ value, title }: { value: string | undefined; title: string }):
           {value}
         </Text>
       )}
-      <Text variant="caption" color="$textHint">
+      <Text variant="caption" color="$textHint" maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}>
         {title}
       </Text>
     </YStack>

@@ -7,6 +7,7 @@ import { AssetImage } from '@/components/assets/AssetImage';
 import { Scrim, SectionTitle, Skeleton, Text, Touchable } from '@/components/ui';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { SearchTile } from '@/services/search/searchTiles';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 const COLUMN_COUNT = 3;
 
@@ -77,7 +78,13 @@ function Tile({ tile, onPress }: { tile: SearchTile; onPress(): void }): ReactNo
       />
       <Scrim height="60%" />
       <View paddingHorizontal={10} paddingBottom="$sm">
-        <Text variant="label" weight={600} color="$white" numberOfLines={2}>
+        <Text
+          variant="label"
+          weight={600}
+          color="$white"
+          numberOfLines={2}
+          maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+        >
           {tile.name}
         </Text>
       </View>

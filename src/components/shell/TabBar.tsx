@@ -67,7 +67,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
                 color="$onAccent"
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+                maxFontSizeMultiplier={isNarrow ? 1 : ROW_LABEL_MAX_SCALE}
                 flexShrink={1}
                 style={{ fontSize: 14 }}
               >

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { XStack, YStack, type XStackProps } from 'tamagui';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { SPACE } from '@/theme/metrics';
 
 import { Button } from './Button';
@@ -32,6 +33,7 @@ export function Banner({
   secondaryAction,
   ...props
 }: BannerProps): ReactNode {
+  const areActionsStacked = useHasLargeText() || secondaryAction !== undefined;
   const actionButton = action && <Button variant="link" size="small" {...action} />;
   return (
     <XStack
@@ -49,14 +51,14 @@ export function Banner({
           {message}
         </Text>
         {progress !== undefined && <ProgressBar value={progress} label={message} height={4} />}
-        {secondaryAction && (
+        {action && areActionsStacked && (
           <XStack marginVertical={-SPACE.sm} gap="$sm" justifyContent="flex-end" flexWrap="wrap">
-            <Button variant="link" size="small" {...secondaryAction} />
+            {secondaryAction && <Button variant="link" size="small" {...secondaryAction} />}
             {actionButton}
           </XStack>
         )}
       </YStack>
-      {!secondaryAction && actionButton}
+      {!areActionsStacked && actionButton}
     </XStack>
   );
 }

@@ -4,6 +4,7 @@ import { XStack } from 'tamagui';
 
 import type { ColorToken } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, SCREEN_GUTTER, SPACE } from '@/theme/metrics';
+import { TITLE_MAX_SCALE } from '@/theme/typography';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -36,7 +37,14 @@ export function Chip({ title, icon, iconColor, trailingIcon, ...props }: ChipPro
         backgroundColor={props.isSelected ? '$accent' : '$surface'}
       >
         {icon && <Icon name={icon} size={15} color={iconColor ?? color} />}
-        <Text variant="label" weight={500} color={color} numberOfLines={1} flexShrink={1}>
+        <Text
+          variant="label"
+          weight={500}
+          color={color}
+          numberOfLines={1}
+          flexShrink={1}
+          maxFontSizeMultiplier={TITLE_MAX_SCALE}
+        >
           {title}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}

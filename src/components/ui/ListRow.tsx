@@ -1,16 +1,13 @@
 import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { View, XStack, YStack } from 'tamagui';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { ColorToken } from '@/theme/colors';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** In points at a font scale of 1. In a narrower window the value moves beneath the titles. */
-const MIN_WIDTH_FOR_INLINE_VALUE = 260;
 
 interface ListRowProps {
   title: string;
@@ -36,8 +33,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     trailing,
     onPress,
   } = props;
-  const { width, fontScale } = useWindowDimensions();
-  const isValueStacked = width / fontScale < MIN_WIDTH_FOR_INLINE_VALUE;
+  const isValueStacked = useHasLargeText();
   const valueText = value ? (
     <Text
       variant="label"
@@ -56,7 +52,7 @@ export function ListRow(props: ListRowProps): ReactNode {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="label" color="$textHint" numberOfLines={2}>
+          <Text variant="label" color="$textHint">
             {subtitle}
           </Text>
         ) : null}

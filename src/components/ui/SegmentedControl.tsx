@@ -43,7 +43,7 @@ export function SegmentedControl<Value extends string | number>({
             flexShrink={1}
             minWidth={MIN_TOUCH_SIZE}
             minHeight={32}
-            paddingHorizontal={isCapsule ? '$xl' : '$xs'}
+            paddingHorizontal={isCapsule ? '$xl' : 1}
             alignItems="center"
             justifyContent="center"
             borderRadius={isCapsule ? '$full' : 9}
