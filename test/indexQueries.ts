@@ -7,13 +7,13 @@ import type { WorkflowContext } from '@/services/workflow';
 import { buildAsset, parseLocalTime } from './builders';
 import type { FakeAsset } from './fakes/FakePhotoLibrary';
 
-const HOUR = 3_600_000;
+const HOUR_MS = 3_600_000;
 
 /** `photo-0` is the newest, and each next one is an hour older. */
 export function buildHourlyAssets(count: number): FakeAsset[] {
   const newestTime = parseLocalTime('2026-05-01T20:00');
   return Array.from({ length: count }, (_, index) =>
-    buildAsset({ id: `photo-${index}`, capturedAt: newestTime - index * HOUR }),
+    buildAsset({ id: `photo-${index}`, capturedAt: newestTime - index * HOUR_MS }),
   );
 }
 

@@ -4,7 +4,7 @@ import { describe, it } from 'node:test';
 import { setUpBrowser } from '../setUpBrowser';
 
 /** The sample library is analysed first, newest photos first. */
-const ANALYSIS_TIMEOUT = 600_000;
+const ANALYSIS_TIMEOUT_MS = 600_000;
 
 void describe('search', () => {
   const launchApp = setUpBrowser();
@@ -13,7 +13,7 @@ void describe('search', () => {
     const { page, warnings } = await launchApp({ path: '/search' });
 
     await page.getByRole('textbox').fill('猫');
-    await page.getByText(/^\d+ results?$/).waitFor({ timeout: ANALYSIS_TIMEOUT });
+    await page.getByText(/^\d+ results?$/).waitFor({ timeout: ANALYSIS_TIMEOUT_MS });
 
     assert.equal(await page.getByRole('button', { name: 'Remove Cat' }).count(), 1);
     assert.deepEqual(warnings, []);

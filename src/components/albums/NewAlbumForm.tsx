@@ -15,7 +15,7 @@ interface NewAlbumFormProps {
   text: string;
   onChangeText(text: string): void;
   submitTitle: string;
-  /** Receives a valid, normalized title. */
+  /** Receives a valid, normalised title. */
   onSubmit(title: string): void;
   edit: AlbumEdit;
 }

@@ -32,11 +32,17 @@ export function useUnsavedPhotos(): UnsavedPhotos {
     onSettled: () => queryClient.invalidateQueries(UNSAVED_PHOTOS_QUERY),
   });
 
-  async function discard(): Promise<void> {
+  async function discardAndRecount(): Promise<void> {
     await discardUnsavedPhotos(runtime);
     await queryClient.invalidateQueries(UNSAVED_PHOTOS_QUERY);
     reset();
   }
 
-  return { count, isRetrying: isPending, hasRetryFailed: isError, retry: () => mutate(), discard };
+  return {
+    count,
+    isRetrying: isPending,
+    hasRetryFailed: isError,
+    retry: () => mutate(),
+    discard: discardAndRecount,
+  };
 }
