@@ -30,10 +30,8 @@ export const scenes: Scene[] = [
       name: `${tab}LoadError`,
       async prepare(page, t) {
         await openTabWithFailure(page, t(`common.tabs.${tab}`), 'databaseBusy');
-        await page
-          .getByRole('button', { name: t('common.retry') })
-          .last()
-          .waitFor();
+        const message = t(tab === 'cleanup' ? 'discover.summaryError' : 'common.loadErrorTitle');
+        await page.getByText(message).last().waitFor();
       },
     },
   ]),

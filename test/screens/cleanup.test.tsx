@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
-import { sql } from '@/database/sql';
 import * as reclaimableRepository from '@/database/cleanup/reclaimableRepository';
+import { sql } from '@/database/sql';
 import { buildAsset, parseLocalTime } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/createTestServices';
 import { advanceTime, renderApp } from '@test/renderApp';
@@ -26,16 +26,17 @@ function createServices(): TestServices {
 
 describe('the Cleanup hub', () => {
   it('loads the total again after a failed read', async () => {
+    const { getReclaimableBytes } = reclaimableRepository;
     const readSpy = jest
       .spyOn(reclaimableRepository, 'getReclaimableBytes')
       .mockRejectedValue(new Error('database is locked'));
     await renderApp(createServices(), '/cleanup');
-    await advanceTime(2000);
-    readSpy.mockRestore();
+    await advanceTime(8000);
+    readSpy.mockImplementation(getReclaimableBytes);
 
     fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
-    expect(await screen.findByText('You could free up')).toBeOnTheScreen();
+    expect(await screen.findByText('185 MB')).toBeOnTheScreen();
   });
 
   it('shows the count and size of the large files', async () => {
