@@ -25,6 +25,8 @@ export interface AppOptions {
   settings?: Partial<DevSettings>;
   /** Defaults to the dev server on `PORT`. */
   origin?: string;
+  /** Starts a browser with a temporary profile. Incognito storage is very slow for a large database. */
+  usesDiskStorage?: boolean;
 }
 
 export interface AppSession {
@@ -52,14 +54,17 @@ export async function openApp(browser: Browser, options: AppOptions = {}): Promi
   const { path: route = '/', colorScheme = 'light', locale = 'en', width = 390 } = options;
   const isSmallPhone = width < 360;
   const height = isSmallPhone ? SMALL_PHONE.height : Math.round(width * LARGE_PHONE.aspectRatio);
-  const context = await browser.newContext({
+  const contextOptions = {
     baseURL: options.origin ?? `http://localhost:${process.env.PORT ?? 8081}`,
     viewport: { width, height },
     deviceScaleFactor: 2,
     hasTouch: true,
     colorScheme,
     locale: locale === 'zh' ? 'zh-CN' : 'en-US',
-  });
+  };
+  const context = options.usesDiskStorage
+    ? await chromium.launchPersistentContext('', { ...getLaunchOptions(), ...contextOptions })
+    : await browser.newContext(contextOptions);
   context.setDefaultTimeout(ACTION_TIMEOUT);
   context.setDefaultNavigationTimeout(LOAD_TIMEOUT);
 

@@ -47,6 +47,7 @@ export async function importPhoneDatabase(url: string): Promise<void> {
   const sourceDatabase = await deserializeDatabaseAsync(
     new Uint8Array(await response.arrayBuffer()),
   );
+  await deleteDatabaseAsync(DATABASE_NAME);
   const destDatabase = await openDatabaseAsync(DATABASE_NAME);
   await backupDatabaseAsync({ sourceDatabase, destDatabase });
   await Promise.all([sourceDatabase.closeAsync(), destDatabase.closeAsync()]);

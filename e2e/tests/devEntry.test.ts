@@ -71,7 +71,7 @@ void describe('the photo library stand-in', () => {
 
     await page.evaluate(() => localStorage.setItem('dev.libraryId', 'another'));
     await relaunchApp(page);
-    await page.getByText(createTranslator('en')('access.syncError')).waitFor();
+    await page.getByText(createTranslator('en')('common.loadErrorTitle')).waitFor();
 
     assert.equal(await page.getByText('Today').count(), 0);
   });

@@ -100,7 +100,7 @@ void describe('the timeline', () => {
   });
 
   void it('scrubs through 100,000 assets without blank rows, holding a window of them', async () => {
-    const { page } = await launchApp({ settings: { access: 'denied' } });
+    const { page } = await launchApp({ settings: { access: 'denied' }, usesDiskStorage: true });
     await relaunchWithSyncedLibrary(page, 100_000);
 
     for (const mode of ['Month', 'Day', 'Expanded']) {
