@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { XStack } from 'tamagui';
 import { useStore } from 'zustand';
 
-import { ErrorState } from '@/components/ui';
 import { useAlbums, useCanAccessAlbums } from '@/hooks/albums/useAlbums';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { AlbumNotice } from './AlbumNotice';
-import { FullAccessRequiredState, NoMatchesState } from './AlbumStates';
+import { FullAccessRequiredState, LoadErrorState, NoMatchesState } from './AlbumStates';
 import { AlbumTileSkeleton } from './AlbumTile';
 
 const SKELETON_COUNT = 4;
@@ -30,7 +29,7 @@ export function AlbumGridPlaceholder(props: AlbumGridPlaceholderProps): ReactNod
   const { albums, isError, refetch } = useAlbums();
   const canAccessAlbums = useCanAccessAlbums();
 
-  if (isError) return <ErrorState onRetry={refetch} />;
+  if (isError) return <LoadErrorState onRetry={refetch} />;
   if (isOriginLoading || !albums || syncStatus === 'loading') {
     return (
       <XStack aria-label={t('common.loading')} flexWrap="wrap" gap="$md" paddingHorizontal="$lg">
@@ -42,7 +41,8 @@ export function AlbumGridPlaceholder(props: AlbumGridPlaceholderProps): ReactNod
   }
   if (hasQuery) return <NoMatchesState />;
   if (!canAccessAlbums) return <FullAccessRequiredState />;
-  if (syncStatus === 'failed') return <ErrorState onRetry={() => void albumSync.requestSync()} />;
+  if (syncStatus === 'failed')
+    return <LoadErrorState onRetry={() => void albumSync.requestSync()} />;
   return (
     <AlbumNotice
       icon="albums-outline"

@@ -23,6 +23,18 @@ export function FullAccessRequiredState(): ReactNode {
   );
 }
 
+export function LoadErrorState({ onRetry }: { onRetry(): void }): ReactNode {
+  const { t } = useLocale();
+  return (
+    <AlbumNotice
+      icon="alert-circle-outline"
+      title={t('common.loadErrorTitle')}
+      message={t('common.loadErrorMessage')}
+      action={{ title: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
+
 export function NoMatchesState(): ReactNode {
   const { t } = useLocale();
   return (
