@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { uniq } from 'es-toolkit';
+import { delay, uniq } from 'es-toolkit';
 
+import * as windowRepository from '@/database/viewer/assetWindowRepository';
 import * as gridItemModule from '@/hooks/grid/useGridItem';
 import { queueAssets } from '@/services/assetDecisions';
 import * as runtimeModule from '@/services/runtime';
@@ -65,4 +66,21 @@ it('defers the reload of a covered timeline until it is shown again', async () =
 
   await pressTab('Photos');
   expect(getRenderedIndexes()).toEqual([4]);
+});
+
+it('opens Detail while a change arrives during each of its loads', async () => {
+  const openRuntime = jest.spyOn(runtimeModule, 'openRuntime').mockClear();
+  await renderHome();
+  const runtime = await openRuntime.mock.results[0]?.value;
+  const { getAssetWindow } = windowRepository;
+  jest.spyOn(windowRepository, 'getAssetWindow').mockImplementation(async (...parameters) => {
+    await delay(100);
+    runtime.changes.publish('assets');
+    return getAssetWindow(...parameters);
+  });
+
+  fireEvent.press(screen.getByTestId('tile-photo-4'));
+  await advanceTime(1000);
+
+  expect(screen.getByTestId('filmstrip-photo-4')).toBeOnTheScreen();
 });

@@ -49,8 +49,10 @@ export function useViewerSequence(filter: AssetFilter, initialAssetId: string): 
     }),
   });
 
-  // A stale window predates a change, so it waits for its reload.
-  if (query.isSuccess && !query.isStale && query.data !== appliedResult) {
+  // A stale window predates a change, so it waits for its reload. The first one cannot wait,
+  // because a running sync can outdate every reload too.
+  const isUsable = !query.isStale || (assets.length === 0 && query.isFetchedAfterMount);
+  if (query.isSuccess && isUsable && query.data !== appliedResult) {
     setAppliedResult(query.data);
     setPosition(applyAssetWindow(position, query.data.window));
   }
