@@ -1,5 +1,3 @@
-import { once } from 'es-toolkit';
-
 import type { TextBlock } from '@/domain/analysis/assetAnalysis';
 import type { ScoreParts } from '@/domain/culling/score';
 import type { GroupCandidate } from '@/domain/groups/photoGroup';
@@ -45,7 +43,6 @@ export const SELECT_CANDIDATES = sql`
 
 export function toCandidate(row: CandidateRow): GroupCandidate {
   const textBlocks = JSON.parse(row.textBlocks ?? '[]') as TextBlock[];
-  const getSignature = once(() => decodeHex(row.signatureHex));
   return {
     ...row,
     hasCaptureTime: row.hasCaptureTime === 1,
@@ -55,10 +52,7 @@ export function toCandidate(row: CandidateRow): GroupCandidate {
     isScored: row.isScored === 1,
     parts: toScoreParts(row),
     hash: parseHash(row.dHash),
-    // Decoded on first use: most of a batch's neighbours are only compared by their hash.
-    get signature() {
-      return getSignature();
-    },
+    signature: decodeHex(row.signatureHex),
     text: textBlocks.map(({ text }) => text).join(' '),
   };
 }
