@@ -43,7 +43,10 @@ export function SheetList<Item>(props: SheetListProps<Item>): ReactNode {
       renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={renderPlaceholder()}
-      windowSize={3}
+      // The sheet first shows about three rows of its full-height list, and each loads a cover.
+      initialNumToRender={4}
+      maxToRenderPerBatch={4}
+      windowSize={2}
       contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom: bottomPadding }}
     />
   );
