@@ -7,10 +7,16 @@ import { launchBrowser, openApp, type AppOptions, type AppSession } from './brow
 /** Registers hooks that share one browser within a test file and close each test's pages. */
 export function setUpBrowser(): (options?: AppOptions) => Promise<AppSession> {
   let browser: Browser;
+  // A session on disk storage has a browser of its own, which would keep the process alive.
+  const sessions: AppSession[] = [];
   before(async () => {
     browser = await launchBrowser();
   });
-  afterEach(() => Promise.all(browser.contexts().map((context) => context.close())));
+  afterEach(() => Promise.all(sessions.splice(0).map((session) => session.close())));
   after(() => browser.close());
-  return (options) => openApp(browser, options);
+  return async (options) => {
+    const session = await openApp(browser, options);
+    sessions.push(session);
+    return session;
+  };
 }
