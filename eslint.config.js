@@ -17,7 +17,7 @@ const PHONE_ONLY = {
   message: 'Only src/device imports phone-only packages.',
 };
 const USER_INTERFACE = {
-  regex: '^(react|expo|@expo/|tamagui|@tamagui/|@/(components|hooks|store|theme|i18n))',
+  regex: '^(react|expo|@expo/|@tamagui/|@/(components|hooks|store|theme|i18n))',
   message: 'This layer runs in plain Node and must not import the user interface.',
 };
 const OUTSIDE_DOMAIN = {

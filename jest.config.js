@@ -5,7 +5,6 @@ const TRANSPILED_PACKAGES = [
   'expo',
   '@expo',
   'standard-navigation',
-  'tamagui',
   '@tamagui',
   '@likashefqet',
   'supercluster',

@@ -1,6 +1,6 @@
+import { Theme } from '@tamagui/core';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Theme } from 'tamagui';
 
 import { CameraScreen } from '@/components/camera/CameraScreen';
 

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactNode } from 'react';
-import { YStack } from 'tamagui';
 
 import { AssetGrid } from '@/components/assets/AssetGrid';
 import { AssetListHeader } from '@/components/assets/AssetListHeader';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { YStack } from 'tamagui';
 
 import { ListGroup, Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
 import licenses from '@/domain/discover/licenses.json';

@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView } from 'react-native';
-import { View } from 'tamagui';
 
 import { SearchOverview } from '@/components/search/SearchOverview';
 import { SearchResults } from '@/components/search/SearchResults';

@@ -1,6 +1,6 @@
+import { Theme } from '@tamagui/core';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Theme } from 'tamagui';
 
 import { Viewer } from '@/components/viewer/Viewer';
 import { useFilterParam } from '@/hooks/useAssetNavigation';

@@ -10,7 +10,7 @@ const LICENSE_FILENAME = /^licen[sc]e/i;
 const COPYRIGHT_LINE = /^\s*Copyright (?:\(c\) |(?=\d))(.+?)\s*$/gm;
 /** These packages ship no licence file. That of their repository's main package covers them. */
 const MAIN_PACKAGES: Record<string, string> = {
-  '@tamagui/toast': 'tamagui',
+  '@tamagui/toast': '@tamagui/core',
   'expo-router': 'expo',
 };
 
@@ -20,7 +20,7 @@ function getPackageDirectory(packageName: string): string {
 
 function readLicenseId(packageName: string): string {
   // Tamagui's manifests omit the field.
-  if (/^@?tamagui/.test(packageName)) return 'MIT';
+  if (packageName.startsWith('@tamagui/')) return 'MIT';
   const manifestPath = path.join(getPackageDirectory(packageName), 'package.json');
   const { license } = JSON.parse(readFileSync(manifestPath, 'utf8')) as { license?: string };
   if (!license) throw new Error(`${manifestPath} has no "license" field`);

@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { YStack } from 'tamagui';
 
 import { LimitedAccessBanner } from '@/components/access/LimitedAccessBanner';
 import { LibraryCharts } from '@/components/charts/LibraryCharts';

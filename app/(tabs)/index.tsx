@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { YStack } from 'tamagui';
 
 import { LimitedAccessBanner } from '@/components/access/LimitedAccessBanner';
 import { UnsavedPhotosBanner } from '@/components/camera/UnsavedPhotosBanner';

@@ -1,5 +1,5 @@
 import { createAnimations } from '@tamagui/animations-react-native';
-import { createFont, createTamagui, createTokens } from 'tamagui';
+import { createFont, createTamagui, createTokens } from '@tamagui/core';
 
 import { THEMES } from './colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from './metrics';
@@ -19,7 +19,7 @@ export const tamaguiConfig = createTamagui({
 
 type AppConfig = typeof tamaguiConfig;
 
-declare module 'tamagui' {
+declare module '@tamagui/core' {
   // Declaration merging needs an interface with at least one member.
   interface TamaguiCustomConfig extends AppConfig {
     themes: AppConfig['themes'];

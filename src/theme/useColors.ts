@@ -1,4 +1,4 @@
-import { useThemeName } from 'tamagui';
+import { useThemeName } from '@tamagui/core';
 
 import { THEMES, type Colors, type ColorToken } from './colors';
 

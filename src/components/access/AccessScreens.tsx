@@ -1,7 +1,8 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { clamp } from 'es-toolkit';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { View, XStack, YStack } from 'tamagui';
 
 import { Button, Icon, Screen, Text, type IconName } from '@/components/ui';
 import { useAccessActions } from '@/hooks/access/useAccessActions';

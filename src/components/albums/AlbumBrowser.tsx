@@ -1,9 +1,10 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { chunk } from 'es-toolkit';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, Keyboard, KeyboardAvoidingView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View, XStack, YStack } from 'tamagui';
 
 import { Button, SearchField } from '@/components/ui';
 import type { Album, AlbumOrigin } from '@/domain/albums/album';

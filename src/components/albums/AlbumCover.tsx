@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
-import { View } from 'tamagui';
 
 import { AssetImage } from '@/components/assets/AssetImage';
 import { Icon, type IconName } from '@/components/ui';

@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { useAlbums, useCanAccessAlbums } from '@/hooks/albums/useAlbums';

@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import type { ComponentProps, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Button, Card, EmptyState, Icon, Text } from '@/components/ui';
 

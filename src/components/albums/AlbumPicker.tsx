@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, useWindowDimensions } from 'react-native';
-import { View, YStack } from 'tamagui';
 
 import { ErrorState, Icon, ListRow, SearchField, Skeleton, Text } from '@/components/ui';
 import type { Album } from '@/domain/albums/album';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Skeleton, Text, Touchable } from '@/components/ui';
 import type { Album } from '@/domain/albums/album';

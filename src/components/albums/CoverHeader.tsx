@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { AssetImage } from '@/components/assets/AssetImage';
 import { IconButton, Text } from '@/components/ui';

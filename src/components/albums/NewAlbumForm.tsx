@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactNode } from 'react';
-import { YStack } from 'tamagui';
 
 import { Button, Text, TextField } from '@/components/ui';
 import { findTitleError, MAX_TITLE_LENGTH, normalizeTitle } from '@/domain/albums/albumTitle';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import { SegmentedControl } from '@/components/ui';
 import type { AlbumOrigin } from '@/domain/albums/album';

@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { type YStackProps } from '@tamagui/stacks';
 import { useState, type ReactNode } from 'react';
-import { View, type YStackProps } from 'tamagui';
 
 import { Card, ListRow } from '@/components/ui';
 import { useAnalysisProgress } from '@/hooks/analysis/useAnalysisProgress';

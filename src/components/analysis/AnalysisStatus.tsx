@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { IconButton, ProgressBar, Text } from '@/components/ui';

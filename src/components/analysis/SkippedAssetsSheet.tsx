@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Button, Icon, Sheet, Text, type IconName } from '@/components/ui';
 import type { AnalysisProgress, SkipReason } from '@/domain/analysis/analysisProgress';

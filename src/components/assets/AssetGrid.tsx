@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { View } from 'tamagui';
 
 import { EmptyState, ErrorState } from '@/components/ui';
 import type { AssetRef, PendingSource } from '@/domain/asset';

@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { EmptyState, Text } from '@/components/ui';
 import type { CameraAvailability } from '@/hooks/camera/useCameraAvailability';

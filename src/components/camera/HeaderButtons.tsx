@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { formatExposureBias } from '@/domain/camera/exposure';

@@ -1,3 +1,4 @@
+import { YStack } from '@tamagui/stacks';
 import { useEffect, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, {
@@ -7,7 +8,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { YStack } from 'tamagui';
 
 import { Button, Icon, Text } from '@/components/ui';
 import type { Size } from '@/domain/geometry';

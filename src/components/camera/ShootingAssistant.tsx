@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 
 import { Chip } from '@/components/ui';
 import { STYLE_RULES, type ShootingStyle } from '@/domain/camera/shootingStyle';

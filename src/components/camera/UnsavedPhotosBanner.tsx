@@ -1,5 +1,5 @@
+import type { XStackProps } from '@tamagui/stacks';
 import { useState, type ReactNode } from 'react';
-import type { XStackProps } from 'tamagui';
 
 import { Banner, ConfirmSheet } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/camera/useAnnouncement';

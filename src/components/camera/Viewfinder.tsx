@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { YStack } from 'tamagui';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { FramingState } from '@/domain/camera/framing';

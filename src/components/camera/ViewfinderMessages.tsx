@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
 import { useStore, type StoreApi } from 'zustand';
 
 import { Badge, Icon, Text } from '@/components/ui';

@@ -1,8 +1,9 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View as NativeView } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle } from 'react-native-svg';
-import { View, YStack } from 'tamagui';
 
 import { Card, Text, Touchable } from '@/components/ui';
 import { sumTotals } from '@/domain/asset';

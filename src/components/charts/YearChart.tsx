@@ -1,8 +1,9 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { View, XStack } from 'tamagui';
 
 import { Card, Text, Touchable } from '@/components/ui';
 import { getKindShares, type Measure, type YearTotals } from '@/domain/totalsBreakdown';

@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Banner, Button, Card, ProgressRing, Skeleton, Text } from '@/components/ui';
 import { getReviewedPercent, type AssetTotals } from '@/domain/asset';

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useRouter, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { AssetImage } from '@/components/assets/AssetImage';
 import { CARD_STYLE, Icon, Skeleton, Text, Touchable, type IconName } from '@/components/ui';

@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { View, XStack, YStack } from 'tamagui';
 
 import { ScorePartBars } from '@/components/culling/ScorePartBars';
 import { ReasonLabel } from '@/components/groups/ReasonLabel';

@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import { sortBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { Button, ScreenHeader } from '@/components/ui';
 import type { PaneLayout } from '@/domain/culling/sharedZoom';

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { View, YStack } from 'tamagui';
 
 import { AssetBadges } from '@/components/assets/AssetBadges';
 import { AssetImage } from '@/components/assets/AssetImage';

@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { View, XStack, YStack } from 'tamagui';
 
 import { Text, Touchable } from '@/components/ui';
 import type { Period } from '@/domain/culling/period';

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { range as getIndexes } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { View, XStack } from 'tamagui';
 
 import { Button } from '@/components/ui';
 import { LONE_PHOTOS_PER_ROW } from '@/domain/culling/resultRows';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import { Icon, IconButton, Text, Touchable } from '@/components/ui';
 import type { PeriodSummary } from '@/domain/culling/cullRun';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactNode } from 'react';
-import { YStack } from 'tamagui';
 
 import { SkippedAssetsSheet } from '@/components/analysis/SkippedAssetsSheet';
 import { Banner } from '@/components/ui';

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { useMemo, type ReactNode } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
-import { View, XStack } from 'tamagui';
 
 import { ErrorState, Sheet, Skeleton, Text } from '@/components/ui';
 import type { Period } from '@/domain/culling/period';

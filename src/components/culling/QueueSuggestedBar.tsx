@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import { ActionBar, Button, Icon, Skeleton, Text } from '@/components/ui';
 import type { DayRange } from '@/domain/day';

@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { AssetThumbnail } from '@/components/assets/AssetThumbnail';
 import { GroupCardSkeleton } from '@/components/groups/GroupCard';

@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { View } from 'tamagui';
 
 import { EmptyState, ErrorState, SectionTitle, Text } from '@/components/ui';
 import type { PeriodSummary } from '@/domain/culling/cullRun';

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { AssetImage } from '@/components/assets/AssetImage';
 import { ActionBar, Button, Card, ProgressBar, ScreenScrollView, Text } from '@/components/ui';

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { View, XStack, YStack } from 'tamagui';
 
 import { AssetImage } from '@/components/assets/AssetImage';
 import { ReasonLabel } from '@/components/groups/ReasonLabel';

@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { View } from 'tamagui';
 
 import { AssetThumbnail } from '@/components/assets/AssetThumbnail';
 import { VerdictBadge } from '@/components/groups/VerdictBadge';

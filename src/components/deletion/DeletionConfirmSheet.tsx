@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { ConfirmSheet, Icon, Text } from '@/components/ui';
 import type { DeletionSummary } from '@/domain/deletion/deletionSummary';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import { useState, type ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import { ActionBar, Button } from '@/components/ui';
 import type { DeletionSummary } from '@/domain/deletion/deletionSummary';

@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { View, XStack } from 'tamagui';
 
 import { Icon, Scrim, Text, Touchable } from '@/components/ui';
 import type { AssetRef } from '@/domain/asset';

@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { View, XStack, YStack } from 'tamagui';
 
 import { Badge, Icon, Text } from '@/components/ui';
 import type { ReleaseNote } from '@/domain/discover/releaseNotes';

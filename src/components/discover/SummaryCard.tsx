@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { View, XStack, YStack } from 'tamagui';
 
 import { EmptyLibraryState } from '@/components/assets/EmptyLibraryState';
 import { Banner, Card, ProgressBar, Skeleton, Text } from '@/components/ui';

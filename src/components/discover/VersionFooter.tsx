@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { YStack } from 'tamagui';
 
 import { Logo, Text } from '@/components/ui';
 import { useServices } from '@/hooks/useServices';

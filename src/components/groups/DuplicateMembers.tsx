@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { AssetThumbnail } from '@/components/assets/AssetThumbnail';
 import { Badge, Button, IconButton, Text } from '@/components/ui';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import { Banner, Card, Skeleton } from '@/components/ui';
 import type { GroupCollection, PhotoGroup } from '@/domain/groups/photoGroup';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import { Button, Icon, Text, type IconName } from '@/components/ui';
 import type { PhotoGroup } from '@/domain/groups/photoGroup';

@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Button, Text } from '@/components/ui';
 import type { PhotoGroup } from '@/domain/groups/photoGroup';

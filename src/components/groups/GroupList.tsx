@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { View, YStack } from 'tamagui';
 
 import { AnalysisProgressCard } from '@/components/analysis/AnalysisProgressCard';
 import { Banner, ErrorState, ScreenScrollView, SectionTitle } from '@/components/ui';

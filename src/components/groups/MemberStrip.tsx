@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
-import { View } from 'tamagui';
 
 import type { GroupMember } from '@/domain/groups/photoGroup';
 import { SCREEN_GUTTER, SPACE } from '@/theme/metrics';

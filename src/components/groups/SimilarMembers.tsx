@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { View, YStack } from 'tamagui';
 
 import { AssetThumbnail } from '@/components/assets/AssetThumbnail';
 import { Icon, Touchable } from '@/components/ui';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useState, type ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { IconButton, SegmentedControl, Text } from '@/components/ui';
 import type { SheetStop, SheetTops } from '@/domain/places/sheetStops';

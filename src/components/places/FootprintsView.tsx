@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View } from 'tamagui';
 
 import type { GeoTotal } from '@/domain/places/place';
 import { getSheetTops, type SheetStop } from '@/domain/places/sheetStops';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui';
 import type { ZoomLimits } from '@/domain/places/mapCamera';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import { Button, Card, Icon, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';

@@ -1,7 +1,7 @@
+import { useThemeName } from '@tamagui/core';
 import { clamp } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useThemeName } from 'tamagui';
 
 import type { DayRange } from '@/domain/day';
 import {

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Badge, Scrim, Text } from '@/components/ui';
 import type { CountedTrip } from '@/database/places/tripRepository';

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { View, YStack } from 'tamagui';
 
 import { Skeleton } from '@/components/ui';
 import type { TripDetails } from '@/database/places/tripRepository';

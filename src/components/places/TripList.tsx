@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { YStack } from 'tamagui';
 
 import { Icon, Skeleton, Text, Touchable } from '@/components/ui';
 import { useTrips } from '@/hooks/places/usePlaceQueries';

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { View, XStack } from 'tamagui';
 
 import { AssetImage } from '@/components/assets/AssetImage';
 import { Badge, Icon } from '@/components/ui';

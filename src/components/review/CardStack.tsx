@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import { useState, type ReactNode } from 'react';
-import { View } from 'tamagui';
 
 import type { AssetRef } from '@/domain/asset';
 import type { Size } from '@/domain/geometry';

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Skeleton } from '@/components/ui';
 import { useBottomClearance } from '@/hooks/useBottomClearance';

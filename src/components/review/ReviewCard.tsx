@@ -1,8 +1,8 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { XStack } from 'tamagui';
 
 import { Icon, Text } from '@/components/ui';
 import { getFitScale, type Point, type Size } from '@/domain/geometry';

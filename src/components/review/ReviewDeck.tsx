@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import * as Haptics from 'expo-haptics';
 import type { ReactNode } from 'react';
-import { View, XStack, YStack } from 'tamagui';
 
 import { Icon, ProgressBar, Text, Touchable, type IconName } from '@/components/ui';
 import type { AssetRef } from '@/domain/asset';

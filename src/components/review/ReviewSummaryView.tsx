@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View, YStack } from 'tamagui';
 
 import { ActionBar, Button, Icon, ScreenScrollView, Text } from '@/components/ui';
 import type { Month } from '@/domain/day';

@@ -1,5 +1,5 @@
+import type { XStackProps } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import type { XStackProps } from 'tamagui';
 
 import { Banner } from '@/components/ui';
 import { useAnalysisProgress } from '@/hooks/analysis/useAnalysisProgress';

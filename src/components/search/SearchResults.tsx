@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { AssetGrid } from '@/components/assets/AssetGrid';
 import { GridSkeleton } from '@/components/assets/grid/GridSkeleton';

@@ -1,7 +1,8 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { chunk, range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { View, XStack, YStack } from 'tamagui';
 
 import { AssetImage } from '@/components/assets/AssetImage';
 import { Scrim, SectionTitle, Skeleton, Text, Touchable } from '@/components/ui';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { YStack } from 'tamagui';
 
 import { Card, SegmentedControl, Text } from '@/components/ui';
 import { useLocale } from '@/i18n/LocaleProvider';

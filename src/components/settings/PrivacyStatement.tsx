@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Card, Icon, Text } from '@/components/ui';
 import { useLocale } from '@/i18n/LocaleProvider';

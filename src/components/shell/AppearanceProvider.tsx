@@ -1,9 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { TamaguiProvider } from '@tamagui/core';
+import { PortalProvider } from '@tamagui/portal';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useSyncExternalStore, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { TamaguiProvider } from 'tamagui';
 
 import { useServices } from '@/hooks/useServices';
 import { LocaleProvider } from '@/i18n/LocaleProvider';
@@ -29,7 +30,7 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
     <LocaleProvider>
       <TamaguiProvider config={tamaguiConfig} defaultTheme={theme}>
         <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
-        {children}
+        <PortalProvider>{children}</PortalProvider>
       </TamaguiProvider>
     </LocaleProvider>
   );

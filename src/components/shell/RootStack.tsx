@@ -1,6 +1,6 @@
+import { useThemeName } from '@tamagui/core';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
-import { useThemeName } from 'tamagui';
 
 import { useColors } from '@/theme/useColors';
 

@@ -1,6 +1,7 @@
+import { Theme } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { Toast, ToastViewport, useToastState } from '@tamagui/toast';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Theme, XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';

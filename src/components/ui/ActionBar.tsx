@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { YStack } from 'tamagui';
 
 import { useFloatingBarOffset } from '@/hooks/useBottomClearance';
 

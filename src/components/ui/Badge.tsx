@@ -1,5 +1,5 @@
+import { XStack, type XStackProps } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack, type XStackProps } from 'tamagui';
 
 import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 

@@ -1,5 +1,5 @@
+import { XStack, YStack, type XStackProps } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack, YStack, type XStackProps } from 'tamagui';
 
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { SPACE } from '@/theme/metrics';

@@ -1,4 +1,5 @@
-import { styled, YStack } from 'tamagui';
+import { styled } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 
 /** Spread onto a `Touchable` for a card that can be pressed. */
 export const CARD_STYLE = {

@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { XStack } from 'tamagui';
 
 import type { ColorToken } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, SCREEN_GUTTER, SPACE } from '@/theme/metrics';

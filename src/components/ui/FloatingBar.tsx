@@ -1,5 +1,5 @@
+import { XStack, type XStackProps } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack, type XStackProps } from 'tamagui';
 
 import { useFloatingBarOffset } from '@/hooks/useBottomClearance';
 import { FLOATING_SHADOW, SCREEN_GUTTER, FLOATING_BAR_HEIGHT } from '@/theme/metrics';

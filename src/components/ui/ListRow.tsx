@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
-import { View, XStack, YStack } from 'tamagui';
 
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { ColorToken } from '@/theme/colors';

@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { View } from 'tamagui';
 
 import type { ColorToken } from '@/theme/colors';
 

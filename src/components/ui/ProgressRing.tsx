@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { View } from 'tamagui';
 
 import { useColors } from '@/theme/useColors';
 

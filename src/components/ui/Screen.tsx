@@ -1,7 +1,7 @@
+import { YStack, type YStackProps } from '@tamagui/stacks';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack, type YStackProps } from 'tamagui';
 
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { SCREEN_GUTTER, SPACE } from '@/theme/metrics';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useState, type ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLocale } from '@/i18n/LocaleProvider';

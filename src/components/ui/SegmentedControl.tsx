@@ -1,5 +1,5 @@
+import { XStack, type XStackProps } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack, type XStackProps } from 'tamagui';
 
 import { MIN_TOUCH_SIZE, RAISED_SHADOW } from '@/theme/metrics';
 import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';

@@ -1,3 +1,5 @@
+import { Theme, useThemeName, View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useEffect, useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -11,7 +13,6 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { Theme, useThemeName, View, YStack } from 'tamagui';
 
 import { useFloatingBarOffset } from '@/hooks/useBottomClearance';
 import { useLocale } from '@/i18n/LocaleProvider';

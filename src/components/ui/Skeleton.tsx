@@ -1,4 +1,4 @@
-import { styled, View } from 'tamagui';
+import { styled, View } from '@tamagui/core';
 
 /** A grey block in the shape of the content that is loading. */
 export const Skeleton = styled(View, {

@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { useLocale } from '@/i18n/LocaleProvider';
 import { getFontStyle, TEXT_VARIANTS } from '@/theme/typography';

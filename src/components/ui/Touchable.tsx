@@ -1,6 +1,6 @@
+import { useStyle, type ViewStyle as TokenStyle } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type Role, type ViewStyle } from 'react-native';
-import { useStyle, type ViewStyle as TokenStyle } from 'tamagui';
 
 export interface TouchableProps
   extends TokenStyle, Pick<PressableProps, 'onLongPress' | 'onLayout' | 'hitSlop' | 'testID'> {

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import { useState, type ReactNode } from 'react';
-import { View } from 'tamagui';
 
 import { EmptyState } from '@/components/ui';
 import { useLocale } from '@/i18n/LocaleProvider';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
-import { View } from 'tamagui';
 
 import { Icon, ListGroup, ListRow, Touchable, type IconName } from '@/components/ui';
 import type { AssetRef } from '@/domain/asset';

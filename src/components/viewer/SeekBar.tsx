@@ -1,8 +1,8 @@
+import { View } from '@tamagui/core';
 import { clamp } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View as NativeView } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { View } from 'tamagui';
 
 import { useLocale } from '@/i18n/LocaleProvider';
 import { MIN_TOUCH_SIZE, SPACE } from '@/theme/metrics';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
-import { View } from 'tamagui';
 
 import type { TextBlock } from '@/domain/analysis/assetAnalysis';
 import type { Size } from '@/domain/geometry';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import { IconButton, Text } from '@/components/ui';
 import type { PlaybackControls } from '@/hooks/viewer/useVideoPlayback';

@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, useWindowDimensions } from 'react-native';
 import { StatusBar } from 'expo-status-bar';
-import { View } from 'tamagui';
 
 import { ErrorState, Screen, ScreenHeader } from '@/components/ui';
 import type { AssetFilter } from '@/domain/assetFilter';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import { Icon, Text, Touchable, type IconName } from '@/components/ui';
 import type { AssetRef } from '@/domain/asset';

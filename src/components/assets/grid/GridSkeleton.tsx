@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Skeleton } from '@/components/ui';
 import {

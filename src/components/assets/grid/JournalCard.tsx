@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { View, XStack, YStack } from 'tamagui';
 
 import { Card, Scrim, Text, Touchable } from '@/components/ui';
 import type { AssetRef } from '@/domain/asset';

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { View, YStack } from 'tamagui';
 
 import { Scrim, Text, Touchable } from '@/components/ui';
 import { pickCoverAssets } from '@/domain/grid/coverAssets';
