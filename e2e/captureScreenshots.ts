@@ -1,8 +1,10 @@
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 
+import { Semaphore } from 'async-mutex';
 import type { Browser } from 'playwright-core';
 import { z } from 'zod';
 
@@ -26,6 +28,11 @@ const optionsSchema = z.object({
   scheme: z.array(z.enum(['light', 'dark'])).default(['light', 'dark']),
   locale: z.array(z.enum(['en', 'zh'])).default(['en', 'zh']),
   width: z.array(z.coerce.number().int().positive()).default([320, 430]),
+  jobs: z.coerce
+    .number()
+    .int()
+    .positive()
+    .default(Math.ceil(availableParallelism() / 2)),
   port: z.coerce.number().int().optional(),
   output: z.string().default(path.join(__dirname, '../screenshots')),
 });
@@ -59,7 +66,7 @@ async function captureScene(
     await scene.prepare(page, createTranslator(locale));
     await waitForImages(page);
   } catch (error) {
-    console.error(`Scene ${scene.name} failed: ${error}`);
+    console.error(`Scene ${scene.name} (${locale}, ${width}) failed: ${error}`);
     process.exitCode = 1;
   }
   for (const [index, colorScheme] of colorSchemes.entries()) {
@@ -74,7 +81,9 @@ async function captureScene(
     await page.screenshot({ path: outputPath });
     console.log(outputPath);
   }
-  new Set(warnings).forEach((warning) => console.log(`  warning: ${warning}`));
+  for (const warning of new Set(warnings)) {
+    console.error(`Scene ${scene.name} (${locale}, ${width}) logged: ${warning}`);
+  }
   await close();
 }
 
@@ -84,6 +93,7 @@ runCommand(async () => {
       scheme: { type: 'string', multiple: true },
       locale: { type: 'string', multiple: true },
       width: { type: 'string', multiple: true },
+      jobs: { type: 'string' },
       port: { type: 'string' },
       output: { type: 'string' },
     },
@@ -100,16 +110,17 @@ runCommand(async () => {
 
   async function captureScenes(origin: string): Promise<void> {
     const browser = await launchBrowser();
-    for (const scene of scenes) {
-      for (const variant of variants) {
-        await captureScene(browser, scene, {
-          ...variant,
-          origin,
-          colorSchemes: options.scheme,
-          outputDirectory: options.output,
-        });
-      }
-    }
+    const semaphore = new Semaphore(options.jobs);
+    const sharedOptions = { origin, colorSchemes: options.scheme, outputDirectory: options.output };
+    await Promise.all(
+      scenes.flatMap((scene) =>
+        variants.map((variant) =>
+          semaphore.runExclusive(() =>
+            captureScene(browser, scene, { ...variant, ...sharedOptions }),
+          ),
+        ),
+      ),
+    );
     await browser.close();
   }
 
