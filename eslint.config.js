@@ -24,13 +24,18 @@ const OUTSIDE_DOMAIN = {
   regex: '^@/(?!domain/)|^(\\.\\./)+(components|database|hooks|platform|services|store)/|^zustand',
   message: 'src/domain imports no other layer.',
 };
+const BARRELS = {
+  regex: '^(date-fns|es-toolkit)$',
+  allowTypeImports: true,
+  message: 'Import each function by its path: Metro bundles everything that a barrel exports.',
+};
 const SERVICES = { regex: '^@/services/', message: 'src/database must not import src/services.' };
 
 function restrictImports(files, patterns) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: [...patterns, BARRELS] }] },
   };
 }
 

@@ -1,4 +1,6 @@
-import { attempt, isPlainObject, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import type { AssetKind } from './asset';
 import { getDayRange, type Day, type DayRange } from './day';

@@ -1,4 +1,4 @@
-import { throttle } from 'es-toolkit';
+import { throttle } from 'es-toolkit/function/throttle';
 
 /** Names the stored data that a write touched, so that only its readers reload. */
 export type ChangeTopic =

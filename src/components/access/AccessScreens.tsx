@@ -1,6 +1,6 @@
 import { View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 

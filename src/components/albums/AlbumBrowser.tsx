@@ -1,6 +1,6 @@
 import { View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, Keyboard, KeyboardAvoidingView, useWindowDimensions } from 'react-native';

@@ -1,5 +1,5 @@
 import { YStack } from '@tamagui/stacks';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 

@@ -1,6 +1,6 @@
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
-import { range as getIndexes } from 'es-toolkit';
+import { range as getIndexes } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui';

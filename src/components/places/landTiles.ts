@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 import type { Feature, Polygon, Position } from 'geojson';
 import GeoJSONVT from 'geojson-vt';
 import { feature } from 'topojson-client';

@@ -1,6 +1,7 @@
 import { View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
-import { chunk, range } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -1,5 +1,5 @@
 import { View } from '@tamagui/core';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { ReactNode } from 'react';
 
 import type { ColorToken } from '@/theme/colors';

@@ -1,5 +1,5 @@
 import { View } from '@tamagui/core';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View as NativeView } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';

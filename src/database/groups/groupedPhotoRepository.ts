@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { GroupCandidate, GroupCollection, JudgedGroup } from '@/domain/groups/photoGroup';
 import { SIMILARITY_WINDOW_MS } from '@/domain/groups/similarity';

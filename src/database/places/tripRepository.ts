@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { DayRange } from '@/domain/day';
 import type { GeoTotal } from '@/domain/places/place';

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 import type { AssetFilter } from '@/domain/assetFilter';
 import { computeScore } from '@/domain/culling/score';

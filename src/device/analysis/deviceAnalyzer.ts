@@ -1,4 +1,5 @@
-import { clamp, isNotNil } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { isNotNil } from 'es-toolkit/predicate/isNotNil';
 import { Platform } from 'react-native';
 
 import type { Face } from '@/domain/analysis/assetAnalysis';

@@ -1,4 +1,5 @@
-import { clamp, mean } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { mean } from 'es-toolkit/math/mean';
 
 /** Maps `value` linearly so that `zeroAt` gives 0 and `oneAt` gives 1, clamped to that range. */
 export function scaleToUnit(value: number, zeroAt: number, oneAt: number): number {

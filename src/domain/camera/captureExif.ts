@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import piexif from 'piexifjs';
 
 import type { Size } from '../geometry';

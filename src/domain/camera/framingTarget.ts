@@ -1,4 +1,5 @@
-import { clamp, minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { getArea, getCenter, getDistance, type Point, type Rect } from '../geometry';
 import { FRAME_CENTER, mapUprightToPreview, type PhoneRotation } from './previewGeometry';

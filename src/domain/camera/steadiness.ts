@@ -1,4 +1,5 @@
-import { meanBy, sumBy } from 'es-toolkit';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 /** In g, gravity included. */
 export interface Acceleration {

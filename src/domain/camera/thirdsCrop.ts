@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Point, Rect, Size } from '../geometry';
 import { getThirdsPoint, type ShootingStyle } from './shootingStyle';

@@ -1,4 +1,6 @@
-import { clamp, minBy, sortBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { getCenter, getDistance, type Rect } from '../geometry';
 import { MAX_SCALE, type PaneLayout, type SharedZoom } from './sharedZoom';

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import { isRawPair } from './rawPair';
 import { computeScore, isBlurry } from './score';

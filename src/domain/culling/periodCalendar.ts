@@ -2,7 +2,10 @@ import type { Day as Weekday } from 'date-fns';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { getWeeksInMonth } from 'date-fns/getWeeksInMonth';
 import { parseISO } from 'date-fns/parseISO';
-import { chunk, groupBy, range, sumBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getDay, getMonth, getYear, type Day, type DayCount } from '../day';
 import { getPeriod, type Granularity } from './period';

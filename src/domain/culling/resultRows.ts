@@ -1,4 +1,5 @@
-import { chunk, partition } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { partition } from 'es-toolkit/array/partition';
 
 import type { PhotoGroup } from '../groups/photoGroup';
 

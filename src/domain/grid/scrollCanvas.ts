@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 /**
  * Native layout stores pixel positions as 32-bit floats, which lose whole pixels above 2^24. A

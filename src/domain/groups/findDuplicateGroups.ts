@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { buildVerdict, getProtection, rankPhotos } from '../culling/judgePhotos';
 import type { CullVerdict, Reason } from '../culling/verdict';

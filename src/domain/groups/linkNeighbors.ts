@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import type { GroupCandidate } from './photoGroup';
 import { SIMILARITY_WINDOW_MS } from './similarity';

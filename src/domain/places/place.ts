@@ -1,4 +1,5 @@
-import { uniq, uniqBy } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Coordinates } from './geoKey';
 import type { PlaceFilter } from './placeFilter';

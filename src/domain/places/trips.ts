@@ -1,4 +1,6 @@
-import { groupBy, maxBy, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getMonth, type Day, type DayRange } from '../day';
 import type { Coordinates } from './geoKey';

@@ -1,4 +1,7 @@
-import { groupBy, maxBy, meanBy, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getMonth, type Day, type Month } from '../day';
 import type { Coordinates } from './geoKey';

@@ -1,4 +1,6 @@
-import { partition, uniqBy, upperFirst } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { distance } from 'fastest-levenshtein';
 
 import { getEntityNames } from './dictionary';

@@ -1,4 +1,5 @@
-import { once, upperFirst } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import { getNameKey } from './tokens';
 import { getWordForms } from './wordForms';

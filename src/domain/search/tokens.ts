@@ -1,4 +1,5 @@
-import { deburr, once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
+import { deburr } from 'es-toolkit/string/deburr';
 import { Converter } from 'opencc-js/t2cn';
 
 export interface Token {

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 
 import type { TextBlock } from '../analysis/assetAnalysis';
 import { getFitScale, type Point, type Rect, type Size } from '../geometry';

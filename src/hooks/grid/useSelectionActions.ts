@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
 
 import { getAllAssetIds } from '@/database/assetListRepository';
 import { getAssetTotals } from '@/database/assetTotalsRepository';

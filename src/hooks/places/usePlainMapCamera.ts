@@ -1,4 +1,4 @@
-import { throttle } from 'es-toolkit';
+import { throttle } from 'es-toolkit/function/throttle';
 import { useEffect, useMemo, useState } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {

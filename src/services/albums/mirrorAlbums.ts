@@ -1,4 +1,5 @@
-import { chunk, uniq } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import {
   addMembers,

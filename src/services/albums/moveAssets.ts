@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import { getAssetState, restoreAssetState } from '@/database/albums/assetStateRepository';
 import { upsertAssets } from '@/database/sync/assetIndexRepository';

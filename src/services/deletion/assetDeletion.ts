@@ -1,4 +1,5 @@
-import { chunk, difference } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { difference } from 'es-toolkit/array/difference';
 
 import type { Database, SqlExecutor } from '@/database/Database';
 import { addFreedSpace, getUnchangedPendingAssets } from '@/database/deletion/deletionRepository';

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { union } from 'es-toolkit/array/union';
 
 import { prioritizeRecognition } from '@/database/analysis/analysisBacklogRepository';
 import type { SqlExecutor } from '@/database/Database';

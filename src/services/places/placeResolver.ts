@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { getUnnamedGeoKeys, saveCachedPlace } from '@/database/places/placeCacheRepository';

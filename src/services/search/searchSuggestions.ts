@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { SqlExecutor } from '@/database/Database';
 import { getLibraryEntities, hasMatches } from '@/database/search/searchRepository';

@@ -1,4 +1,5 @@
-import { clamp, throttle } from 'es-toolkit';
+import { throttle } from 'es-toolkit/function/throttle';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';

@@ -1,5 +1,5 @@
 import { XStack, YStack } from '@tamagui/stacks';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 

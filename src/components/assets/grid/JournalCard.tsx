@@ -1,6 +1,6 @@
 import { View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
 
 import { Card, Scrim, Text, Touchable } from '@/components/ui';
