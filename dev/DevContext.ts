@@ -8,7 +8,7 @@ import type { FakePhotoLibrary } from '@test/fakes/FakePhotoLibrary';
 import type { DevSettings } from './devSettings';
 
 /** What `library.json` says a recogniser finds. Boxes are normalised, with a top-left origin. */
-export interface CannedRecognition {
+export interface EntryRecognition {
   /** Most confident first. */
   labels: string[];
   textBlocks: TextBlock[];
@@ -32,7 +32,7 @@ export interface HeadlessDevContext {
   photoLibrary: FakePhotoLibrary;
   settings: StoreApi<DevSettings>;
   /** Empty for an asset that `library.json` does not describe. */
-  getCannedRecognition(assetId: string): CannedRecognition;
+  getEntryRecognition(assetId: string): EntryRecognition;
   /** The analyser's thumbnail. Rejects when the file cannot be decoded. */
   readPixels(assetId: string): Promise<LuminanceImage>;
 }

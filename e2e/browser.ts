@@ -6,10 +6,10 @@ import { chromium, type Browser, type LaunchOptions, type Page } from 'playwrigh
 import { DEV_SETTINGS_KEY, type DevSettings } from '../dev/devSettings';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-const ACTION_TIMEOUT = 90_000;
+const ACTION_TIMEOUT_MS = 90_000;
 /** The first page load waits for Metro to transform the whole app. */
-const LOAD_TIMEOUT = 600_000;
-const IMAGE_SETTLE_DELAY = 1500;
+const LOAD_TIMEOUT_MS = 600_000;
+const IMAGE_SETTLE_DELAY_MS = 1500;
 
 const SMALL_PHONE = { height: 568, insets: { top: 20, bottom: 0 } };
 const LARGE_PHONE = { aspectRatio: 844 / 390, insets: { top: 47, bottom: 34 } };
@@ -42,7 +42,7 @@ export function getLaunchOptions(): LaunchOptions {
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
     .find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error(`PATH contains none of ${CHROMIUM_NAMES.join(', ')}`);
-  return { executablePath, args: ['--disable-gpu'], timeout: LOAD_TIMEOUT };
+  return { executablePath, args: ['--disable-gpu'], timeout: LOAD_TIMEOUT_MS };
 }
 
 export function launchBrowser(): Promise<Browser> {
@@ -65,8 +65,8 @@ export async function openApp(browser: Browser, options: AppOptions = {}): Promi
   const context = options.usesDiskStorage
     ? await chromium.launchPersistentContext('', { ...getLaunchOptions(), ...contextOptions })
     : await browser.newContext(contextOptions);
-  context.setDefaultTimeout(ACTION_TIMEOUT);
-  context.setDefaultNavigationTimeout(LOAD_TIMEOUT);
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  context.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
 
   const state = { access: 'all', isControlHidden: true, ...options.settings };
   await context.addInitScript(
@@ -112,7 +112,7 @@ export async function waitForImages(page: Page): Promise<void> {
           );
         }),
     );
-    await page.waitForTimeout(IMAGE_SETTLE_DELAY);
+    await page.waitForTimeout(IMAGE_SETTLE_DELAY_MS);
     previousCount = imageCount;
     imageCount = await page.locator('img').count();
   } while (imageCount > previousCount);

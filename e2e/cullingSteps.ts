@@ -5,17 +5,17 @@ import type { Translate } from '@/i18n/translator';
 /** Matches the start button in either language. */
 const START_TITLE = /^(Analyze|分析) \d/;
 
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+export function pressFirstButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).first().click();
 }
 
 export function startRun(page: Page): Promise<void> {
-  return pressButton(page, START_TITLE);
+  return pressFirstButton(page, START_TITLE);
 }
 
 /** The day before the newest sample day has a burst with faces. */
 export async function openBurstResults(page: Page, t: Translate): Promise<void> {
-  await pressButton(page, t('culling.previous'));
+  await pressFirstButton(page, t('culling.previous'));
   await page.getByText(t('common.yesterday')).waitFor();
   await startRun(page);
   await page.getByRole('button', { name: t('similar.compare') }).waitFor();
@@ -23,6 +23,6 @@ export async function openBurstResults(page: Page, t: Translate): Promise<void> 
 
 export async function openCompare(page: Page, t: Translate): Promise<void> {
   await openBurstResults(page, t);
-  await pressButton(page, t('similar.compare'));
+  await pressFirstButton(page, t('similar.compare'));
   await page.getByRole('button', { name: t('culling.compare.faces') }).waitFor();
 }

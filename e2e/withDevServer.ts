@@ -24,14 +24,16 @@ export async function withDevServer<Result>(
       env: { ...process.env, PORT: String(port), CI: '1' },
     },
   );
-  const exit = new AbortController();
-  server.on('exit', (exitCode) => exit.abort(new Error(`Dev server exited with ${exitCode}`)));
+  const exitController = new AbortController();
+  server.on('exit', (exitCode) =>
+    exitController.abort(new Error(`Dev server exited with ${exitCode}`)),
+  );
 
   try {
     await retry(() => fetch(origin), {
       retries: START_TIMEOUT_SECONDS,
       delay: 1000,
-      signal: exit.signal,
+      signal: exitController.signal,
     });
     await buildBundle(origin);
     return await task(origin);

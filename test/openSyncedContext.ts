@@ -4,6 +4,7 @@ import type { WorkflowContext } from '@/services/workflow';
 
 import { createTestServices, type TestServices } from './createTestServices';
 import type { FakeLibraryOptions } from './fakes/FakePhotoLibrary';
+import { syncLibrary } from './syncLibrary';
 
 export interface SyncedContext extends WorkflowContext {
   services: TestServices;
@@ -23,8 +24,6 @@ export async function openSyncedContext(
   const context = await createWorkflowContext(createTestServices(libraryOptions));
   openContexts.push(context);
   const librarySync = createLibrarySync(context);
-  await librarySync.requestSync();
-  const { error } = librarySync.status.getState();
-  if (error) throw error;
+  await syncLibrary({ librarySync });
   return { ...context, librarySync };
 }

@@ -11,7 +11,7 @@ export function SystemDialogHost(): ReactNode {
   function submitAnswer(event: FormEvent<HTMLFormElement>): void {
     event.preventDefault();
     const values = new FormData(event.currentTarget, (event.nativeEvent as SubmitEvent).submitter);
-    dialog?.close(String(values.get('answer')), values.getAll('selectedId').map(String));
+    dialog?.closeDialog(String(values.get('answer')), values.getAll('selectedId').map(String));
   }
 
   return (

@@ -23,7 +23,7 @@ export function createDevContext(manifest: LibraryManifest): DevContext {
     photoLibrary,
     settings: devSettingsStore,
     showSystemDialog,
-    getCannedRecognition: (assetId) => getEntry(entriesByAssetId, assetId).recognition,
+    getEntryRecognition: (assetId) => getEntry(entriesByAssetId, assetId).recognition,
     readPixels: async (assetId) => fetchPixels(getEntry(entriesByAssetId, assetId)),
     getLiveVideoUri(assetId) {
       const entry = getEntry(entriesByAssetId, assetId);

@@ -10,11 +10,11 @@ export function getMediaUrl(route: string, { asset }: LibraryEntry): string {
 }
 
 export async function fetchManifest(): Promise<LibraryManifest> {
-  return (await fetchSuccessfully(`${MEDIA_ORIGIN}/manifest`)).json();
+  return (await fetchOrThrow(`${MEDIA_ORIGIN}/manifest`)).json();
 }
 
 export async function fetchPixels(entry: LibraryEntry): Promise<LuminanceImage> {
-  const response = await fetchSuccessfully(getMediaUrl('pixels', entry));
+  const response = await fetchOrThrow(getMediaUrl('pixels', entry));
   return {
     width: Number(response.headers.get('Image-Width')),
     height: Number(response.headers.get('Image-Height')),
@@ -24,11 +24,11 @@ export async function fetchPixels(entry: LibraryEntry): Promise<LuminanceImage> 
 
 /** Copies the file into the dev cache, outside the library directory. */
 export async function uploadPhoto(fileUri: string): Promise<LibraryEntry> {
-  const body = await (await fetchSuccessfully(fileUri)).arrayBuffer();
-  return (await fetchSuccessfully(`${MEDIA_ORIGIN}/saved`, { method: 'POST', body })).json();
+  const body = await (await fetchOrThrow(fileUri)).arrayBuffer();
+  return (await fetchOrThrow(`${MEDIA_ORIGIN}/saved`, { method: 'POST', body })).json();
 }
 
-async function fetchSuccessfully(url: string, options?: RequestInit): Promise<Response> {
+async function fetchOrThrow(url: string, options?: RequestInit): Promise<Response> {
   const response = await fetch(url, options);
   if (!response.ok) throw new Error(`${url} answered ${response.status}: ${await response.text()}`);
   return response;

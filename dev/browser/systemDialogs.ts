@@ -12,7 +12,7 @@ export interface PickerOption {
 
 export interface OpenDialog extends SystemDialog<string> {
   options: PickerOption[];
-  close(answer: string, selectedIds: string[]): void;
+  closeDialog(answer: string, selectedIds: string[]): void;
 }
 
 /** Oldest first. Like a phone, the host shows one at a time. */
@@ -23,11 +23,11 @@ function enqueueDialog<Answer extends string>(
   options: PickerOption[],
 ): Promise<{ answer: Answer; selectedIds: string[] }> {
   return new Promise((resolve) => {
-    function close(answer: string, selectedIds: string[]): void {
+    function closeDialog(answer: string, selectedIds: string[]): void {
       useDialogQueue.setState((queue) => queue.slice(1), true);
       resolve({ answer: answer as Answer, selectedIds });
     }
-    useDialogQueue.setState((queue) => [...queue, { ...dialog, options, close }], true);
+    useDialogQueue.setState((queue) => [...queue, { ...dialog, options, closeDialog }], true);
   });
 }
 

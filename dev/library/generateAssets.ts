@@ -3,9 +3,9 @@ import type { FakeAsset } from '@test/fakes/FakePhotoLibrary';
 import { HOME_PLACE, SAMPLE_PLACES, type SamplePlace } from '../samples/samplePlaces';
 import { createRandom, type Random } from './seededRandom';
 
-const SECOND = 1000;
-const HOUR = 3600 * SECOND;
-const DAY = 24 * HOUR;
+const SECOND_MS = 1000;
+const HOUR_MS = 3600 * SECOND_MS;
+const DAY_MS = 24 * HOUR_MS;
 const MAX_SPAN_DAYS = 12 * 365;
 
 export type LibraryShape = 'typical' | 'oneDay' | 'timeLapse' | 'screenshots';
@@ -49,8 +49,8 @@ export function generateAssets({
 /** `oneDay` fits distinct scenes into the previous local day; `timeLapse` repeats one every 190 ms. */
 function generateEvenShots(count: number, endTime: number, shape: 'oneDay' | 'timeLapse'): Shot[] {
   const isTimeLapse = shape === 'timeLapse';
-  const lastTime = new Date(endTime).setHours(0, 0, 0, 0) - 2 * HOUR;
-  const interval = isTimeLapse ? 190 : (20 * HOUR) / count;
+  const lastTime = new Date(endTime).setHours(0, 0, 0, 0) - 2 * HOUR_MS;
+  const interval = isTimeLapse ? 190 : (20 * HOUR_MS) / count;
   return Array.from({ length: count }, (_, index) => ({
     time: Math.round(lastTime - index * interval),
     sceneIndex: isTimeLapse ? 0 : index,
@@ -59,7 +59,7 @@ function generateEvenShots(count: number, endTime: number, shape: 'oneDay' | 'ti
   }));
 }
 
-/** Quiet days at home, empty days, and trips of several busy days. */
+/** Days at `HOME_PLACE` with few shots or none, and trips of several days with many. */
 function generateTypicalShots(count: number, endTime: number, random: Random): Shot[] {
   const meanDailyCount = Math.max(4, count / MAX_SPAN_DAYS);
   const shots: Shot[] = [];
@@ -78,9 +78,9 @@ function generateTypicalShots(count: number, endTime: number, random: Random): S
     const weight = place === HOME_PLACE ? 3 * random.getFraction() ** 2 : random.getInteger(2, 6);
     const dailyCount = Math.ceil(meanDailyCount * weight);
     const endIndex = shots.length + dailyCount;
-    let time = new Date(endTime - dayIndex * DAY).setHours(22, 0, 0, 0);
+    let time = new Date(endTime - dayIndex * DAY_MS).setHours(22, 0, 0, 0);
     while (shots.length < endIndex) {
-      time -= Math.round(((0.3 + random.getFraction()) * 14 * HOUR) / (dailyCount + 1));
+      time -= Math.round(((0.3 + random.getFraction()) * 14 * HOUR_MS) / (dailyCount + 1));
       const frameCount = random.getFraction() < 0.08 ? random.getInteger(2, 8) : 1;
       for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
         time -= random.getInteger(200, 900);

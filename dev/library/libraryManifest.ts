@@ -1,12 +1,12 @@
 import type { FakeAlbum, FakeAsset } from '@test/fakes/FakePhotoLibrary';
 
-import type { CannedRecognition } from '../DevContext';
+import type { EntryRecognition } from '../DevContext';
 import type { GeneratedAsset, GeneratorOptions } from './generateAssets';
 
 /** One file of a library directory. `asset.id` is its path relative to the directory. */
 export interface LibraryEntry {
   asset: FakeAsset;
-  recognition: CannedRecognition;
+  recognition: EntryRecognition;
   /** Absolute paths. A video without a poster has no `imagePath`; a still has no `videoPath`. */
   imagePath: string | null;
   videoPath: string | null;

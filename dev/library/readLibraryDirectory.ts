@@ -1,7 +1,7 @@
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { CannedRecognition } from '../DevContext';
+import type { EntryRecognition } from '../DevContext';
 import { LIBRARY_FILE_NAME, readLibraryFile, type AssetOverrides } from './libraryFile';
 import type { LibraryContents, LibraryEntry } from './libraryManifest';
 import { EMPTY_METADATA, readImageMetadata } from './readImageMetadata';
@@ -74,7 +74,7 @@ export async function readLibraryEntry(
   };
 }
 
-function getRecognition(overrides: AssetOverrides): CannedRecognition {
+function getRecognition(overrides: AssetOverrides): EntryRecognition {
   const { labels, text, textBlocks, faceBoxes, eyesClosed, salientBox } = overrides;
   const boxes = faceBoxes ?? (eyesClosed ? [DEFAULT_FACE_BOX] : []);
   return {

@@ -14,6 +14,7 @@ import { resolveSearchQuery } from '@/services/search/resolveSearchQuery';
 import { createSearchIndexer } from '@/services/search/searchIndexer';
 import { createLibrarySync } from '@/services/sync/librarySync';
 import type { WorkflowContext } from '@/services/workflow';
+import { syncLibrary } from '@test/syncLibrary';
 
 import { readLibraryDirectory } from '../library/readLibraryDirectory';
 import { createReportServices } from './createReportServices';
@@ -70,10 +71,7 @@ export async function createReport(directory: string, queries: readonly string[]
 async function runWorkflows(
   context: WorkflowContext<'photoLibrary' | 'analyzer' | 'placeLookup' | 'network'>,
 ): Promise<void> {
-  const librarySync = createLibrarySync(context);
-  await librarySync.requestSync();
-  const { error } = librarySync.status.getState();
-  if (error) throw error;
+  await syncLibrary({ librarySync: createLibrarySync(context) });
 
   await createAnalysisQueue(context).runUntilIdle();
   await createGroupUpdater(context).runUntilIdle();

@@ -13,7 +13,7 @@ import {
   indexEntries,
   type LibraryContents,
 } from '../library/libraryManifest';
-import { SAMPLE_PLACES } from '../samples/samplePlaces';
+import { listSampleCities } from '../samples/samplePlaces';
 import { createDevAnalysisServices } from '../standIns/analysis/createDevAnalysisServices';
 
 type ReportServices = Pick<
@@ -25,7 +25,7 @@ type ReportServices = Pick<
 export function createReportServices({ entries, albums }: LibraryContents): ReportServices {
   const entriesById = indexEntries(entries);
   const photoLibrary = new FakePhotoLibrary({ assets: entries.map(({ asset }) => asset), albums });
-  const cities = Object.values(SAMPLE_PLACES).map((place) => ({ ...place, ...place.en }));
+  const cities = listSampleCities('en');
 
   return {
     photoLibrary,
@@ -40,7 +40,7 @@ export function createReportServices({ entries, albums }: LibraryContents): Repo
     ...createDevAnalysisServices({
       photoLibrary,
       settings: createStore(() => DEFAULT_DEV_SETTINGS),
-      getCannedRecognition: (assetId) => getEntry(entriesById, assetId).recognition,
+      getEntryRecognition: (assetId) => getEntry(entriesById, assetId).recognition,
       readPixels: async (assetId) => decodePixels(getImagePath(getEntry(entriesById, assetId))),
     }),
   };

@@ -16,7 +16,7 @@ import { SAMPLE_DAYS, type SampleDay } from './sampleDays';
 import { HOME_PLACE, SAMPLE_PLACES } from './samplePlaces';
 
 const SAMPLE_DIRECTORY = path.join(CACHE_DIRECTORY, 'samples');
-const MINUTE = 60_000;
+const MINUTE_MS = 60_000;
 /** The files are small; these factors give them a phone camera's dimensions and sizes. */
 const DIMENSION_FACTOR = 3;
 const FILE_SIZE_FACTOR = 14;
@@ -36,21 +36,21 @@ export async function prepareSampleLibrary(): Promise<string> {
   }));
   const rendererSource = await readFile(path.join(__dirname, 'renderSample.ts'), 'utf8');
   const renderInputs = [rendererSource, samples.map(({ recipe }) => recipe)];
-  const rendered = await readOrCompute('rendered', renderInputs, () => renderSamples(samples));
-  const libraryFile = await readOrCompute('dated', [samples, getDay(Date.now())], async () =>
+  const rendered = await getCachedValue('rendered', renderInputs, () => renderSamples(samples));
+  const libraryFile = await getCachedValue('dated', [samples, getDay(Date.now())], async () =>
     describeSamples(samples, rendered),
   );
   await writeFile(path.join(SAMPLE_DIRECTORY, LIBRARY_FILE_NAME), JSON.stringify(libraryFile));
   return SAMPLE_DIRECTORY;
 }
 
-async function readOrCompute<Value>(
+async function getCachedValue<Value>(
   name: string,
   inputs: unknown,
-  compute: () => Promise<Value>,
+  computeValue: () => Promise<Value>,
 ): Promise<Value> {
   const cachePath = path.join(SAMPLE_DIRECTORY, `.${name}-${getCacheKey(inputs)}.json`);
-  if (!existsSync(cachePath)) await writeFile(cachePath, JSON.stringify(await compute()));
+  if (!existsSync(cachePath)) await writeFile(cachePath, JSON.stringify(await computeValue()));
   return JSON.parse(await readFile(cachePath, 'utf8'));
 }
 
@@ -73,7 +73,7 @@ function describeSamples(samples: Sample[], rendered: RenderedSample[]): Library
     const place = day.place ? SAMPLE_PLACES[day.place] : HOME_PLACE;
     const isToday = day.age.every((count) => count === 0);
     if (day !== samples[index - 1]?.day) time = getStartTime(day);
-    time += delay ? delay * 1000 : random.getInteger(12, 40) * MINUTE * (isToday ? 0.25 : 1);
+    time += delay ? delay * 1000 : random.getInteger(12, 40) * MINUTE_MS * (isToday ? 0.25 : 1);
     if (!delay) {
       location = {
         lat: place.lat + random.getInteger(-2, 2) * 0.007,
@@ -114,5 +114,5 @@ function getAlbumTitle({ day, isCopy, overrides }: Sample): string {
 /** 09:00, or earlier when that would put today's samples in the future. */
 function getStartTime({ age: [years, days] }: SampleDay): number {
   const date = sub(new Date(), { years, days });
-  return clamp(Date.now() - 100 * MINUTE, date.setHours(0, 0, 0, 0), date.setHours(9, 0, 0, 0));
+  return clamp(Date.now() - 100 * MINUTE_MS, date.setHours(0, 0, 0, 0), date.setHours(9, 0, 0, 0));
 }

@@ -1,3 +1,5 @@
+import type { KnownCity } from '@test/fakes/places/knownCities';
+
 export interface SamplePlace {
   lat: number;
   lon: number;
@@ -55,3 +57,8 @@ export const SAMPLE_PLACES = {
 };
 
 export const HOME_PLACE = SAMPLE_PLACES.berlin;
+
+/** The places as a geocoder names them in `language`. */
+export function listSampleCities(language: 'en' | 'zh'): KnownCity[] {
+  return Object.values(SAMPLE_PLACES).map((place) => ({ ...place, ...place[language] }));
+}

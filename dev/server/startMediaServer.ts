@@ -76,7 +76,7 @@ export async function createMediaRouter(manifest: LibraryManifest): Promise<Rout
   return router;
 }
 
-/** A missing or undecodable file is an ordinary answer, for which the app draws a placeholder. */
+/** A missing or undecodable file gets an ordinary 404, for which the app draws a placeholder. */
 const sendError: ErrorRequestHandler = (error, _request, response, _next) => {
   if (!response.headersSent) response.status(404).type('text').send(String(error));
 };

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import type { Translate } from '@/i18n/translator';
 
-import { openBurstResults, openCompare, pressButton, startRun } from '../cullingSteps';
+import { openBurstResults, openCompare, pressFirstButton, startRun } from '../cullingSteps';
 import type { Scene } from '../Scene';
 
 const path = '/culling';
@@ -14,7 +14,7 @@ async function openPicker(
   granularity: 'day' | 'week' | 'month',
 ): Promise<void> {
   await page.getByRole('tab', { name: t(`culling.granularity.${granularity}`) }).click();
-  await pressButton(page, t(`culling.choose.${granularity}`));
+  await pressFirstButton(page, t(`culling.choose.${granularity}`));
   await page.getByRole('heading', { name: /\d{4}/ }).first().waitFor();
 }
 
@@ -46,7 +46,7 @@ export const scenes: Scene[] = [
     path,
     async prepare(page, t) {
       await startSlowRun(page, t);
-      await pressButton(page, t('common.cancel'));
+      await pressFirstButton(page, t('common.cancel'));
       await page.getByText(t('culling.run.cancelled.title')).waitFor();
     },
   },
@@ -68,7 +68,7 @@ export const scenes: Scene[] = [
     path,
     async prepare(page, t) {
       await openBurstResults(page, t);
-      await pressButton(page, t('similar.reason.blurry'));
+      await pressFirstButton(page, t('similar.reason.blurry'));
       await page.getByText(t('culling.keepPhoto')).waitFor();
     },
   },
@@ -87,7 +87,7 @@ export const scenes: Scene[] = [
     path,
     async prepare(page, t) {
       await openCompare(page, t);
-      await pressButton(page, t('culling.compare.faces'));
+      await pressFirstButton(page, t('culling.compare.faces'));
     },
   },
   {
@@ -95,7 +95,7 @@ export const scenes: Scene[] = [
     path,
     async prepare(page, t) {
       await openCompare(page, t);
-      await pressButton(page, t('culling.compare.changePhoto.second'));
+      await pressFirstButton(page, t('culling.compare.changePhoto.second'));
     },
   },
   {

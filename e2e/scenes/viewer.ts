@@ -1,6 +1,6 @@
 import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
-import { openSample, VIEWER_SAMPLES } from '../viewerActions';
+import { openSample, VIEWER_SAMPLES } from '../viewerSteps';
 
 export const scenes: Scene[] = [
   { name: 'photo', prepare: (page) => openSample(page, VIEWER_SAMPLES.photo) },

@@ -7,7 +7,7 @@ import { createTranslator } from '@/i18n/translator';
 
 import { openCompare } from '../cullingSteps';
 import { setUpBrowser } from '../setUpBrowser';
-import { performSwipe, startTouch } from '../viewerActions';
+import { performSwipe, startTouch } from '../touchInput';
 
 const ANIMATION_DURATION_MS = 800;
 
@@ -36,7 +36,9 @@ void describe('Compare', () => {
     await performSwipe(page, { x: 120, y: 560 }, { x: 260, y: 560 });
 
     const [first, second] = await readTransforms(page);
-    assert.ok(initial && first && first.scale > 1.5 * initial.scale && first.x > 50);
+    assert.ok(initial && first, 'No compare-canvas is rendered');
+    assert.ok(first.scale > 1.5 * initial.scale, `scale is ${first.scale}`);
+    assert.ok(first.x > 50, `x is ${first.x}`);
     assert.deepEqual(second, first);
   });
 });

@@ -7,7 +7,7 @@ import type { Point } from '@/domain/geometry';
 
 import { getElementCenter } from '../getElementCenter';
 import { setUpBrowser } from '../setUpBrowser';
-import { startTouch } from '../viewerActions';
+import { startTouch } from '../touchInput';
 
 /** Longer than the velocity window of a fling and than the sheet's animation. */
 const SETTLE_DURATION_MS = 600;

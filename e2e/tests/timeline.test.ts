@@ -7,7 +7,7 @@ import type { Locator, Page } from 'playwright-core';
 import { getTileIds } from '../deletionSteps';
 import { relaunchWithSyncedLibrary } from '../librarySize';
 import { setUpBrowser } from '../setUpBrowser';
-import { startTouch } from '../viewerActions';
+import { startTouch } from '../touchInput';
 
 const MAX_RENDERED_TILE_COUNT = 200;
 const HOVER_TIMEOUT_MS = 1500;

@@ -5,7 +5,8 @@ import type { Page } from 'playwright-core';
 
 import { getElementCenter } from '../getElementCenter';
 import { setUpBrowser } from '../setUpBrowser';
-import { longPress, openSample, performSwipe, startTouch, VIEWER_SAMPLES } from '../viewerActions';
+import { performLongPress, performSwipe, startTouch } from '../touchInput';
+import { openSample, VIEWER_SAMPLES } from '../viewerSteps';
 
 const ANIMATION_DURATION_MS = 800;
 
@@ -40,7 +41,7 @@ void describe('Detail', () => {
     const page = await openViewer(VIEWER_SAMPLES.receipt);
     const { x, y } = await getElementCenter(page.getByText('Croissant 2.80'));
 
-    await longPress(page, { x: x - 20, y });
+    await performLongPress(page, { x: x - 20, y });
     await page.keyboard.press('Control+c');
 
     assert.equal(await readClipboard(page), 'Croissant');

@@ -42,8 +42,8 @@ it('leaves a long-press on text to the system selection, without playing', async
 });
 
 it('copies the text after a long-press on it', async () => {
-  const release = await holdPhoto('sign', ON_TEXT);
-  release();
+  const endTouch = await holdPhoto('sign', ON_TEXT);
+  endTouch();
 
   await pressButton('Copy all');
 
@@ -58,9 +58,9 @@ it('plays the Live Photo, with a haptic, during a long-press outside the text', 
 });
 
 it('stops the Live Photo on release', async () => {
-  const release = await holdPhoto('sign', OUTSIDE_TEXT);
+  const endTouch = await holdPhoto('sign', OUTSIDE_TEXT);
 
-  release();
+  endTouch();
 
   expect(screen.queryByTestId('live-photo-player')).toBeNull();
 });

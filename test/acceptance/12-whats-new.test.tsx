@@ -16,10 +16,15 @@ it('shows no popup on a first install', async () => {
   expect(screen.queryByText(POPUP_TITLE)).toBeNull();
 });
 
-it('shows the popup on the first launch after an upgrade, and not on the second', async () => {
+it('shows the popup on the first launch after an upgrade', async () => {
+  await launchAfterUpgrade(createTestServices());
+
+  expect(screen.getByText(POPUP_TITLE)).toBeOnTheScreen();
+});
+
+it('shows no popup on the second launch after an upgrade', async () => {
   const services = createTestServices();
   await launchAfterUpgrade(services);
-  expect(screen.getByText(POPUP_TITLE)).toBeOnTheScreen();
 
   await relaunchApp(services);
 

@@ -6,14 +6,9 @@ import { deletePendingAssets } from '@/services/deletion/assetDeletion';
 import { choosePick, keepGroup } from '@/services/groups/groupDecisions';
 import type { Runtime } from '@/services/runtime';
 
+import { syncLibrary } from '../syncLibrary';
 import { findDriftedTables } from './findDriftedTables';
-import {
-  analyzeLibrary,
-  launchRuntime,
-  readIndex,
-  syncLibrary,
-  type IndexedAsset,
-} from './launchRuntime';
+import { analyzeLibrary, launchRuntime, readIndex, type IndexedAsset } from './launchRuntime';
 import type { Decisions, LibraryModel, Photo } from './LibraryModel';
 import type { DeletionStep, Step } from './steps';
 
@@ -66,9 +61,9 @@ export class Simulation {
       case 'relaunch':
         await runtime.close();
         this.runtime = await launchRuntime(model.services);
-        return this.syncAndVerify();
+        return this.syncAndVerifyIndex();
       case 'sync':
-        return this.syncAndVerify();
+        return this.syncAndVerifyIndex();
     }
   }
 
@@ -115,7 +110,7 @@ export class Simulation {
     }
   }
 
-  private async syncAndVerify(): Promise<void> {
+  private async syncAndVerifyIndex(): Promise<void> {
     const previousRows = await readIndex(this.runtime);
     await syncLibrary(this.runtime);
     const rows = await this.readVisibleRows();
@@ -153,7 +148,7 @@ export class Simulation {
       const answer = answers[requests.length] ?? 'approve';
       requests.push(ids);
       if (answer === 'decline') throw new Error('Deletion request was declined');
-      const removedIds = answer === 'spareLast' ? ids.slice(0, -1) : ids;
+      const removedIds = answer === 'skipLast' ? ids.slice(0, -1) : ids;
       deletedIds.push(...removedIds);
       model.removePhotos(removedIds);
     });

@@ -7,15 +7,17 @@ import type { Runtime } from '@/services/runtime';
 import { buildAsset } from '../builders';
 import { createTestServices, type TestServices } from '../createTestServices';
 import { buildHourlyAssets, getIndexedIds } from '../indexQueries';
+import { syncLibrary } from '../syncLibrary';
 import { findDriftedTables } from './findDriftedTables';
-import { launchRuntime, syncLibrary } from './launchRuntime';
+import { launchRuntime } from './launchRuntime';
 
 /** SQLite raises the limit to the current size, so the file cannot grow. */
 const FORBID_GROWTH = 'PRAGMA max_page_count = 1';
+const LIMIT_TO_PART_OF_SCHEMA = 'PRAGMA max_page_count = 20';
 const ALLOW_GROWTH = 'PRAGMA max_page_count = 1000000';
 const PENDING_IDS = ['photo-0', 'photo-1'];
 
-async function launchWithPending(
+async function launchWithPendingAssets(
   assetCount: number,
 ): Promise<Runtime & { services: TestServices }> {
   const services = createTestServices({ assets: buildHourlyAssets(assetCount) });
@@ -26,7 +28,7 @@ async function launchWithPending(
 }
 
 /** When even the write-ahead log cannot grow, every change fails, which no page limit reproduces. */
-async function forbidChanges({ database }: Runtime): Promise<void> {
+async function forbidWrites({ database }: Runtime): Promise<void> {
   for (const table of ['assets', 'pending_items', 'stored_values']) {
     for (const event of ['INSERT', 'UPDATE', 'DELETE']) {
       await database.executeScript(`CREATE TEMP TRIGGER forbid_${event}_${table} AFTER ${event} ON ${table}
@@ -36,23 +38,38 @@ async function forbidChanges({ database }: Runtime): Promise<void> {
 }
 
 describe('when the database cannot grow', () => {
-  it('a first launch fails as a full disk, and succeeds once there is space', async () => {
+  it('a first launch fails as a full disk', async () => {
+    const services = createTestServices();
+    await (await services.openDatabase()).execAsync(LIMIT_TO_PART_OF_SCHEMA);
+
+    expect(await launchRuntime(services).catch(classifyFailure)).toBe('diskFull');
+  });
+
+  it('a failed first launch succeeds once there is space', async () => {
     const services = createTestServices();
     const connection = await services.openDatabase();
-    await connection.execAsync('PRAGMA max_page_count = 20');
-    expect(await launchRuntime(services).catch(classifyFailure)).toBe('diskFull');
+    await connection.execAsync(LIMIT_TO_PART_OF_SCHEMA);
+    await expect(launchRuntime(services)).rejects.toThrow('disk is full');
 
     await connection.execAsync(ALLOW_GROWTH);
 
     expect(await getIndexedIds(await launchRuntime(services))).toEqual([]);
   });
 
-  it('a sync reports a full disk, and catches up once there is space', async () => {
-    const runtime = await launchWithPending(3);
+  it('a sync reports a full disk and leaves the index unchanged', async () => {
+    const runtime = await launchWithPendingAssets(3);
     await runtime.database.executeScript(FORBID_GROWTH);
     runtime.services.photoLibrary.putAssets(buildHourlyAssets(500));
+
     expect(await syncLibrary(runtime).catch(classifyFailure)).toBe('diskFull');
     expect(await getIndexedIds(runtime)).toHaveLength(3);
+  });
+
+  it('a failed sync completes once there is space', async () => {
+    const runtime = await launchWithPendingAssets(3);
+    await runtime.database.executeScript(FORBID_GROWTH);
+    runtime.services.photoLibrary.putAssets(buildHourlyAssets(500));
+    await expect(syncLibrary(runtime)).rejects.toThrow('disk is full');
 
     await runtime.database.executeScript(ALLOW_GROWTH);
     await syncLibrary(runtime);
@@ -62,7 +79,7 @@ describe('when the database cannot grow', () => {
   });
 
   it('a failed save reports a full disk and keeps earlier decisions', async () => {
-    const runtime = await launchWithPending(500);
+    const runtime = await launchWithPendingAssets(500);
     await runtime.database.executeScript(FORBID_GROWTH);
 
     const saving = queueAssets(runtime, await getIndexedIds(runtime), 'manual');
@@ -72,7 +89,7 @@ describe('when the database cannot grow', () => {
   });
 
   it('analysis stops without marking any photo as failed', async () => {
-    const runtime = await launchWithPending(60);
+    const runtime = await launchWithPendingAssets(60);
     await runtime.database.executeScript(FORBID_GROWTH);
 
     expect(await runtime.analysisQueue.runUntilIdle().catch(classifyFailure)).toBe('diskFull');
@@ -85,8 +102,8 @@ describe('when the database cannot grow', () => {
 
 describe('when no change can be saved', () => {
   it('the app still launches and lists what is pending', async () => {
-    const runtime = await launchWithPending(3);
-    await forbidChanges(runtime);
+    const runtime = await launchWithPendingAssets(3);
+    await forbidWrites(runtime);
 
     const relaunched = await launchRuntime(runtime.services);
     await syncLibrary(relaunched);
@@ -95,10 +112,10 @@ describe('when no change can be saved', () => {
   });
 
   it('an unchanged limited selection still passes the permission gate', async () => {
-    const runtime = await launchWithPending(3);
+    const runtime = await launchWithPendingAssets(3);
     runtime.services.photoLibrary.setAccess('limited', PENDING_IDS);
     await syncLibrary(runtime);
-    await forbidChanges(runtime);
+    await forbidWrites(runtime);
 
     const relaunched = await launchRuntime(runtime.services);
     await syncLibrary(relaunched);
@@ -107,8 +124,8 @@ describe('when no change can be saved', () => {
   });
 
   it('pending assets are still deleted, and the result says so', async () => {
-    const runtime = await launchWithPending(3);
-    await forbidChanges(runtime);
+    const runtime = await launchWithPendingAssets(3);
+    await forbidWrites(runtime);
 
     const result = await deletePendingAssets(runtime, PENDING_IDS);
 
@@ -117,9 +134,9 @@ describe('when no change can be saved', () => {
     expect(classifyFailure(result?.saveError)).toBe('diskFull');
   });
 
-  it('a reused id is still spared', async () => {
-    const runtime = await launchWithPending(3);
-    await forbidChanges(runtime);
+  it('a reused id is still not deleted', async () => {
+    const runtime = await launchWithPendingAssets(3);
+    await forbidWrites(runtime);
     runtime.services.photoLibrary.putAssets([buildAsset({ id: 'photo-0', capturedAt: 1e12 })]);
 
     await deletePendingAssets(runtime, PENDING_IDS);

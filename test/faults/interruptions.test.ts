@@ -7,16 +7,17 @@ import type { Runtime } from '@/services/runtime';
 
 import { createTestServices, type TestServices } from '../createTestServices';
 import { buildHourlyAssets } from '../indexQueries';
+import { syncLibrary } from '../syncLibrary';
 import { findDriftedTables } from './findDriftedTables';
-import { analyzeLibrary, launchRuntime, readIndex, syncLibrary } from './launchRuntime';
+import { analyzeLibrary, launchRuntime, readIndex } from './launchRuntime';
 import { LibraryModel } from './LibraryModel';
 import { runWithKill } from './runWithKill';
 
 interface Scenario {
-  arrange(): Promise<TestServices>;
-  act(runtime: Runtime): Promise<unknown>;
-  /** What the relaunched app does; by default `act` again. */
-  recover?(runtime: Runtime): Promise<unknown>;
+  createServices(): Promise<TestServices>;
+  runOperation(runtime: Runtime): Promise<unknown>;
+  /** What the relaunched app does; by default `runOperation` again. */
+  runRecovery?(runtime: Runtime): Promise<unknown>;
 }
 
 async function readOutcome(runtime: Runtime, { photoLibrary }: TestServices): Promise<unknown> {
@@ -29,21 +30,25 @@ async function readOutcome(runtime: Runtime, { photoLibrary }: TestServices): Pr
   };
 }
 
-/** Kills `act` before each of its writes in turn, and compares the recovery with a whole run. */
-async function expectRecoveryAtEachWrite({ arrange, act, recover = act }: Scenario): Promise<void> {
-  const launchAndAct = async (services: Services): Promise<unknown> =>
-    act(await launchRuntime(services));
+/** Kills `runOperation` before each of its writes in turn, and compares the recovery with an uninterrupted run. */
+async function expectRecoveryAtEachWrite({
+  createServices,
+  runOperation,
+  runRecovery = runOperation,
+}: Scenario): Promise<void> {
+  const launchAndRunOperation = async (services: Services): Promise<unknown> =>
+    runOperation(await launchRuntime(services));
   async function relaunchAndRecover(services: TestServices): Promise<unknown> {
     const runtime = await launchRuntime(services);
     expect(await findDriftedTables(runtime.database)).toEqual([]);
-    await recover(runtime);
+    await runRecovery(runtime);
     return readOutcome(runtime, services);
   }
 
   const outcomes: unknown[] = [];
   for (let wasKilled = true; wasKilled;) {
-    const services = await arrange();
-    wasKilled = await runWithKill(services, outcomes.length, launchAndAct);
+    const services = await createServices();
+    wasKilled = await runWithKill(services, outcomes.length, launchAndRunOperation);
     outcomes.push(await relaunchAndRecover(services));
   }
 
@@ -67,25 +72,25 @@ async function deleteAllPending(runtime: Runtime): Promise<void> {
   await deletePendingAssets(runtime, pendingIds);
 }
 
-describe('a kill at any write', () => {
-  it('of the migrations or a first sync of two pages changes no outcome', async () => {
+describe('recovery from a kill at any write', () => {
+  it('completes the migrations and a first sync of two pages', async () => {
     await expectRecoveryAtEachWrite({
-      arrange: async () => createTestServices({ assets: buildHourlyAssets(101) }),
-      act: syncLibrary,
+      createServices: async () => createTestServices({ assets: buildHourlyAssets(101) }),
+      runOperation: syncLibrary,
     });
   });
 
-  it('of analysis, grouping or search indexing changes no outcome', async () => {
+  it('completes analysis, grouping and search indexing', async () => {
     await expectRecoveryAtEachWrite({
-      arrange: async () => (await createUsedLibrary('ios')).services,
-      act: analyzeLibrary,
+      createServices: async () => (await createUsedLibrary('ios')).services,
+      runOperation: analyzeLibrary,
     });
   });
 
   describe.each(['ios', 'android'] as const)('on %s', (platform) => {
-    it('of a sync of outside changes changes no outcome', async () => {
+    it('completes a sync of changes made by other apps', async () => {
       await expectRecoveryAtEachWrite({
-        async arrange() {
+        async createServices() {
           const model = await createUsedLibrary(platform);
           model.removePhotos(['a']);
           model.editPhoto('b');
@@ -93,11 +98,11 @@ describe('a kill at any write', () => {
           model.createPhoto('f');
           return model.services;
         },
-        act: syncLibrary,
+        runOperation: syncLibrary,
       });
     });
 
-    it('of syncs that narrow and restore access changes no outcome', async () => {
+    it('completes the syncs that narrow and restore access', async () => {
       let model: LibraryModel;
       async function syncUnderFullAccess(runtime: Runtime): Promise<void> {
         model.setSelection(null);
@@ -105,21 +110,21 @@ describe('a kill at any write', () => {
       }
 
       await expectRecoveryAtEachWrite({
-        arrange: async () => (model = await createUsedLibrary(platform)).services,
-        async act(runtime) {
+        createServices: async () => (model = await createUsedLibrary(platform)).services,
+        async runOperation(runtime) {
           model.setSelection(['a']);
           await syncLibrary(runtime);
           await syncUnderFullAccess(runtime);
         },
-        recover: syncUnderFullAccess,
+        runRecovery: syncUnderFullAccess,
       });
     });
 
-    it('of a deletion leaves the rest pending until it is confirmed again', async () => {
+    it('leaves the rest of a deletion pending until it is confirmed again', async () => {
       await expectRecoveryAtEachWrite({
-        arrange: async () => (await createUsedLibrary(platform)).services,
-        act: deleteAllPending,
-        async recover(runtime) {
+        createServices: async () => (await createUsedLibrary(platform)).services,
+        runOperation: deleteAllPending,
+        async runRecovery(runtime) {
           const deleteAssets = jest.spyOn(runtime.services.photoLibrary, 'deleteAssets');
           await syncLibrary(runtime);
           expect(deleteAssets).not.toHaveBeenCalled();

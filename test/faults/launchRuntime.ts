@@ -13,13 +13,6 @@ export async function launchRuntime(services: Services): Promise<Runtime> {
   return runtime;
 }
 
-/** Rejects if the sync fails. */
-export async function syncLibrary({ librarySync }: Runtime): Promise<void> {
-  await librarySync.requestSync();
-  const { error } = librarySync.status.getState();
-  if (error) throw error;
-}
-
 export async function analyzeLibrary(runtime: Runtime): Promise<void> {
   await runtime.analysisQueue.runUntilIdle();
   await runtime.groupUpdater.runUntilIdle();

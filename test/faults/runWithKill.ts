@@ -1,5 +1,6 @@
-import type { SqlConnection } from '@/platform/SqlConnection';
 import type { Services } from '@/platform/Services';
+
+import { interceptStatements } from '../interceptStatements';
 
 const WRITE_STATEMENT = /\b(INSERT|UPDATE|DELETE|REPLACE|CREATE|COMMIT)\b/;
 
@@ -18,22 +19,14 @@ export async function runWithKill(
   let isInTransaction = false;
 
   const wasKilled = await new Promise<boolean>((resolve, reject) => {
-    function runStatement<Result>(source: string, run: () => Promise<Result>): Promise<Result> {
+    const killableConnection = interceptStatements(connection, async (source) => {
       if (WRITE_STATEMENT.test(source)) writeCount++;
       if (writeCount > writeIndex) {
         resolve(true);
-        return new Promise(() => undefined);
+        await new Promise(() => undefined);
       }
       if (/^(BEGIN|COMMIT|ROLLBACK)/.test(source)) isInTransaction = source.startsWith('BEGIN');
-      return run();
-    }
-    const killableConnection: SqlConnection = {
-      ...connection,
-      execAsync: (source) => runStatement(source, () => connection.execAsync(source)),
-      runAsync: (source, params) => runStatement(source, () => connection.runAsync(source, params)),
-      getAllAsync: (source, params) =>
-        runStatement(source, () => connection.getAllAsync(source, params)),
-    };
+    });
     const killableServices = { ...services, openDatabase: async () => killableConnection };
     task(killableServices).then(() => resolve(false), reject);
   });

@@ -8,8 +8,8 @@ export type OutsideStep =
   | { type: 'narrowAccess'; ids: string[] }
   | { type: 'restoreAccess' | 'sync' };
 
-/** `spareLast` resolves as approved, but leaves the request's last asset in the library. */
-export type DialogAnswer = 'approve' | 'decline' | 'spareLast';
+/** `skipLast` resolves as approved, but leaves the request's last asset in the library. */
+export type DialogAnswer = 'approve' | 'decline' | 'skipLast';
 
 export interface DeletionStep {
   type: 'delete';
@@ -39,7 +39,7 @@ const outsideStep: fc.Arbitrary<OutsideStep> = fc.oneof(
 const deletionStep: fc.Arbitrary<DeletionStep> = fc.record({
   type: fc.constant('delete'),
   stepsBeforeConfirming: fc.array(outsideStep, { maxLength: 3 }),
-  answers: fc.array(fc.constantFrom('approve', 'decline', 'spareLast'), { maxLength: 3 }),
+  answers: fc.array(fc.constantFrom('approve', 'decline', 'skipLast'), { maxLength: 3 }),
 });
 
 export const stepSequence: fc.Arbitrary<Step[]> = fc.array(

@@ -11,7 +11,8 @@ import { deletePendingAssets } from '@/services/deletion/assetDeletion';
 import { createTestServices } from '../createTestServices';
 import { buildHourlyAssets, getIndexedIds } from '../indexQueries';
 import { openNodeConnection } from '../openNodeConnection';
-import { launchRuntime, syncLibrary } from './launchRuntime';
+import { syncLibrary } from '../syncLibrary';
+import { launchRuntime } from './launchRuntime';
 
 const USER_VERSION_OFFSET = 60;
 const HEADER_SIZE = 100;
@@ -41,8 +42,8 @@ beforeEach(async () => {
 
 afterEach(() => rmSync(directory, { recursive: true }));
 
-function editFile(edit: (bytes: Buffer) => Buffer): Buffer {
-  const bytes = edit(readFileSync(filePath));
+function editFile(editBytes: (bytes: Buffer) => Buffer): Buffer {
+  const bytes = editBytes(readFileSync(filePath));
   writeFileSync(filePath, bytes);
   return bytes;
 }
@@ -62,14 +63,17 @@ describe('a database that cannot be opened', () => {
       'newerVersion',
       (bytes) => bytes.fill(1, USER_VERSION_OFFSET, USER_VERSION_OFFSET + 4),
     ],
-  ])('because it is %s fails as %s and is left as it is', async (_name, expectedCause, edit) => {
-    const bytes = editFile(edit);
+  ])(
+    'because it is %s fails as %s and is left as it is',
+    async (_name, expectedCause, editBytes) => {
+      const bytes = editFile(editBytes);
 
-    const cause = await launchRuntime(services).then(() => 'opened', classifyFailure);
+      const cause = await launchRuntime(services).then(() => 'opened', classifyFailure);
 
-    expect(cause).toBe(expectedCause);
-    expect(readFileSync(filePath).equals(bytes)).toBe(true);
-  });
+      expect(cause).toBe(expectedCause);
+      expect(readFileSync(filePath).equals(bytes)).toBe(true);
+    },
+  );
 });
 
 describe('a database with a damaged table', () => {
@@ -77,7 +81,7 @@ describe('a database with a damaged table', () => {
     damagePendingTable();
     const runtime = await launchRuntime(services);
 
-    await expect(getIndexedIds(runtime, { isPending: true })).rejects.toThrow();
+    await expect(getIndexedIds(runtime, { isPending: true })).rejects.toThrow('malformed');
 
     expect(classifyFailure(await runtime.database.waitForDamage())).toBe('damaged');
     await runtime.close();
@@ -96,7 +100,7 @@ describe('a database with a damaged table', () => {
 });
 
 describe('classifyFailure', () => {
-  it('does not take malformed JSON for damage', async () => {
+  it('does not classify malformed JSON as damage', async () => {
     const runtime = await launchRuntime(services);
 
     const reading = runtime.database.getAll(sql`SELECT json('{')`);

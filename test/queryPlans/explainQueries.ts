@@ -1,10 +1,10 @@
 import type { SqlExecutor } from '@/database/Database';
 import { sql, type SqlQuery } from '@/database/sql';
 
-/** Runs `load`, and returns the `EXPLAIN QUERY PLAN` steps of every query that it sent. */
+/** Runs `runQueries`, and returns the `EXPLAIN QUERY PLAN` steps of every query that it sent. */
 export async function explainQueries(
   executor: SqlExecutor,
-  load: (executor: SqlExecutor) => Promise<unknown>,
+  runQueries: (executor: SqlExecutor) => Promise<unknown>,
 ): Promise<string[]> {
   const queries: SqlQuery[] = [];
 
@@ -13,12 +13,12 @@ export async function explainQueries(
     return query;
   }
 
-  await load({
+  await runQueries({
     ...executor,
     getAll: (query) => executor.getAll(recordQuery(query)),
     getFirst: (query) => executor.getFirst(recordQuery(query)),
   });
-  if (queries.length === 0) throw new Error('load sent no query');
+  if (queries.length === 0) throw new Error('runQueries sent no query');
   const plans = await Promise.all(
     queries.map((query) => executor.getAll<{ detail: string }>(sql`EXPLAIN QUERY PLAN ${query}`)),
   );

@@ -26,11 +26,18 @@ describe('the map', () => {
     expect(screen.getByText('3 items')).toBeOnTheScreen();
   });
 
-  it('merges pins when zoomed out, and splits them again on "Show all places"', async () => {
+  it('merges pins when zoomed out', async () => {
     await renderApp(createServicesAt(paris, lyon), '/footprints');
 
     await pressButton('Zoom out');
+
     expect(screen.getByRole('button', { name: 'Map pin, 2 items' })).toBeOnTheScreen();
+  });
+
+  it('splits merged pins again on "Show all places"', async () => {
+    await renderApp(createServicesAt(paris, lyon), '/footprints');
+    await pressButton('Zoom out');
+
     await pressButton('Show all places');
 
     expect(screen.getAllByRole('button', { name: 'Map pin, 1 item' })).toHaveLength(2);
@@ -74,13 +81,21 @@ describe('the lists', () => {
     expect(screen.getByRole('button', { name: 'Collapse list' })).toBeOnTheScreen();
   });
 
-  it('shows "Unknown place" after a failed lookup, and the name after a relaunch', async () => {
+  it('shows "Unknown place" after a failed lookup', async () => {
+    const services = createServicesAt(paris);
+    services.placeLookup.isFailing = true;
+
+    await renderApp(services, '/footprints');
+
+    expect(screen.getByText('Unknown place')).toBeOnTheScreen();
+  });
+
+  it('names a place whose lookup failed after a relaunch', async () => {
     const services = createServicesAt(paris);
     services.placeLookup.isFailing = true;
     await renderApp(services, '/footprints');
-    expect(screen.getByText('Unknown place')).toBeOnTheScreen();
-
     services.placeLookup.isFailing = false;
+
     await relaunchApp(services, '/footprints');
 
     expect(await screen.findByText('Paris')).toBeOnTheScreen();

@@ -1,41 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildAsset, parseLocalTime } from '@test/builders';
-import { createTestServices, type TestServices } from '@test/createTestServices';
-import { drawScene, type SceneOptions } from '@test/fakes/analysis/drawScene';
+import type { TestServices } from '@test/createTestServices';
 import { advanceTime, relaunchApp, renderApp } from '@test/renderApp';
 import { pressAndAwaitUpdate, UPDATE_DURATION_MS } from '@test/steps/screenSteps';
 
-interface Shot extends SceneOptions {
-  id: string;
-  time: string;
-  fileSize?: number;
-  isFavorite?: boolean;
-}
+import { createShotServices, type Shot } from '../fakes/culling/createShotServices';
 
 const SIMILAR_SHOTS: Shot[] = [
-  { id: 'sharp', time: '2026-05-01T10:00', seed: 1 },
-  { id: 'blurred', time: '2026-05-01T10:01', seed: 1, blur: 4 },
-  { id: 'dark', time: '2026-05-01T10:02', seed: 1, exposure: -5 },
+  { id: 'sharp', time: '2026-05-01T10:00', scene: { seed: 1 } },
+  { id: 'blurred', time: '2026-05-01T10:01', scene: { seed: 1, blur: 4 } },
+  { id: 'dark', time: '2026-05-01T10:02', scene: { seed: 1, exposure: -5 } },
 ];
 
-function createServices(shots: Shot[]): TestServices {
-  const services = createTestServices({
-    assets: shots.map(({ id, time, fileSize, isFavorite = false }, index) =>
-      buildAsset({
-        id,
-        capturedAt: parseLocalTime(time),
-        fileSize: fileSize ?? 3_000_000 + index,
-        isFavorite,
-      }),
-    ),
-  });
-  for (const shot of shots) services.analyzer.setAsset(shot.id, { thumbnail: drawScene(shot) });
-  return services;
-}
-
 async function openScreen(shots: Shot[], route = '/similar'): Promise<TestServices> {
-  const services = createServices(shots);
+  const services = createShotServices(shots);
   await renderApp(services, route);
   await advanceTime(UPDATE_DURATION_MS);
   return services;
@@ -67,7 +45,9 @@ describe('Similar', () => {
   });
 
   it('leaves a favourite out of the action for all groups', async () => {
-    await openScreen(SIMILAR_SHOTS.map((shot) => ({ ...shot, isFavorite: shot.id === 'blurred' })));
+    await openScreen(
+      SIMILAR_SHOTS.map((shot) => ({ ...shot, asset: { isFavorite: shot.id === 'blurred' } })),
+    );
 
     expect(screen.getByText('Keep best, queue 1 · 3.0 MB')).toBeOnTheScreen();
   });
@@ -96,8 +76,8 @@ describe('Similar', () => {
   it('offers retakes only group by group', async () => {
     await openScreen([
       ...SIMILAR_SHOTS,
-      { id: 'take', time: '2026-05-02T10:00', seed: 2 },
-      { id: 'retake', time: '2026-05-02T10:01', seed: 2, shiftX: 32 },
+      { id: 'take', time: '2026-05-02T10:00', scene: { seed: 2 } },
+      { id: 'retake', time: '2026-05-02T10:01', scene: { seed: 2, shiftX: 32 } },
     ]);
 
     fireEvent.press(screen.getByRole('tab', { name: 'Retakes' }));
@@ -110,8 +90,8 @@ describe('Similar', () => {
   it('opens on Retakes from the hub when only retakes are left', async () => {
     await openScreen(
       [
-        { id: 'take', time: '2026-05-02T10:00', seed: 2 },
-        { id: 'retake', time: '2026-05-02T10:01', seed: 2, shiftX: 32 },
+        { id: 'take', time: '2026-05-02T10:00', scene: { seed: 2 } },
+        { id: 'retake', time: '2026-05-02T10:01', scene: { seed: 2, shiftX: 32 } },
       ],
       '/cleanup',
     );
@@ -122,9 +102,13 @@ describe('Similar', () => {
   });
 
   describe('when a group holds both copies of a weaker shot', () => {
-    const BLURRED_COPY = { time: '2026-05-01T10:01', seed: 1, blur: 4, fileSize: 2_000_000 };
+    const BLURRED_COPY = {
+      time: '2026-05-01T10:01',
+      scene: { seed: 1, blur: 4 },
+      asset: { fileSize: 2_000_000 },
+    };
     const SHOTS: Shot[] = [
-      { id: 'sharp', time: '2026-05-01T10:00', seed: 1 },
+      { id: 'sharp', time: '2026-05-01T10:00', scene: { seed: 1 } },
       { id: 'blurred', ...BLURRED_COPY },
       { id: 'copy', ...BLURRED_COPY },
     ];
@@ -155,7 +139,7 @@ describe('Similar', () => {
   });
 
   it('says so when nothing is similar', async () => {
-    await renderApp(createServices(SIMILAR_SHOTS.slice(0, 1)), '/similar');
+    await renderApp(createShotServices(SIMILAR_SHOTS.slice(0, 1)), '/similar');
 
     expect(await screen.findByText('No similar photos')).toBeOnTheScreen();
   });
@@ -163,8 +147,13 @@ describe('Similar', () => {
 
 describe('Duplicates', () => {
   const COPIES: Shot[] = [
-    { id: 'original', time: '2024-05-01T10:00', seed: 1, fileSize: 2_000_000 },
-    { id: 'copy', time: '2026-05-01T10:00', seed: 1, fileSize: 2_000_000 },
+    {
+      id: 'original',
+      time: '2024-05-01T10:00',
+      scene: { seed: 1 },
+      asset: { fileSize: 2_000_000 },
+    },
+    { id: 'copy', time: '2026-05-01T10:00', scene: { seed: 1 }, asset: { fileSize: 2_000_000 } },
   ];
 
   it('queues the later copy', async () => {

@@ -15,7 +15,7 @@ export function createDevAnalysisServices(context: HeadlessDevContext): Analysis
   }
 
   async function analyze(assetId: string): Promise<Observations> {
-    const { labels, textBlocks, faces, salientBox } = context.getCannedRecognition(assetId);
+    const { labels, textBlocks, faces, salientBox } = context.getEntryRecognition(assetId);
     return buildObservations(await readThumbnail(assetId), {
       labels,
       textBlocks,

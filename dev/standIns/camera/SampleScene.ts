@@ -4,7 +4,7 @@ import { FRAME_CENTER } from '@/domain/camera/previewGeometry';
 import type { Point, Rect, Size } from '@/domain/geometry';
 import type { CameraSession, Lens } from '@/platform/CameraServices';
 
-import type { CannedRecognition } from '../../DevContext';
+import type { EntryRecognition } from '../../DevContext';
 
 export const FRAME: Size = { width: 900, height: 1200 };
 /** The scene is at least this much larger than the frame, which leaves room to pan. */
@@ -28,7 +28,7 @@ export class SampleScene implements CameraSession {
   constructor(
     private readonly canvas: HTMLCanvasElement,
     private readonly image: ImageBitmap,
-    private readonly recognition: CannedRecognition,
+    private readonly recognition: EntryRecognition,
     private readonly lens: Lens,
   ) {
     const exposureRange = { min: -8, max: 8 };
@@ -50,14 +50,14 @@ export class SampleScene implements CameraSession {
   }
 
   /** `offset` is in fractions of the preview. */
-  pan(offset: Point): void {
+  panScene(offset: Point): void {
     const x = this.lens === 'front' ? -offset.x : offset.x;
     this.moveScene({ x: x * FRAME.width, y: offset.y * FRAME.height });
   }
 
   async setExposureBias(bias: number): Promise<void> {
     this.bias = bias;
-    this.draw();
+    this.drawScene();
   }
 
   async focusAt(): Promise<void> {
@@ -84,10 +84,10 @@ export class SampleScene implements CameraSession {
   private moveScene({ x, y }: Point): void {
     this.bounds.x = clamp(this.bounds.x + x, FRAME.width - this.bounds.width, 0);
     this.bounds.y = clamp(this.bounds.y + y, FRAME.height - this.bounds.height, 0);
-    this.draw();
+    this.drawScene();
   }
 
-  private draw(): void {
+  private drawScene(): void {
     const context = this.canvas.getContext('2d');
     if (!context) return;
     const { x, y, width, height } = this.bounds;

@@ -59,7 +59,7 @@ export function ScenePreview({
     );
     function handleKey({ type, key }: KeyboardEvent): void {
       const offset = KEY_OFFSETS[key];
-      if (offset && type === 'keydown') scene.current?.pan(offset);
+      if (offset && type === 'keydown') scene.current?.panScene(offset);
       if (key === SHAKE_KEY) shakeEndMs = type === 'keydown' ? Infinity : 0;
     }
     const controller = new AbortController();
@@ -71,10 +71,10 @@ export function ScenePreview({
     };
   }, []);
 
-  function panScene({ buttons, movementX, movementY, currentTarget }: PointerEvent): void {
+  function handlePointerMove({ buttons, movementX, movementY, currentTarget }: PointerEvent): void {
     if (buttons === 0 || scene.current?.hasFocusPoint) return;
     const { clientWidth, clientHeight } = currentTarget;
-    scene.current?.pan({ x: movementX / clientWidth, y: movementY / clientHeight });
+    scene.current?.panScene({ x: movementX / clientWidth, y: movementY / clientHeight });
   }
 
   const transform = lens === 'front' ? 'scaleX(-1)' : 'none';
@@ -82,7 +82,7 @@ export function ScenePreview({
     <canvas
       ref={canvas}
       {...FRAME}
-      onPointerMove={panScene}
+      onPointerMove={handlePointerMove}
       style={{ position: 'absolute', width: '100%', height: '100%', transform }}
     />
   );

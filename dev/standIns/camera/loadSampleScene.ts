@@ -8,21 +8,21 @@ const SUN_RADIUS = 90;
 
 /** The back lens sees a subject with the labels in `sceneName`, and the front lens a face. */
 export async function loadSampleScene(
-  { photoLibrary, getCannedRecognition }: DevContext,
+  { photoLibrary, getEntryRecognition }: DevContext,
   canvas: HTMLCanvasElement,
   lens: Lens,
   sceneName: string,
 ): Promise<SampleScene> {
   const { assets } = await photoLibrary.listAssets(null, SEARCHED_ASSET_COUNT);
   const asset = assets.find(({ id }) => {
-    const { faces, labels, salientBox } = getCannedRecognition(id);
+    const { faces, labels, salientBox } = getEntryRecognition(id);
     if (lens === 'front') return faces.length === 1 && labels.includes('Desk');
     return salientBox !== null && sceneName.split(',').every((label) => labels.includes(label));
   });
   if (!asset) return drawSunScene(canvas, lens);
   const response = await fetch(photoLibrary.getImageUri(asset.id, 'full'));
   const image = await createImageBitmap(await response.blob());
-  return new SampleScene(canvas, image, getCannedRecognition(asset.id), lens);
+  return new SampleScene(canvas, image, getEntryRecognition(asset.id), lens);
 }
 
 /** For a library without a matching photo, such as an empty one. */

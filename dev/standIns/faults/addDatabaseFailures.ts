@@ -1,6 +1,7 @@
 import { delay } from 'es-toolkit';
 
 import type { SqlConnection } from '@/platform/SqlConnection';
+import { interceptStatements } from '@test/interceptStatements';
 
 import type { DevContext } from '../../DevContext';
 
@@ -12,7 +13,7 @@ export function addDatabaseFailures(
   connection: SqlConnection,
   { settings }: DevContext,
 ): SqlConnection {
-  async function runStatement<Result>(source: string, run: () => Promise<Result>): Promise<Result> {
+  return interceptStatements(connection, async (source) => {
     const { failures } = settings.getState();
     if (failures.includes('databaseFile')) throw new Error('database disk image is malformed');
     if (failures.includes('databaseBusy')) throw new Error('database is locked');
@@ -20,14 +21,5 @@ export function addDatabaseFailures(
     if (failures.includes('diskSpace') && WRITE_STATEMENT.test(source)) {
       throw new Error('database or disk is full');
     }
-    return run();
-  }
-
-  return {
-    execAsync: (source) => runStatement(source, () => connection.execAsync(source)),
-    runAsync: (source, params) => runStatement(source, () => connection.runAsync(source, params)),
-    getAllAsync: (source, params) =>
-      runStatement(source, () => connection.getAllAsync(source, params)),
-    closeAsync: () => connection.closeAsync(),
-  };
+  });
 }

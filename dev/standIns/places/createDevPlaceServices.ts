@@ -5,7 +5,7 @@ import type { LookupPermission, PlaceLookup, PlaceServices } from '@/platform/Pl
 import { findNearbyPlace } from '@test/fakes/places/knownCities';
 
 import type { DevContext } from '../../DevContext';
-import { SAMPLE_PLACES } from '../../samples/samplePlaces';
+import { listSampleCities } from '../../samples/samplePlaces';
 
 const PERMISSION_STORAGE_KEY = 'dev.locationPermission';
 
@@ -24,7 +24,7 @@ export function createDevPlaceServices(context: DevContext): PlaceServices {
 /** Names the sample places in the browser's language, as a phone does in its system language. */
 function createDevPlaceLookup({ settings, showSystemDialog }: DevContext): PlaceLookup {
   const language = getLocales()[0].languageCode === 'zh' ? 'zh' : 'en';
-  const cities = Object.values(SAMPLE_PLACES).map((place) => ({ ...place, ...place[language] }));
+  const cities = listSampleCities(language);
 
   return {
     minIntervalMs: 0,

@@ -19,7 +19,7 @@ describe('openDatabase', () => {
 
     await expect(
       openDatabase(connection, ['CREATE TABLE a (x)', 'CREATE TABLE b (x); INVALID']),
-    ).rejects.toThrow();
+    ).rejects.toThrow('syntax error');
 
     expect(await connection.getAllAsync('SELECT name FROM sqlite_master', [])).toEqual([
       { name: 'a' },

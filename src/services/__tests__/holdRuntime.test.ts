@@ -7,10 +7,12 @@ import { createTestServices } from '@test/createTestServices';
 import { holdRuntime } from '../holdRuntime';
 import type { Runtime } from '../runtime';
 
-function waitForRuntime(services: Services): Promise<{ runtime: Runtime; release(): void }> {
+function waitForRuntime(services: Services): Promise<{ runtime: Runtime; releaseRuntime(): void }> {
   return new Promise((resolve, reject) => {
-    const release = holdRuntime(services, (result) =>
-      'error' in result ? reject(result.error) : resolve({ runtime: result.runtime, release }),
+    const releaseRuntime = holdRuntime(services, (result) =>
+      'error' in result
+        ? reject(result.error)
+        : resolve({ runtime: result.runtime, releaseRuntime }),
     );
   });
 }
@@ -18,10 +20,10 @@ function waitForRuntime(services: Services): Promise<{ runtime: Runtime; release
 describe('holdRuntime', () => {
   it('reopens a shared connection only after the previous transaction has ended', async () => {
     const services = createTestServices();
-    const { runtime, release } = await waitForRuntime(services);
+    const { runtime, releaseRuntime } = await waitForRuntime(services);
     void runtime.database.runTransaction(() => delay(20));
 
-    release();
+    releaseRuntime();
     const reopened = await waitForRuntime(services);
 
     expect(await reopened.runtime.database.getFirst(sql`SELECT 1 AS one`)).toEqual({ one: 1 });

@@ -156,7 +156,7 @@ it('selects exactly as many assets as a pin counts, at any zoom', async () => {
   await fc.assert(property, { seed: 1, numRuns: 20 });
 });
 
-it('passes over a pending asset when choosing a cover', async () => {
+it('skips a pending asset when choosing a cover', async () => {
   const [older, newer] = [buildAssetAt(paris, '2026-05-01'), buildAssetAt(paris, '2026-05-02')];
   const { database } = await openNamedLibrary([older, newer]);
 

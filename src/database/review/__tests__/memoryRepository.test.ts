@@ -32,7 +32,7 @@ describe('getMemories', () => {
     expect(await getMemories(database, TODAY)).toEqual([]);
   });
 
-  it('leads with the best-scoring photo', async () => {
+  it('uses the best-scoring photo as the cover', async () => {
     const assets = ['unscored', 'blurry', 'sharp'].map((id, index) =>
       buildAsset({ id, capturedAt: parseLocalTime('2025-05-01T10:00') - index }),
     );

@@ -44,13 +44,13 @@ function emitCameraEvent(name: string, payload?: object): void {
   fireEvent(screen.UNSAFE_getByType(CameraView), name, payload);
 }
 
-function settlePromises(): Promise<void> {
+function flushPromises(): Promise<void> {
   return act(() => Promise.resolve());
 }
 
 it.each(['cameraReady', 'availableLensesChanged'])('opens a session on %s', async (name) => {
   emitCameraEvent(name);
-  await settlePromises();
+  await flushPromises();
 
   expect(props.onReady).toHaveBeenCalledTimes(1);
 });
@@ -59,7 +59,7 @@ it('drops a session that opens after a lens switch', async () => {
   emitCameraEvent('cameraReady');
 
   screen.rerender(<ExpoCameraPreview {...props} lens="front" />);
-  await settlePromises();
+  await flushPromises();
 
   expect(props.onReady).not.toHaveBeenCalled();
 });
@@ -68,7 +68,7 @@ it('reports a session that cannot be prepared', async () => {
   jest.mocked(CameraControls.prepareSession).mockRejectedValue(new Error('No video input'));
 
   emitCameraEvent('cameraReady');
-  await settlePromises();
+  await flushPromises();
 
   expect(props.onError).toHaveBeenCalledTimes(1);
 });

@@ -87,11 +87,11 @@ describe('changes', () => {
   });
 
   it('removes the native subscription with the listener', () => {
-    const remove = jest.fn();
-    mediaLibrary.addListener.mockReturnValueOnce({ remove });
+    const subscription = { remove: jest.fn() };
+    mediaLibrary.addListener.mockReturnValueOnce(subscription);
     const removeListener = library.addChangeListener(jest.fn());
     removeListener();
-    expect(remove).toHaveBeenCalledTimes(1);
+    expect(subscription.remove).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -18,15 +18,15 @@ describe('estimateEyeOpenProbability', () => {
     expect(estimateEyeOpenProbability(buildContour(60, 20))).toBe(1);
   });
 
-  it('is 0 for a shut eye', () => {
+  it('is 0 for a closed eye', () => {
     expect(estimateEyeOpenProbability(buildContour(60, 3))).toBe(0);
   });
 
-  it('does not take a narrow, smiling eye for a closed one', () => {
+  it('does not classify a narrow, smiling eye as closed', () => {
     expect(estimateEyeOpenProbability(buildContour(60, 10))).toBeGreaterThan(0.3);
   });
 
-  it('is 0 for a shut eye on a tilted head', () => {
+  it('is 0 for a closed eye on a tilted head', () => {
     const tiltedContour = buildContour(60, 3).map(({ x, y }) => ({ x: x - y, y: x + y }));
 
     expect(estimateEyeOpenProbability(tiltedContour)).toBe(0);

@@ -8,7 +8,7 @@ import { scoreObservations } from '../scoreObservations';
 
 const EMPTY_OBSERVATIONS = buildObservations(drawScene({ seed: 1 }), {});
 
-function scoreWith(overrides: Partial<Observations>): Recognition {
+function scoreWithOverrides(overrides: Partial<Observations>): Recognition {
   return scoreObservations({ ...EMPTY_OBSERVATIONS, ...overrides });
 }
 
@@ -16,68 +16,68 @@ function buildBoxAround(x: number, y: number, side = 0.1): Rect {
   return { x: x - side / 2, y: y - side / 2, width: side, height: side };
 }
 
-function buildFaceWith(eyeOpenProbability: number | null, box = buildBoxAround(0.5, 0.5)): Face {
+function buildFace(eyeOpenProbability: number | null, box = buildBoxAround(0.5, 0.5)): Face {
   return { box, eyeOpenProbability };
 }
 
 describe('eyesClosed', () => {
   it('is null without a face', () => {
-    expect(scoreWith({}).eyesClosed).toBeNull();
+    expect(scoreWithOverrides({}).eyesClosed).toBeNull();
   });
 
   it('is true when any face is below 0.3', () => {
-    expect(scoreWith({ faces: [buildFaceWith(0.9), buildFaceWith(0.29)] }).eyesClosed).toBe(true);
+    expect(scoreWithOverrides({ faces: [buildFace(0.9), buildFace(0.29)] }).eyesClosed).toBe(true);
   });
 
   it('is false at exactly 0.3', () => {
-    expect(scoreWith({ faces: [buildFaceWith(0.3)] }).eyesClosed).toBe(false);
+    expect(scoreWithOverrides({ faces: [buildFace(0.3)] }).eyesClosed).toBe(false);
   });
 
   it('is false when the recogniser cannot tell', () => {
-    expect(scoreWith({ faces: [buildFaceWith(null)] }).eyesClosed).toBe(false);
+    expect(scoreWithOverrides({ faces: [buildFace(null)] }).eyesClosed).toBe(false);
   });
 });
 
 describe('composition', () => {
   it('is neutral without a subject', () => {
-    expect(scoreWith({}).composition).toBe(0.7);
+    expect(scoreWithOverrides({}).composition).toBe(0.7);
   });
 
   it.each([
     ['a thirds point', 1 / 3, 2 / 3],
     ['the centre', 0.5, 0.5],
   ])('is 1 for a subject on %s', (_position, x, y) => {
-    expect(scoreWith({ salientBox: buildBoxAround(x, y) }).composition).toBeCloseTo(1);
+    expect(scoreWithOverrides({ salientBox: buildBoxAround(x, y) }).composition).toBeCloseTo(1);
   });
 
   it('is 0 for a subject in a corner', () => {
-    expect(scoreWith({ salientBox: buildBoxAround(0.06, 0.06) }).composition).toBe(0);
+    expect(scoreWithOverrides({ salientBox: buildBoxAround(0.06, 0.06) }).composition).toBe(0);
   });
 
   it('takes the largest face as the subject', () => {
     const corner = buildBoxAround(0.06, 0.06);
-    const faces = [buildFaceWith(1, corner), buildFaceWith(1, buildBoxAround(0.5, 0.5, 0.3))];
+    const faces = [buildFace(1, corner), buildFace(1, buildBoxAround(0.5, 0.5, 0.3))];
 
-    expect(scoreWith({ faces, salientBox: corner }).composition).toBeCloseTo(1);
+    expect(scoreWithOverrides({ faces, salientBox: corner }).composition).toBeCloseTo(1);
   });
 
   it('is reduced when the frame cuts the face', () => {
-    const face = buildFaceWith(1, buildBoxAround(0.5, 1 / 3, 2 / 3));
+    const face = buildFace(1, buildBoxAround(0.5, 1 / 3, 2 / 3));
 
-    expect(scoreWith({ faces: [face] }).composition).toBeCloseTo(0.6);
+    expect(scoreWithOverrides({ faces: [face] }).composition).toBeCloseTo(0.6);
   });
 });
 
 describe('aesthetics', () => {
   it('maps the platform score from −1…1 to 0…1', () => {
-    expect(scoreWith({ aestheticsScore: 0.5 }).aesthetics).toBe(0.75);
+    expect(scoreWithOverrides({ aestheticsScore: 0.5 }).aesthetics).toBe(0.75);
   });
 
   it('prefers the well-exposed frame when the platform has no score', () => {
     const darkThumbnail = drawScene({ seed: 1, exposure: -4 });
 
-    expect(scoreWith({ thumbnail: darkThumbnail }).aesthetics).toBeLessThan(
-      scoreWith({}).aesthetics,
+    expect(scoreWithOverrides({ thumbnail: darkThumbnail }).aesthetics).toBeLessThan(
+      scoreWithOverrides({}).aesthetics,
     );
   });
 });
@@ -88,11 +88,11 @@ it('orders labels by descending confidence', () => {
     { identifier: 'cat', confidence: 0.9 },
   ];
 
-  expect(scoreWith({ labels }).labels).toEqual(['cat', 'sofa']);
+  expect(scoreWithOverrides({ labels }).labels).toEqual(['cat', 'sofa']);
 });
 
 it('does not count a blank line as text', () => {
   const textBlocks = [{ text: ' ', box: buildBoxAround(0.5, 0.5) }];
 
-  expect(scoreWith({ textBlocks })).toMatchObject({ hasText: false, textBlocks: [] });
+  expect(scoreWithOverrides({ textBlocks })).toMatchObject({ hasText: false, textBlocks: [] });
 });

@@ -15,23 +15,23 @@ const shots = fc.record({
   style: fc.constantFrom(...SHOOTING_STYLES),
 });
 
-interface Case {
+interface CropCase {
   photo: Size;
   target: Point;
   thirds: Point;
   crop: Rect;
 }
 
-function checkCrops(check: (shot: Case) => void): void {
+function checkCrops(assertInvariant: (shot: CropCase) => void): void {
   const property = fc.property(shots, ({ photo, target, style }) => {
     const thirds = getThirdsPoint(style, target);
-    check({ photo, target, thirds, crop: getThirdsCrop(photo, target, style) });
+    assertInvariant({ photo, target, thirds, crop: getThirdsCrop(photo, target, style) });
   });
   fc.assert(property, { seed: 10, numRuns: 1000 });
 }
 
 /** Tries every permitted scale, independently of the formula under test. */
-function canReachThirds({ target, thirds }: Case): boolean {
+function canReachThirds({ target, thirds }: CropCase): boolean {
   for (let scale = 1; scale ** 2 >= 0.7; scale -= SCALE_STEP) {
     const origins = [target.x - thirds.x * scale, target.y - thirds.y * scale];
     if (origins.every((origin) => origin >= 0 && origin + scale <= 1)) return true;

@@ -7,7 +7,7 @@ function buildPhoto(id: string, score: number, overrides: Partial<CullPhoto> = {
   return buildCandidate({ id, parts: buildParts(score), ...overrides });
 }
 
-function judgeLookalikes(...photos: CullPhoto[]): CullVerdict[] {
+function judgeSimilarPhotos(...photos: CullPhoto[]): CullVerdict[] {
   return judgeGroup(photos, () => true);
 }
 
@@ -16,13 +16,13 @@ const BLURRY_PARTS = buildParts(80, { sharpness: 0.19 });
 
 describe('judgeGroup', () => {
   it('picks the highest score', () => {
-    const [pick] = judgeLookalikes(buildPhoto('weak', 70), BEST);
+    const [pick] = judgeSimilarPhotos(buildPhoto('weak', 70), BEST);
 
     expect(pick).toMatchObject({ assetId: 'best', verdict: 'pick', reasons: ['sharp'] });
   });
 
   it('makes a photo 8 points below the pick an alternate', () => {
-    const [, other] = judgeLookalikes(BEST, buildPhoto('close', 82));
+    const [, other] = judgeSimilarPhotos(BEST, buildPhoto('close', 82));
 
     expect(other).toMatchObject({
       verdict: 'alternate',
@@ -33,7 +33,7 @@ describe('judgeGroup', () => {
   });
 
   it('suggests deleting a photo 9 points below the pick', () => {
-    const [, other] = judgeLookalikes(BEST, buildPhoto('weak', 81));
+    const [, other] = judgeSimilarPhotos(BEST, buildPhoto('weak', 81));
 
     expect(other).toMatchObject({
       verdict: 'delete',
@@ -47,14 +47,14 @@ describe('judgeGroup', () => {
     ['closedEyes', { parts: buildParts(80, { eyesOpen: 0 }) }],
     ['overexposed', { exposureFault: 'over' }],
     ['underexposed', { exposureFault: 'under' }],
-  ])('leads with the reason %s', (reason, fault) => {
-    const [, other] = judgeLookalikes(BEST, buildPhoto('faulty', 70, fault));
+  ])('lists the reason %s first', (reason, fault) => {
+    const [, other] = judgeSimilarPhotos(BEST, buildPhoto('faulty', 70, fault));
 
     expect(other?.reasons).toEqual([reason, 'weakerDuplicate']);
   });
 
   it('has one pick even when every photo is blurry', () => {
-    const verdicts = judgeLookalikes(
+    const verdicts = judgeSimilarPhotos(
       buildPhoto('first', 0, { parts: BLURRY_PARTS }),
       buildPhoto('second', 0, { parts: BLURRY_PARTS }),
     );
@@ -63,13 +63,16 @@ describe('judgeGroup', () => {
   });
 
   it('breaks a tie by resolution', () => {
-    const [pick] = judgeLookalikes(BEST, buildPhoto('larger', 90, { width: 8064, createdAt: 5 }));
+    const [pick] = judgeSimilarPhotos(
+      BEST,
+      buildPhoto('larger', 90, { width: 8064, createdAt: 5 }),
+    );
 
     expect(pick?.assetId).toBe('larger');
   });
 
   it('breaks a tie at equal resolution by the earliest time', () => {
-    const [pick] = judgeLookalikes(BEST, buildPhoto('earlier', 90, { createdAt: -5 }));
+    const [pick] = judgeSimilarPhotos(BEST, buildPhoto('earlier', 90, { createdAt: -5 }));
 
     expect(pick?.assetId).toBe('earlier');
   });
@@ -79,13 +82,13 @@ describe('judgeGroup', () => {
     ['userKeep', { override: 'keep' }],
     ['unscored', { isScored: false }],
   ])('shows a weak photo as an alternate with the reason %s', (reason, protection) => {
-    const [, other] = judgeLookalikes(BEST, buildPhoto('weak', 50, protection));
+    const [, other] = judgeSimilarPhotos(BEST, buildPhoto('weak', 50, protection));
 
     expect(other).toMatchObject({ verdict: 'alternate', reasons: [reason], isRedundant: false });
   });
 
   it('picks the photo that the user chose last', () => {
-    const [pick] = judgeLookalikes(
+    const [pick] = judgeSimilarPhotos(
       buildPhoto('earlierChoice', 90, { pickedAt: 1 }),
       buildPhoto('laterChoice', 50, { pickedAt: 2 }),
     );
@@ -94,13 +97,13 @@ describe('judgeGroup', () => {
   });
 
   it('does not pick a pending photo', () => {
-    const [pick] = judgeLookalikes({ ...BEST, isPending: true }, buildPhoto('weak', 50));
+    const [pick] = judgeSimilarPhotos({ ...BEST, isPending: true }, buildPhoto('weak', 50));
 
     expect(pick?.assetId).toBe('weak');
   });
 
   it('keeps one photo when the user marks all of them delete', () => {
-    const verdicts = judgeLookalikes(
+    const verdicts = judgeSimilarPhotos(
       { ...BEST, override: 'delete' },
       buildPhoto('close', 89, { override: 'delete' }),
     );

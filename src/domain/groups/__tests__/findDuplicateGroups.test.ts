@@ -33,7 +33,7 @@ describe('findDuplicateGroups', () => {
     ['file size', { fileSize: 3_000_001 }],
     ['thumbnail', { signature: new Uint8Array(256).fill(3, 100, 101) }],
     ['media type', { mediaType: 'live' }],
-  ])('does not call a photo with a different %s a copy', (_difference, overrides) => {
+  ])('does not group a photo with a different %s', (_difference, overrides) => {
     expect(findDuplicateGroups([OLDEST, { ...COPY, ...overrides }])).toEqual([]);
   });
 

@@ -86,7 +86,7 @@ describe('bursts', () => {
     expect(describeGroups(buildShots([0, 1000, 2000], 20))).toEqual(['burst 0,1,2']);
   });
 
-  it('continues a burst beyond 2 s while the shots keep coming', () => {
+  it('continues a burst beyond 2 s while each next shot follows closely', () => {
     expect(describeGroups(buildShots([0, 900, 1800, 2700], 15))).toEqual(['burst 0,1,2,3']);
   });
 
@@ -204,8 +204,8 @@ describe('any library', () => {
       ),
     );
 
-  function checkProperty(check: (photos: GroupCandidate[]) => void): void {
-    fc.assert(fc.property(libraryArbitrary, check), { seed: 20260501, numRuns: 300 });
+  function checkProperty(assertInvariant: (photos: GroupCandidate[]) => void): void {
+    fc.assert(fc.property(libraryArbitrary, assertInvariant), { seed: 20260501, numRuns: 300 });
   }
 
   it('has exactly one pick in every group', () => {

@@ -48,7 +48,7 @@ it('ignores days in a neighbouring town', () => {
   expect(findTripRanges(HOME_DAYS, buildStay(potsdam, '2026-05-01', 3))).toEqual([]);
 });
 
-it('bridges two days without a located asset', () => {
+it('continues a trip across two days without a located asset', () => {
   expect(findTripRanges(HOME_DAYS, buildStay(rome, '2026-05-01', 2, 3))).toEqual([
     ['2026-05-01', '2026-05-04'],
   ]);
@@ -61,7 +61,10 @@ it('ends a trip at a day spent at home', () => {
     buildStay(rome, '2026-05-04', 2),
   ];
 
-  expect(findTripRanges(HOME_DAYS, ...stays)).toHaveLength(2);
+  expect(findTripRanges(HOME_DAYS, ...stays)).toEqual([
+    ['2026-05-04', '2026-05-05'],
+    ['2026-05-01', '2026-05-02'],
+  ]);
 });
 
 it('keeps a long holiday a trip when it has more days than home', () => {

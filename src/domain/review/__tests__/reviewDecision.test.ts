@@ -61,7 +61,7 @@ describe('findUnfinishedMonth', () => {
     buildMonth('2026-02', 0),
   ];
 
-  it('goes on to the earlier month after a finished one', () => {
+  it('selects the earlier month after a finished one', () => {
     expect(findUnfinishedMonth(months, '2026-04')).toBe('2026-03');
   });
 

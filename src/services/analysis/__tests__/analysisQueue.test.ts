@@ -44,7 +44,8 @@ describe('order', () => {
 
     await queue.runUntilIdle();
 
-    expect([analyzer.analyzedIds[0], hashedCount]).toEqual(['7', 50]);
+    expect(analyzer.analyzedIds[0]).toBe('7');
+    expect(hashedCount).toBe(50);
   });
 
   it('recognises videos and screenshots without a hash pass', async () => {
@@ -89,7 +90,7 @@ describe('batches', () => {
 });
 
 describe('analyzeFirst', () => {
-  it('goes ahead of the running batch', async () => {
+  it('runs before the rest of the running batch', async () => {
     const { queue, analyzer } = await openQueue(buildPhotos(['a', 'b', 'c', 'd']));
     runDuringNextAnalysis(analyzer, () => void queue.analyzeFirst(['d', 'c'], signal));
 

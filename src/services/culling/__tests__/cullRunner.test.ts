@@ -32,7 +32,7 @@ beforeEach(async () => {
 
 afterEach(() => runtime.close());
 
-async function runFirstDay(): Promise<void> {
+async function cullFirstDay(): Promise<void> {
   await runtime.cullRunner.requestRun(FIRST_DAY);
   await runtime.cullRunner.runUntilIdle();
 }
@@ -50,7 +50,7 @@ function runDuringAnalysis(assetId: string, action: () => unknown): void {
 
 describe('cullRunner', () => {
   it('analyses only the photos of the period', async () => {
-    await runFirstDay();
+    await cullFirstDay();
 
     expect(services.analyzer.analyzedIds).toEqual(['morning', 'evening']);
   });
@@ -58,7 +58,7 @@ describe('cullRunner', () => {
   it('ends as done although a photo cannot be decoded', async () => {
     services.analyzer.setAsset('morning', { failure: 'undecodable' });
 
-    await runFirstDay();
+    await cullFirstDay();
 
     expect(await getPeriodSummary(runtime.database, FIRST_DAY)).toMatchObject({
       run: { status: 'done', progress: 1 },
@@ -75,7 +75,7 @@ describe('cullRunner', () => {
       statuses.push((await getCullRun(runtime.database, SECOND_DAY))?.status);
     });
 
-    await runFirstDay();
+    await cullFirstDay();
 
     expect(statuses).toEqual(['running', 'queued']);
   });
@@ -83,7 +83,7 @@ describe('cullRunner', () => {
   it('saves the progress of a cancelled run', async () => {
     runDuringAnalysis('evening', () => runtime.cullRunner.cancelRun(FIRST_DAY));
 
-    await runFirstDay();
+    await cullFirstDay();
 
     expect(await getCullRun(runtime.database, FIRST_DAY)).toMatchObject({
       status: 'cancelled',
@@ -91,13 +91,13 @@ describe('cullRunner', () => {
     });
   });
 
-  it('goes on with a queued period after a cancellation', async () => {
+  it('runs a queued period after a cancellation', async () => {
     runDuringAnalysis('morning', async () => {
       await runtime.cullRunner.requestRun(SECOND_DAY);
       await runtime.cullRunner.cancelRun(FIRST_DAY);
     });
 
-    await runFirstDay();
+    await cullFirstDay();
 
     expect(services.analyzer.analyzedIds).toEqual(['morning', 'nextDay']);
   });
@@ -106,14 +106,14 @@ describe('cullRunner', () => {
     await runtime.database.executeScript(`CREATE TRIGGER fail_insert BEFORE INSERT ON asset_analyses
       BEGIN SELECT raise(ABORT, 'disk is full'); END`);
 
-    await runFirstDay();
+    await cullFirstDay();
 
     expect(await getCullRun(runtime.database, FIRST_DAY)).toMatchObject({ status: 'failed' });
   });
 
   it('finishes an interrupted run at the next launch, without repeating work', async () => {
     runDuringAnalysis('morning', () => void runtime.stopWorkflows());
-    await runFirstDay();
+    await cullFirstDay();
     await runtime.close();
     runtime = await openRuntime(services);
     expect(await getCullRun(runtime.database, FIRST_DAY)).toMatchObject({ status: 'running' });
@@ -130,7 +130,7 @@ describe('cullRunner', () => {
       return runtime.librarySync.requestSync();
     });
 
-    await runFirstDay();
+    await cullFirstDay();
 
     expect(services.analyzer.analyzedIds).toEqual(['morning', 'evening', 'new']);
   });

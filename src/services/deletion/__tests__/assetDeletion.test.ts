@@ -74,7 +74,7 @@ describe('deletePendingAssets', () => {
     expect(context.services.photoLibrary.deletionRequests).toEqual([]);
   });
 
-  it('spares an asset that was queued after the confirmation opened', async () => {
+  it('does not delete an asset that was queued after the confirmation opened', async () => {
     const context = await openPendingContext();
     await queueAssets(context, ['photo-2'], 'manual');
 
@@ -83,7 +83,7 @@ describe('deletePendingAssets', () => {
     expect(await getPendingIds(context)).toEqual(['photo-2']);
   });
 
-  it('spares an asset that was restored after the confirmation opened', async () => {
+  it('does not delete an asset that was restored after the confirmation opened', async () => {
     const context = await openPendingContext();
     await restoreAssets(context, ['photo-0']);
 
@@ -160,7 +160,7 @@ describe('deletePendingAssets', () => {
     expect(await getPendingIds(context)).toHaveLength(2500);
   });
 
-  it('spares an id that is reused while an earlier system dialog is open', async () => {
+  it('does not delete an id that is reused while an earlier system dialog is open', async () => {
     const context = await openPendingContext();
     const { photoLibrary } = context.services;
     Object.assign(photoLibrary, { maxDeletionBatchSize: 1 });
@@ -193,26 +193,26 @@ describe('deletePendingAssets', () => {
       selectedIds: fc.option(fc.subarray(allIds), { freq: 2 }),
       isApproved: fc.boolean(),
     });
-    const property = fc.asyncProperty(scenario, async (given) => {
-      const context = await openSyncedContext({ platform: given.platform, assets });
+    const property = fc.asyncProperty(scenario, async (inputs) => {
+      const context = await openSyncedContext({ platform: inputs.platform, assets });
       const { photoLibrary } = context.services;
-      await queueAssets(context, given.pendingIds, 'manual');
-      if (given.selectedIds) photoLibrary.setAccess('limited', given.selectedIds);
-      photoLibrary.answerDeletionRequest = async () => given.isApproved;
+      await queueAssets(context, inputs.pendingIds, 'manual');
+      if (inputs.selectedIds) photoLibrary.setAccess('limited', inputs.selectedIds);
+      photoLibrary.answerDeletionRequest = async () => inputs.isApproved;
 
-      await deletePendingAssets(context, given.confirmedIds);
+      await deletePendingAssets(context, inputs.confirmedIds);
       photoLibrary.setAccess('all');
       await context.librarySync.requestSync();
 
-      const expectedIds = given.pendingIds.filter(
+      const expectedIds = inputs.pendingIds.filter(
         (id) =>
-          given.isApproved &&
-          given.confirmedIds.includes(id) &&
-          (given.selectedIds ?? allIds).includes(id),
+          inputs.isApproved &&
+          inputs.confirmedIds.includes(id) &&
+          (inputs.selectedIds ?? allIds).includes(id),
       );
       expect(allIds.filter((id) => !photoLibrary.findAsset(id))).toEqual(expectedIds);
       expect(await getPendingIds(context)).toEqual(
-        given.pendingIds.filter((id) => !expectedIds.includes(id)),
+        inputs.pendingIds.filter((id) => !expectedIds.includes(id)),
       );
     });
     await fc.assert(property, { seed: 1, numRuns: 80 });

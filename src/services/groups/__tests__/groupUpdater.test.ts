@@ -81,7 +81,7 @@ describe('groupUpdater', () => {
     expect(getVerdicts(await library.listGroups())).toEqual([['weak:pick', 'weakest:delete']]);
   });
 
-  it('dissolves a pair when one photo becomes inaccessible', async () => {
+  it('removes the group of a pair when one photo becomes inaccessible', async () => {
     const library = await openGroupedLibrary([BEST, WEAK]);
 
     await library.database.run(sql`UPDATE assets SET is_accessible = 0 WHERE id = 'best'`);
@@ -99,7 +99,7 @@ describe('groupUpdater', () => {
     expect(getVerdicts(await library.listGroups())).toEqual([['best:pick', 'weak:delete']]);
   });
 
-  it('leaves no group behind when the analyses go', async () => {
+  it('removes every group when the analyses are deleted', async () => {
     const { database } = await openGroupedLibrary([BEST, WEAK]);
 
     await deleteAllAnalyses(database, 10);
@@ -124,7 +124,7 @@ describe('groupUpdater', () => {
       { ...WEAK, seconds: 14 * 3600 + 5 },
     ]);
 
-    expect(await library.listGroups()).toHaveLength(1);
+    expect(getVerdicts(await library.listGroups())).toEqual([['best:pick', 'weak:delete']]);
   });
 
   it('keeps a group whole across batches', async () => {
@@ -172,7 +172,7 @@ describe('groupUpdater', () => {
     expect(getVerdicts(groups)).toEqual([['original:pick', 'copy:delete']]);
   });
 
-  it('does not call photos with different stored signatures copies', async () => {
+  it('does not group photos with different stored signatures as duplicates', async () => {
     const signature = new Uint8Array(256).fill(171, 255);
     const library = await openGroupedLibrary([
       { id: 'original', seconds: 0, asset: { fileSize: 500 } },

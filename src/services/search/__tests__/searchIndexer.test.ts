@@ -11,7 +11,7 @@ it('indexes more assets than one batch holds', async () => {
   expect(await library.search('cat')).toHaveLength(120);
 });
 
-it('announces new terms after a source topic is published', async () => {
+it('publishes searchIndex after a source topic is published', async () => {
   const library = await openSearchLibrary({ photo: {} });
   library.searchIndexer.start();
   await library.searchIndexer.runUntilIdle();
@@ -53,7 +53,7 @@ it('finds an asset again when access to it returns', async () => {
   expect(await library.search('cat')).toEqual(['photo']);
 });
 
-it('follows an asset whose day changes', async () => {
+it('finds an asset under its new day', async () => {
   const library = await openSearchLibrary({ photo: { labels: ['Cat'] } });
   await library.database.run(sql`UPDATE assets SET day = '2019-12-31'`);
   expect(await library.search('cat 2019')).toEqual(['photo']);
@@ -67,18 +67,16 @@ it('indexes an asset that gains the location of a known place', async () => {
   expect(await library.search('paris')).toEqual(['first', 'second']);
 });
 
-it('follows a renamed album', async () => {
+it('replaces the terms of a renamed album', async () => {
   const library = await openSearchLibrary({ photo: {} });
   await library.addToAlbum('photo', 'Drafts');
   await library.searchIndexer.runUntilIdle();
   await library.database.run(sql`UPDATE albums SET title = 'Portfolio'`);
-  expect([await library.search('drafts'), await library.search('portfolio')]).toEqual([
-    [],
-    ['photo'],
-  ]);
+  expect(await library.search('drafts')).toEqual([]);
+  expect(await library.search('portfolio')).toEqual(['photo']);
 });
 
-it('forgets a deleted album', async () => {
+it('removes the terms of a deleted album', async () => {
   const library = await openSearchLibrary({ photo: {} });
   await library.addToAlbum('photo', 'Drafts');
   await library.searchIndexer.runUntilIdle();
@@ -90,5 +88,6 @@ it('indexes every asset again when the stored version differs', async () => {
   const library = await openSearchLibrary({ photo: { labels: ['Cat'] } });
   await library.database.run(sql`UPDATE search_documents SET terms = '["subject:dog"]'`);
   await setStoredValue(library.database, 'searchIndexVersion', 'older');
-  expect([await library.search('dog'), await library.search('cat')]).toEqual([[], ['photo']]);
+  expect(await library.search('dog')).toEqual([]);
+  expect(await library.search('cat')).toEqual(['photo']);
 });

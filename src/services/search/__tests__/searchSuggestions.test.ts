@@ -20,12 +20,14 @@ beforeAll(async () => {
 });
 
 async function getQueries(
-  suggest: typeof suggestCompletions,
+  getSuggestions: typeof suggestCompletions,
   query: string,
   language: 'en' | 'zh' = 'en',
 ): Promise<string[]> {
   const { terms } = await resolveSearchQuery(library.database, query);
-  return (await suggest(library.database, terms, language)).map((suggestion) => suggestion.query);
+  return (await getSuggestions(library.database, terms, language)).map(
+    (suggestion) => suggestion.query,
+  );
 }
 
 describe('suggestCompletions', () => {

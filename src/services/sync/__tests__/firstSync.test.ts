@@ -27,8 +27,7 @@ describe('the first sync', () => {
     const context = await openUnsyncedContext(buildHourlyAssets(250));
     await syncFirstPage(context);
 
-    const ids = await getIndexedIds(context);
-    expect([ids.length, ids[0], ids.at(-1)]).toEqual([100, 'photo-0', 'photo-99']);
+    expect(await getIndexedIds(context)).toEqual(buildHourlyAssets(100).map(({ id }) => id));
   });
 
   it('reports its progress', async () => {

@@ -2,26 +2,8 @@ import type { Page } from 'playwright-core';
 
 import type { Point } from '@/domain/geometry';
 
-export const VIEWER_SAMPLES = {
-  photo: 'IMG_2243.JPG',
-  olderPhoto: 'IMG_2242.JPG',
-  live: 'IMG_2240.JPG',
-  video: 'IMG_2234.JPG',
-  receipt: 'IMG_2210.JPG',
-};
-
 const DRAG_STEP_COUNT = 12;
 const LONG_PRESS_DURATION_MS = 2500;
-
-/** Opens Detail by link, over the whole library, once the first page has been indexed. */
-export async function openSample(page: Page, assetId: string): Promise<void> {
-  await page
-    .getByTestId(/^tile-/)
-    .first()
-    .waitFor();
-  await page.goto(`/viewer?assetId=${assetId}`);
-  await page.getByTestId(`filmstrip-${assetId}`).waitFor();
-}
 
 export interface Touch {
   /** Moves each finger to its point in `targets`, in small steps. */
@@ -57,7 +39,7 @@ export async function performSwipe(page: Page, from: Point, to: Point): Promise<
 }
 
 /** Headless Chromium recognises a long-press, and so selects text, only through its touch emulator. */
-export async function longPress(page: Page, { x, y }: Point): Promise<void> {
+export async function performLongPress(page: Page, { x, y }: Point): Promise<void> {
   const protocol = await page.context().newCDPSession(page);
   const event = { x: Math.round(x), y: Math.round(y), button: 'left', clickCount: 1 } as const;
   await protocol.send('Emulation.setEmitTouchEventsForMouse', {
