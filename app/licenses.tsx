@@ -1,12 +1,13 @@
-import { YStack } from '@tamagui/stacks';
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ListGroup, Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
-import licenses from '@/domain/discover/licenses.json';
+import { ListGroup, ListRow, Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
+import { listLicenses } from '@/domain/licenses/license';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 export default function LicensesScreen(): ReactNode {
   const { t } = useLocale();
+  const router = useRouter();
   return (
     <Screen>
       <ScreenHeader title={t('settings.licenses')} />
@@ -15,13 +16,15 @@ export default function LicensesScreen(): ReactNode {
           {t('settings.licensesIntroduction')}
         </Text>
         <ListGroup>
-          {Object.entries(licenses).map(([name, license]) => (
-            <YStack key={name} paddingVertical="$sm">
-              <Text weight={500}>{name}</Text>
-              <Text variant="label" color="$textHint">
-                {license}
-              </Text>
-            </YStack>
+          {listLicenses().map(({ id, name, notices }) => (
+            <ListRow
+              key={id}
+              title={name}
+              subtitle={t('settings.packageCount', {
+                count: notices.flatMap(({ packageNames }) => packageNames).length,
+              })}
+              onPress={() => router.navigate({ pathname: '/license', params: { id } })}
+            />
           ))}
         </ListGroup>
       </ScreenScrollView>

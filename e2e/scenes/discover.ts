@@ -28,7 +28,16 @@ export const scenes: Scene[] = [
     path: '/settings',
     prepare: (page, t) => page.getByText(t('settings.theme')).waitFor(),
   },
-  { name: 'licenses', path: '/licenses', prepare: (page) => page.getByText('zustand').waitFor() },
+  {
+    name: 'licenses',
+    path: '/licenses',
+    prepare: (page) => page.getByText('MIT License').waitFor(),
+  },
+  {
+    name: 'licenseTerms',
+    path: '/license?id=OFL-1.1',
+    prepare: (page) => page.getByText('PREAMBLE').waitFor(),
+  },
   {
     name: 'releaseNotes',
     path: '/whats-new',

@@ -87,3 +87,19 @@ describe('Settings', () => {
     expect(analyze).toHaveBeenCalledTimes(1);
   });
 });
+
+describe('Licenses', () => {
+  it('shows the packages under a licence', async () => {
+    await renderApp(createTestServices(), '/licenses');
+
+    await pressButton(/^ISC License/);
+
+    expect(screen.getByText(/supercluster/)).toBeOnTheScreen();
+  });
+
+  it('shows the terms of a licence', async () => {
+    await renderApp(createTestServices(), '/license?id=ISC');
+
+    expect(screen.getByText(/^Permission to use, copy, modify/)).toBeOnTheScreen();
+  });
+});

@@ -30,4 +30,6 @@ export const settings = {
   licenses: 'Licenses',
   licensesIntroduction:
     'Keeplight is built with this open-source software. Land outlines come from Natural Earth, in the public domain. On Android, recognition uses ML Kit under Google’s terms.',
+  packageCount: { one: '%{count} package', other: '%{count} packages' },
+  licensedPackages: 'Software under this license',
 };

@@ -30,4 +30,6 @@ export const settings: typeof english = {
   licenses: '开源许可',
   licensesIntroduction:
     '留光使用了以下开源软件。陆地轮廓来自公有领域的 Natural Earth。Android 版依据 Google 的条款使用 ML Kit 进行识别。',
+  packageCount: { one: '%{count} 个软件包', other: '%{count} 个软件包' },
+  licensedPackages: '使用此许可的软件',
 };
