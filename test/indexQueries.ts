@@ -1,6 +1,6 @@
 import { getFirstAssets } from '@/database/assetListRepository';
 import { sql } from '@/database/sql';
-import type { AssetRef } from '@/domain/asset';
+import type { AssetRef, PendingItem } from '@/domain/asset';
 import type { AssetFilter } from '@/domain/assetFilter';
 import type { WorkflowContext } from '@/services/workflow';
 
@@ -30,6 +30,14 @@ export async function getIndexedIds(
   filter: AssetFilter = {},
 ): Promise<string[]> {
   return (await getIndexedAssets(context, filter)).map(({ id }) => id);
+}
+
+export function getPendingItems({
+  database,
+}: WorkflowContext): Promise<Omit<PendingItem, 'assetCreatedAt'>[]> {
+  return database.getAll(
+    sql`SELECT asset_id AS assetId, added_at AS addedAt, source FROM pending_items`,
+  );
 }
 
 /** Rows of `assets` inserted, updated or deleted while `task` runs. */

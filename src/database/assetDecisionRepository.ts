@@ -1,4 +1,4 @@
-import type { PendingSource } from '@/domain/asset';
+import type { PendingItem, PendingSource } from '@/domain/asset';
 
 import type { SqlExecutor } from './Database';
 import { sql, sqlList } from './sql';
@@ -17,11 +17,26 @@ export async function addPendingItems(
   return rows.map(({ id }) => id);
 }
 
-export async function removePendingItems(
+/** Returns the removed entries, which `reinsertPendingItems` can put back. */
+export function removePendingItems(
   executor: SqlExecutor,
   assetIds: readonly string[],
+): Promise<PendingItem[]> {
+  return executor.getAll(sql`
+    DELETE FROM pending_items WHERE asset_id IN ${sqlList(assetIds)}
+    RETURNING asset_id AS assetId, asset_created_at AS assetCreatedAt, added_at AS addedAt, source`);
+}
+
+/** Skips an entry whose asset is gone, or whose id now names an asset with another capture time. */
+export async function reinsertPendingItems(
+  executor: SqlExecutor,
+  items: readonly PendingItem[],
 ): Promise<void> {
-  await executor.run(sql`DELETE FROM pending_items WHERE asset_id IN ${sqlList(assetIds)}`);
+  await executor.run(sql`
+    INSERT OR IGNORE INTO pending_items (asset_id, asset_created_at, added_at, source)
+    SELECT assets.id, created_at, value ->> 'addedAt', value ->> 'source'
+    FROM json_each(${JSON.stringify(items)}) CROSS JOIN assets ON assets.id = value ->> 'assetId'
+    WHERE created_at = value ->> 'assetCreatedAt'`);
 }
 
 /** Returns the number of assets whose flag changed. */

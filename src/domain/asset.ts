@@ -8,6 +8,15 @@ export type AssetKind = (typeof ASSET_KINDS)[number];
 
 export type PendingSource = 'manual' | 'similar' | 'cull' | 'large';
 
+/** An entry of Pending deletion. Times are epoch milliseconds. */
+export interface PendingItem {
+  assetId: string;
+  /** The asset's `createdAt` when it was queued. Another value means that the id was reused. */
+  assetCreatedAt: number;
+  addedAt: number;
+  source: PendingSource;
+}
+
 /** One indexed asset. Times are epoch milliseconds. */
 export interface AssetRef {
   id: string;

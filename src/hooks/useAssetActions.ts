@@ -2,7 +2,12 @@ import { useMemo } from 'react';
 
 import type { PendingSource } from '@/domain/asset';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { queueAssets, restoreAssets, setAssetsFavorite } from '@/services/assetDecisions';
+import {
+  queueAssets,
+  restoreAssets,
+  setAssetsFavorite,
+  undoRestore,
+} from '@/services/assetDecisions';
 
 import { useAction } from './useAction';
 import { useRuntime } from './useRuntime';
@@ -15,6 +20,8 @@ interface AssetActions {
   showQueuedToast(queuedIds: readonly string[]): void;
   queueWithoutUndo(assetIds: readonly string[], source: PendingSource): void;
   restorePending(assetIds: readonly string[]): void;
+  /** Restores those of the assets that are pending, and offers to undo it. */
+  restoreWithUndo(assetIds: readonly string[]): void;
   setFavorite(assetIds: readonly string[], isFavorite: boolean): void;
 }
 
@@ -38,6 +45,15 @@ export function useAssetActions(): AssetActions {
       });
     }
 
+    async function restoreAndOfferUndo(assetIds: readonly string[]): Promise<void> {
+      const restoredItems = await restoreAssets(runtime, assetIds);
+      const onPress = (): void => runAction(() => undoRestore(runtime, restoredItems));
+      showToast(t('grid.restored', { count: restoredItems.length }), {
+        icon: 'arrow-undo-outline',
+        action: { title: t('common.undo'), onPress },
+      });
+    }
+
     return {
       restorePending,
       showQueuedToast,
@@ -45,6 +61,7 @@ export function useAssetActions(): AssetActions {
         runAction(() => queueAssets(runtime, assetIds, source)),
       queueWithUndo: (assetIds, source) =>
         runAction(async () => showQueuedToast(await queueAssets(runtime, assetIds, source))),
+      restoreWithUndo: (assetIds) => runAction(() => restoreAndOfferUndo(assetIds)),
       setFavorite: (assetIds, isFavorite) =>
         runAction(() => setAssetsFavorite(runtime, assetIds, isFavorite)),
     };

@@ -1,10 +1,11 @@
 import {
   addPendingItems,
+  reinsertPendingItems,
   removePendingItems,
   setFavoriteFlags,
   setReviewedFlags,
 } from '@/database/assetDecisionRepository';
-import type { PendingSource } from '@/domain/asset';
+import type { PendingItem, PendingSource } from '@/domain/asset';
 
 import { runMetadataEdit } from './analysis/runMetadataEdit';
 import type { WorkflowContext } from './workflow';
@@ -20,11 +21,21 @@ export async function queueAssets(
   return queuedIds;
 }
 
+/** Returns the entries that left the pending list, for `undoRestore`. */
 export async function restoreAssets(
   { database, changes }: WorkflowContext,
   assetIds: readonly string[],
+): Promise<PendingItem[]> {
+  const restoredItems = await removePendingItems(database, assetIds);
+  changes.publish('pending');
+  return restoredItems;
+}
+
+export async function undoRestore(
+  { database, changes }: WorkflowContext,
+  restoredItems: readonly PendingItem[],
 ): Promise<void> {
-  await removePendingItems(database, assetIds);
+  await reinsertPendingItems(database, restoredItems);
   changes.publish('pending');
 }
 

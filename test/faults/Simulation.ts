@@ -34,7 +34,8 @@ export class Simulation {
         );
         return;
       case 'restore':
-        return restoreAssets(runtime, await this.recordDecisions(step.ids, { isPending: false }));
+        await restoreAssets(runtime, await this.recordDecisions(step.ids, { isPending: false }));
+        return;
       case 'review':
         return setAssetsReviewed(
           runtime,

@@ -1,8 +1,7 @@
 import type { VerdictOverride } from '@/domain/culling/verdict';
 
 import type { SqlExecutor } from '../Database';
-import { sql, sqlList } from '../sql';
-import { getIds } from './groupedPhotoRepository';
+import { sql } from '../sql';
 
 export interface PhotoDecision {
   assetId: string;
@@ -18,16 +17,6 @@ export function getGroupDecisions(
   return executor.getAll(sql`
     SELECT asset_id AS assetId, override, picked_at AS pickedAt
     FROM group_members LEFT JOIN photo_decisions USING (asset_id) WHERE group_id = ${groupId}`);
-}
-
-export function filterPendingIds(
-  executor: SqlExecutor,
-  assetIds: readonly string[],
-): Promise<string[]> {
-  return getIds(
-    executor,
-    sql`SELECT asset_id AS id FROM pending_items WHERE asset_id IN ${sqlList(assetIds)}`,
-  );
 }
 
 /** Skips assets that have been removed in the meantime. */

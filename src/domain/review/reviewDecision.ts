@@ -1,4 +1,6 @@
-import { groupBy, mapValues, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import { sumTotals, type AssetRef, type AssetTotals, type MonthTotals } from '../asset';
 import type { Month } from '../day';

@@ -1,4 +1,6 @@
-import { chunk, sortBy, uniqBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { getEntityTerm, getWordTerm, type Entity } from './entity';
 import type { QueryTerm } from './queryTerms';

@@ -1,4 +1,6 @@
-import { groupBy, memoize, once } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { memoize } from 'es-toolkit/function/memoize';
+import { once } from 'es-toolkit/function/once';
 
 import type { Day } from '../day';
 import { MONTH_NAMES, parseDatePhrase } from './datePhrases';

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { getPendingAssets } from '@/database/deletion/deletionRepository';
 import { summarizeDeletion, type DeletionSummary } from '@/domain/deletion/deletionSummary';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { restoreAssets } from '@/services/assetDecisions';
 import { deletePendingAssets, type DeletionResult } from '@/services/deletion/assetDeletion';
 
 import { useAction } from '../useAction';
@@ -25,7 +24,7 @@ interface PendingActions {
 export function usePendingActions(): PendingActions {
   const runtime = useRuntime();
   const { t } = useLocale();
-  const { queueWithoutUndo } = useAssetActions();
+  const { restoreWithUndo } = useAssetActions();
   const navigation = useNavigation();
   const goBack = useGoBack();
   const runAction = useAction();
@@ -60,14 +59,6 @@ export function usePendingActions(): PendingActions {
         setIsDeleting(false);
         if (result) reportDeletion(result);
       }),
-    restoreAll: () =>
-      runAction(async () => {
-        const { assetIds } = await getSummary();
-        await restoreAssets(runtime, assetIds);
-        showToast(t('grid.restored', { count: assetIds.length }), {
-          icon: 'arrow-undo-outline',
-          action: { title: t('common.undo'), onPress: () => queueWithoutUndo(assetIds, 'manual') },
-        });
-      }),
+    restoreAll: () => runAction(async () => restoreWithUndo((await getSummary()).assetIds)),
   };
 }

@@ -9,7 +9,7 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToast } from '@/hooks/useToast';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { restoreAssets, setAssetsFavorite } from '@/services/assetDecisions';
+import { setAssetsFavorite } from '@/services/assetDecisions';
 import { clearSelection } from '@/store/selectionStore';
 
 interface SelectionActions {
@@ -26,7 +26,7 @@ export function useSelectionActions(
 ): SelectionActions {
   const { t } = useLocale();
   const runtime = useRuntime();
-  const { queueWithoutUndo, queueWithUndo, setFavorite } = useAssetActions();
+  const { queueWithUndo, restoreWithUndo, setFavorite } = useAssetActions();
   const runAction = useAction();
   const showToast = useToast();
   const { data: counts } = useDatabaseQuery({
@@ -43,11 +43,6 @@ export function useSelectionActions(
   const areAllFavorite = hasCounts && counts.favoriteCount === counts.selectedCount;
   const areAllPending = hasCounts && counts.pendingCount === counts.selectedCount;
 
-  function finishWithUndo(message: string, undo: () => void): void {
-    clearSelection();
-    showToast(message, { action: { title: t('common.undo'), onPress: undo } });
-  }
-
   async function toggleFavorite(): Promise<void> {
     const favoriteIds = await getAllAssetIds(runtime.database, { ids, isFavorite: true });
     const changedIds = areAllFavorite ? favoriteIds : difference(ids, favoriteIds);
@@ -55,19 +50,14 @@ export function useSelectionActions(
     const message = t(areAllFavorite ? 'grid.unfavorited' : 'grid.favorited', {
       count: changedIds.length,
     });
-    finishWithUndo(message, () => setFavorite(changedIds, areAllFavorite));
+    const onPress = (): void => setFavorite(changedIds, areAllFavorite);
+    clearSelection();
+    showToast(message, { action: { title: t('common.undo'), onPress } });
   }
 
-  async function restoreSelection(): Promise<void> {
-    const restoredIds = await getAllAssetIds(runtime.database, { ids, isPending: true });
-    await restoreAssets(runtime, restoredIds);
-    finishWithUndo(t('grid.restored', { count: restoredIds.length }), () =>
-      queueWithoutUndo(restoredIds, pendingSource),
-    );
-  }
-
-  function queueSelection(): void {
-    queueWithUndo(ids, pendingSource);
+  function togglePending(): void {
+    if (areAllPending) restoreWithUndo(ids);
+    else queueWithUndo(ids, pendingSource);
     clearSelection();
   }
 
@@ -75,6 +65,6 @@ export function useSelectionActions(
     areAllFavorite,
     areAllPending,
     toggleFavorite: () => runAction(toggleFavorite),
-    togglePending: () => (areAllPending ? runAction(restoreSelection) : queueSelection()),
+    togglePending,
   };
 }

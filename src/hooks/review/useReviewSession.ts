@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import { getAllAssetIds } from '@/database/assetListRepository';
+import type { PendingItem } from '@/domain/asset';
 import { getDayRange, type Month } from '@/domain/day';
 import type { ReviewEntry } from '@/domain/review/reviewDecision';
 import { applyReviewEntry, revertReviewEntry } from '@/services/review/reviewDecisions';
@@ -35,9 +36,10 @@ export function useReviewSession(month: Month): ReviewSession {
     entryStore: createStore<readonly ReviewEntry[]>(() => []),
     // Only grows, so that a card stays after an undo or after it was viewed in Detail.
     deckIds: new Set<string>(),
+    restoredItemsByEntry: new Map<ReviewEntry, PendingItem[]>(),
     writeMutex: new Mutex(),
   }));
-  const { entryStore, deckIds, writeMutex } = session;
+  const { entryStore, deckIds, restoredItemsByEntry, writeMutex } = session;
   const entries = useStore(entryStore);
   const { data, status, refetch } = useDatabaseQuery({
     queryKey: ['reviewDeck', month, session.startedAt],
@@ -65,7 +67,7 @@ export function useReviewSession(month: Month): ReviewSession {
     entryStore.setState((current) => current.filter((other) => other !== entry), true);
   }
 
-  function runWrite(write: () => Promise<void>, rollBack: () => void): void {
+  function runWrite(write: () => Promise<unknown>, rollBack: () => void): void {
     runAction(() =>
       writeMutex.runExclusive(write).catch((error: unknown) => {
         rollBack();
@@ -87,7 +89,7 @@ export function useReviewSession(month: Month): ReviewSession {
       if (entryStore.getState().some(({ asset }) => asset.id === entry.asset.id)) return;
       addEntry(entry);
       runWrite(
-        () => applyReviewEntry(runtime, entry),
+        async () => restoredItemsByEntry.set(entry, await applyReviewEntry(runtime, entry)),
         () => removeEntry(entry),
       );
     },
@@ -96,7 +98,7 @@ export function useReviewSession(month: Month): ReviewSession {
       if (!entry) return;
       removeEntry(entry);
       runWrite(
-        () => revertReviewEntry(runtime, entry),
+        () => revertReviewEntry(runtime, entry, restoredItemsByEntry.get(entry) ?? []),
         () => addEntry(entry),
       );
     },

@@ -1,12 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { format } from 'date-fns/format';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { upsertAssets } from '@/database/sync/assetIndexRepository';
 
 import type { LibrarySync } from '../sync/librarySync';
 import type { WorkflowContext } from '../workflow';
 import { preparePhoto, type Capture } from './preparePhoto';
+import { listUnsavedFiles, removeImportedFile } from './unsavedFiles';
 
 export interface SavingContext extends WorkflowContext<'captureFiles' | 'photoLibrary'> {
   librarySync: Pick<LibrarySync, 'requestSync'>;
@@ -39,7 +40,7 @@ export function saveCapture(context: SavingContext, capture: Capture): Promise<S
 /** Tries every unsaved photo, also after a failure, and rejects when any of them remains. */
 export function retryUnsavedPhotos(context: SavingContext): Promise<void> {
   return savingMutex.runExclusive(async () => {
-    const fileUris = await context.services.captureFiles.listUnsaved();
+    const fileUris = await listUnsavedFiles(context);
     const results = await Promise.allSettled(fileUris.map((uri) => importFile(context, uri)));
     const failure = results.find((result) => result.status === 'rejected');
     if (failure) throw failure.reason;
@@ -55,14 +56,14 @@ export function discardUnsavedPhotos({ services }: SavingContext): Promise<void>
 }
 
 /** Waits for running saves, so that it counts only the photos whose save failed. */
-export function countUnsavedPhotos({ services }: SavingContext): Promise<number> {
-  return savingMutex.runExclusive(async () => (await services.captureFiles.listUnsaved()).length);
+export function countUnsavedPhotos(context: SavingContext): Promise<number> {
+  return savingMutex.runExclusive(async () => (await listUnsavedFiles(context)).length);
 }
 
 async function importFile(context: SavingContext, fileUri: string): Promise<string> {
   const assetId = await context.services.photoLibrary.savePhoto(fileUri);
-  await context.services.captureFiles.deleteFile(fileUri);
-  // The photo is safe by now, and the sync indexes it if this fails.
+  // The photo is safe by now, so no later failure is a failed save. The sync also indexes it.
+  await removeImportedFile(context, fileUri).catch(noop);
   await indexAsset(context, assetId).catch(noop);
   void context.librarySync.requestSync();
   return assetId;

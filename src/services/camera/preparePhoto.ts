@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit/function/noop';
+
 import {
   readCameraMetadata,
   UPRIGHT_ORIENTATION,
@@ -49,6 +51,6 @@ async function readCrop(files: CaptureFiles, fileUri: string, rect: Rect): Promi
   try {
     return await files.readBytes(croppedUri);
   } finally {
-    await files.deleteFile(croppedUri);
+    await files.deleteFile(croppedUri).catch(noop);
   }
 }

@@ -1,12 +1,16 @@
-import { addPendingItems, removePendingItems } from '@/database/assetDecisionRepository';
+import {
+  addPendingItems,
+  reinsertPendingItems,
+  removePendingItems,
+} from '@/database/assetDecisionRepository';
 import type { SqlExecutor } from '@/database/Database';
 import {
-  filterPendingIds,
   getGroupDecisions,
   saveDecisions,
   type PhotoDecision,
 } from '@/database/groups/photoDecisionRepository';
 import { getQueueableIds, type SuggestionScope } from '@/database/groups/suggestionRepository';
+import type { PendingItem } from '@/domain/asset';
 import type { VerdictOverride } from '@/domain/culling/verdict';
 
 import type { WorkflowContext } from '../workflow';
@@ -18,7 +22,7 @@ type GroupContext = WorkflowContext & { groupUpdater: GroupUpdater };
 /** What `undoDecision` needs to reverse a decision. */
 export interface DecisionUndo {
   previousDecisions: PhotoDecision[];
-  restoredIds: string[];
+  restoredItems: PendingItem[];
 }
 
 /**
@@ -103,10 +107,10 @@ export function overrideVerdict(
 
 export async function undoDecision(
   { database, changes }: WorkflowContext,
-  { previousDecisions, restoredIds }: DecisionUndo,
+  { previousDecisions, restoredItems }: DecisionUndo,
 ): Promise<void> {
   await database.runTransaction(async (transaction) => {
-    await addPendingItems(transaction, restoredIds, 'manual');
+    await reinsertPendingItems(transaction, restoredItems);
     await saveAndRegroup(transaction, previousDecisions);
   });
   changes.publish('groups', 'pending');
@@ -127,10 +131,9 @@ async function updateDecisions(
     if (previousDecisions.length === 0) throw new Error(`Group ${groupId} no longer exists`);
     const decisions = previousDecisions.flatMap((decision) => getNextDecision(decision) ?? []);
     const keptIds = decisions.map(({ assetId }) => assetId).filter(isKept);
-    const restoredIds = await filterPendingIds(transaction, keptIds);
-    await removePendingItems(transaction, restoredIds);
+    const restoredItems = await removePendingItems(transaction, keptIds);
     await saveAndRegroup(transaction, decisions);
-    return { previousDecisions, restoredIds };
+    return { previousDecisions, restoredItems };
   });
   changes.publish('groups', 'pending');
   return undo;

@@ -37,7 +37,7 @@ export class FakeCaptureFiles implements CaptureFiles {
 
   async moveToUnsaved(fileUri: string, filename: string): Promise<string> {
     const bytes = await this.readBytes(fileUri);
-    await this.deleteFile(fileUri);
+    this.existingUris.delete(fileUri);
     return this.writeFile(UNSAVED_DIRECTORY + filename, bytes);
   }
 

@@ -157,3 +157,33 @@ describe('retryUnsavedPhotos', () => {
     expect(await countUnsavedPhotos(context)).toBe(1);
   });
 });
+
+describe('when no file can be deleted after the import', () => {
+  let deleteFile: jest.SpyInstance;
+  beforeEach(() => {
+    deleteFile = jest.spyOn(captureFiles, 'deleteFile').mockRejectedValue(new Error('File busy'));
+  });
+
+  it('reports the cropped photo as saved', async () => {
+    const result = await saveCapture(context, await buildCapture(UNALIGNED));
+
+    expect(result).toEqual({ assetId: 'saved-1', isCropped: true });
+  });
+
+  it('saves no second copy on a retry', async () => {
+    await saveCapture(context, await buildCapture());
+
+    await retryUnsavedPhotos(context);
+
+    expect(photoLibrary.savedFileUris).toHaveLength(1);
+  });
+
+  it('removes the leftover file once that is possible', async () => {
+    await saveCapture(context, await buildCapture());
+    deleteFile.mockRestore();
+
+    await countUnsavedPhotos(context);
+
+    expect(await captureFiles.listUnsaved()).toEqual([]);
+  });
+});
