@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 
 import type { AssetTotals } from '@/domain/asset';
-import { getDay, getYear, type Day, type Month } from '@/domain/day';
+import { getDay, getYear, type Day, type DayRange, type Month } from '@/domain/day';
 
 import { formatCount, type Language, type Translate } from './translator';
 
@@ -53,6 +53,8 @@ export interface Formatter {
   formatItemsAndSize(totals: Omit<AssetTotals, 'reviewedCount'>): string;
   formatDuration(seconds: number): string;
   formatDate(dayOrMonth: Day | Month, style: DateStyle): string;
+  /** A shared year is written once: last in English, first in Chinese. */
+  formatDayRange(range: DayRange): string;
   /** "Today", "Yesterday", or the date, with its year unless that is the current one. */
   formatRelativeDay(day: Day): string;
   formatTime(time: number): string;
@@ -85,6 +87,12 @@ export function createFormatter(
     formatTotalSize,
     formatItemsAndSize: (totals) =>
       `${t('common.itemCount', { count: totals.assetCount })} · ${formatTotalSize(totals)}`,
+    formatDayRange({ fromDay, toDay }) {
+      const isOneYear = getYear(fromDay) === getYear(toDay);
+      const from = formatDate(fromDay, isOneYear && language === 'en' ? 'monthDay' : 'shortDate');
+      const to = formatDate(toDay, isOneYear && language === 'zh' ? 'monthDay' : 'shortDate');
+      return `${from} – ${to}`;
+    },
     formatRelativeDay(day) {
       const today = getDay(Date.now());
       if (day === today) return t('common.today');

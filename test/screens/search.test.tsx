@@ -43,6 +43,12 @@ it('shows how each term was read as a chip', async () => {
   expect(screen.getByRole('button', { name: 'Remove Dog' })).toBeVisible();
 });
 
+it('shows the days of a range in its chip', async () => {
+  await openSearch();
+  await typeQuery('2024-2025');
+  expect(screen.getByRole('button', { name: 'Remove Jan 1, 2024 – Dec 31, 2025' })).toBeVisible();
+});
+
 it('widens the results when a chip is removed', async () => {
   await openSearch();
   await typeQuery('beach dog');

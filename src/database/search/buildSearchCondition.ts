@@ -66,9 +66,13 @@ function listMatchQueries(search: SearchFilter, scope: SqlQuery): SqlQuery[] {
       return [sql`${selectAssets} FROM assets WHERE is_accessible AND ${scope} AND ${isKind}`];
     }
     case 'days':
+    case 'dayRange': {
+      const isMatchingDay =
+        search.type === 'days' ? sql`day GLOB ${search.pattern}` : buildDayCondition(search);
       return [
         sql`${selectAssets} FROM day_counts CROSS JOIN assets USING (day)
-          WHERE is_accessible AND ${scope} AND day GLOB ${search.pattern}`,
+          WHERE is_accessible AND ${scope} AND ${isMatchingDay}`,
       ];
+    }
   }
 }

@@ -2,6 +2,7 @@ import { chunk } from 'es-toolkit/array/chunk';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
+import type { SearchPeriod } from './dates/searchPeriod';
 import { getEntityTerm, getWordTerm, type Entity } from './entity';
 import type { QueryTerm } from './queryTerms';
 import type { SearchFilter } from './searchFilter';
@@ -54,10 +55,21 @@ function buildEntityFilters(entities: readonly Entity[]): SearchFilter[] {
   const terms: string[] = [];
   for (const entity of entities) {
     if (entity.type === 'kind') filters.push({ type: 'kind', kind: entity.id });
-    else if (entity.type === 'date') filters.push({ type: 'days', pattern: entity.id });
+    else if (entity.type === 'date') filters.push(...buildPeriodFilters(entity.period));
     else terms.push(getEntityTerm(entity));
   }
   return terms.length > 0 ? [{ type: 'indexTerms', terms }, ...filters] : filters;
+}
+
+function buildPeriodFilters(period: SearchPeriod): SearchFilter[] {
+  switch (period.type) {
+    case 'glob':
+      return [{ type: 'days', pattern: period.glob }];
+    case 'season':
+      return period.globs.map((pattern) => ({ type: 'days', pattern }));
+    case 'range':
+      return [{ type: 'dayRange', fromDay: period.fromDay, toDay: period.toDay }];
+  }
 }
 
 function buildTextFilter({ tokens, isPrefix }: QueryTerm): SearchFilter {

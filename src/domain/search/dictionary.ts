@@ -2,8 +2,10 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { memoize } from 'es-toolkit/function/memoize';
 import { once } from 'es-toolkit/function/once';
 
-import type { Day } from '../day';
-import { MONTH_NAMES, parseDatePhrase } from './datePhrases';
+import type { DateConventions } from './dates/dateConventions';
+import { MONTH_NAMES } from './dates/numberWords';
+import { parseDatePhrase } from './dates/parseDatePhrase';
+import { buildGlobPeriod } from './dates/searchPeriod';
 import { getEntityTerm, type Entity, type EntityName } from './entity';
 import type { SearchKind } from './searchFilter';
 import { getConcepts } from './synonymMap';
@@ -62,7 +64,7 @@ const getBuiltInNames = once((): readonly EntityName[] => {
       buildNames({ type: 'subject', id }, [...en, ...zh, ...emoji]),
     ),
     ...MONTH_NAMES.flatMap((name, index) =>
-      buildNames({ type: 'date', id: `*-${String(index + 1).padStart(2, '0')}-*` }, [name]),
+      buildNames({ type: 'date', id: name, period: buildGlobPeriod({ month: index + 1 }) }, [name]),
     ),
     ...countryFiles
       .flatMap(({ countries }) => Object.entries(countries))
@@ -101,7 +103,11 @@ export function isFillerWord(phraseKey: string): boolean {
  * Album titles are left out and match as words: as a phrase, an album called "Beach 2025" would
  * hide that year's other beach photos.
  */
-export function createDictionary(cities: readonly string[], today: Day): Dictionary {
+export function createDictionary(
+  cities: readonly string[],
+  now: number,
+  conventions: DateConventions,
+): Dictionary {
   const cityNames = cities.flatMap(getCityNames);
   return {
     findNames(phraseKey) {
@@ -109,8 +115,8 @@ export function createDictionary(cities: readonly string[], today: Day): Diction
         .map((key) => getBuiltInNamesByKey().get(key))
         .find(Boolean);
       const names = [...cityNames.filter(({ key }) => key === phraseKey), ...(builtInNames ?? [])];
-      const glob = parseDatePhrase(phraseKey, today);
-      if (glob) names.push({ entity: { type: 'date', id: glob }, name: phraseKey, key: phraseKey });
+      const period = parseDatePhrase(phraseKey, new Date(now), conventions);
+      if (period) names.push(...buildNames({ type: 'date', id: phraseKey, period }, [phraseKey]));
       return names;
     },
     findCompletions: (phraseKey) =>

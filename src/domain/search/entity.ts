@@ -1,3 +1,4 @@
+import type { SearchPeriod } from './dates/searchPeriod';
 import type { SearchKind } from './searchFilter';
 
 /** The entities that assets are indexed under. `id` is a concept id, a country code or a name. */
@@ -6,9 +7,11 @@ export interface IndexedEntity {
   id: string;
 }
 
-/** Something that a phrase of a query can name. A date's `id` is a glob over `YYYY-MM-DD`. */
+/** Something that a phrase of a query can name. A date's `id` is its phrase. */
 export type Entity =
-  IndexedEntity | { type: 'kind'; id: SearchKind } | { type: 'date'; id: string };
+  | IndexedEntity
+  | { type: 'kind'; id: SearchKind }
+  | { type: 'date'; id: string; period: SearchPeriod };
 
 /** One way of writing an entity. */
 export interface EntityName {

@@ -4,8 +4,8 @@ import { areAdjacentCharacters, getPhraseKey, type Token } from './tokens';
 
 export const MAX_QUERY_LENGTH = 200;
 
-/** Enough for the longest date, `2025年十二月25日`, and for any name in common use. */
-const MAX_PHRASE_TOKEN_COUNT = 8;
+/** Enough for the longest date, `2025年十二月二十五日`, and for any name in common use. */
+const MAX_PHRASE_TOKEN_COUNT = 9;
 
 /** One condition of a query. It matches the entities that it names, and its own text. */
 export interface QueryTerm {

@@ -1,4 +1,5 @@
 import type { AssetKind } from '../asset';
+import type { DayRange } from '../day';
 
 export type SearchKind = AssetKind | 'favorite';
 
@@ -10,4 +11,5 @@ export type SearchFilter =
   | { type: 'indexPrefix'; prefix: string }
   | { type: 'kind'; kind: SearchKind }
   /** `pattern` is a glob over `YYYY-MM-DD`. */
-  | { type: 'days'; pattern: string };
+  | { type: 'days'; pattern: string }
+  | ({ type: 'dayRange' } & DayRange);

@@ -9,35 +9,39 @@ import { suggestCompletions, suggestNearQueries } from '@/services/search/search
 import { getSearchTiles, type SearchTiles } from '@/services/search/searchTiles';
 
 import { useDatabaseQuery } from '../useDatabaseQuery';
+import { useDateConventions } from './useDateConventions';
 
 const INDEX_TOPICS: readonly ChangeTopic[] = ['searchIndex', 'assets'];
 
 /** Keeps the previous query's result while the next one loads. */
 export function useResolvedQuery(query: string): UseQueryResult<ResolvedQuery> {
+  const conventions = useDateConventions();
   return useDatabaseQuery({
-    queryKey: ['searchQuery', query],
+    queryKey: ['searchQuery', query, conventions],
     topics: INDEX_TOPICS,
     keepsPreviousData: true,
-    load: (database) => resolveSearchQuery(database, query),
+    load: (database) => resolveSearchQuery(database, query, conventions),
   });
 }
 
 export function useCompletions(terms: readonly QueryTerm[]): readonly Suggestion[] {
   const { language } = useLocale();
+  const conventions = useDateConventions();
   const { data } = useDatabaseQuery({
-    queryKey: ['searchCompletions', terms, language],
+    queryKey: ['searchCompletions', terms, language, conventions],
     topics: INDEX_TOPICS,
-    load: (database) => suggestCompletions(database, terms, language),
+    load: (database) => suggestCompletions(database, terms, language, conventions),
   });
   return data ?? [];
 }
 
 export function useNearQueries(terms: readonly QueryTerm[]): UseQueryResult<Suggestion[]> {
   const { language } = useLocale();
+  const conventions = useDateConventions();
   return useDatabaseQuery({
-    queryKey: ['searchNearQueries', terms, language],
+    queryKey: ['searchNearQueries', terms, language, conventions],
     topics: INDEX_TOPICS,
-    load: (database) => suggestNearQueries(database, terms, language),
+    load: (database) => suggestNearQueries(database, terms, language, conventions),
   });
 }
 

@@ -1,4 +1,5 @@
-import { LEAP_YEAR } from '@/domain/search/datePhrases';
+import { LEAP_YEAR } from '@/domain/search/dates/absoluteDates';
+import type { SearchPeriod } from '@/domain/search/dates/searchPeriod';
 import type { Entity } from '@/domain/search/entity';
 import type { QueryTerm } from '@/domain/search/queryTerms';
 import { getConceptName } from '@/domain/search/synonymMap';
@@ -7,7 +8,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 
 /** Says how a term was read: "kitty" is labelled "Cat", and "last year" with the year. */
 export function useTermLabel(term: QueryTerm): { label: string; type: Entity['type'] | 'text' } {
-  const { t, language, formatDate } = useLocale();
+  const { t, language, formatDate, formatDayRange } = useLocale();
   const [entityName] = term.names;
   if (!entityName || term.isPrefix) return { label: joinTokens(term.tokens), type: 'text' };
 
@@ -18,6 +19,11 @@ export function useTermLabel(term: QueryTerm): { label: string; type: Entity['ty
     if (month === '*') return `${year}`;
     if (day === '*') return formatDate(yearMonth, hasYear ? 'longMonth' : 'monthName');
     return formatDate(`${yearMonth}-${day}`, hasYear ? 'shortDate' : 'monthDay');
+  }
+
+  function formatPeriod(period: SearchPeriod): string {
+    if (period.type === 'season') return t(`search.seasons.${period.season}`);
+    return period.type === 'range' ? formatDayRange(period) : formatDateGlob(period.glob);
   }
 
   const { entity, name } = entityName;
@@ -31,7 +37,7 @@ export function useTermLabel(term: QueryTerm): { label: string; type: Entity['ty
         label: t(entity.id === 'favorite' ? 'search.favorites' : `common.kinds.${entity.id}`),
       };
     case 'date':
-      return { type, label: formatDateGlob(entity.id) };
+      return { type, label: formatPeriod(entity.period) };
     default:
       return { type, label: name };
   }

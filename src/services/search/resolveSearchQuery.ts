@@ -1,8 +1,8 @@
 import type { SqlExecutor } from '@/database/Database';
 import { getLibraryEntities, hasMatches } from '@/database/search/searchRepository';
 import type { AssetFilter } from '@/domain/assetFilter';
-import { getDay } from '@/domain/day';
 import { buildSearchFilter, getWordTerms } from '@/domain/search/buildSearchFilter';
+import { US_DATE_CONVENTIONS, type DateConventions } from '@/domain/search/dates/dateConventions';
 import { createDictionary } from '@/domain/search/dictionary';
 import {
   isQueryTooLong,
@@ -22,6 +22,7 @@ export interface ResolvedQuery {
 export async function resolveSearchQuery(
   executor: SqlExecutor,
   query: string,
+  conventions: DateConventions = US_DATE_CONVENTIONS,
 ): Promise<ResolvedQuery> {
   if (isQueryTooLong(query)) {
     throw new RangeError(`query exceeds the limit of ${MAX_QUERY_LENGTH} characters`);
@@ -30,7 +31,8 @@ export async function resolveSearchQuery(
   const cities = await getLibraryEntities(executor, 'city');
   const dictionary = createDictionary(
     cities.map(({ id }) => id),
-    getDay(Date.now()),
+    Date.now(),
+    conventions,
   );
   const lastToken = tokens.at(-1);
   const isLastWordIndexed =

@@ -2,6 +2,7 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { SqlExecutor } from '@/database/Database';
 import { getLibraryEntities, hasMatches } from '@/database/search/searchRepository';
+import type { DateConventions } from '@/domain/search/dates/dateConventions';
 import { KIND_ENTITIES } from '@/domain/search/dictionary';
 import type { Entity } from '@/domain/search/entity';
 import { isQueryTooLong, type QueryTerm } from '@/domain/search/queryTerms';
@@ -19,9 +20,14 @@ export async function suggestCompletions(
   executor: SqlExecutor,
   terms: readonly QueryTerm[],
   language: NameLanguage,
+  conventions?: DateConventions,
 ): Promise<Suggestion[]> {
   const entities = await getSuggestibleEntities(executor);
-  return keepSuggestionsWithMatches(executor, getCompletions(terms, entities, language));
+  return keepSuggestionsWithMatches(
+    executor,
+    getCompletions(terms, entities, language),
+    conventions,
+  );
 }
 
 /** What to offer under "No matches". */
@@ -29,9 +35,14 @@ export async function suggestNearQueries(
   executor: SqlExecutor,
   terms: readonly QueryTerm[],
   language: NameLanguage,
+  conventions?: DateConventions,
 ): Promise<Suggestion[]> {
   const entities = await getSuggestibleEntities(executor);
-  return keepSuggestionsWithMatches(executor, getNearQueries(terms, entities, language));
+  return keepSuggestionsWithMatches(
+    executor,
+    getNearQueries(terms, entities, language),
+    conventions,
+  );
 }
 
 async function getSuggestibleEntities(executor: SqlExecutor): Promise<Entity[]> {
@@ -44,13 +55,14 @@ async function getSuggestibleEntities(executor: SqlExecutor): Promise<Entity[]> 
 async function keepSuggestionsWithMatches(
   executor: SqlExecutor,
   candidates: readonly Suggestion[],
+  conventions?: DateConventions,
 ): Promise<Suggestion[]> {
   const validCandidates = uniqBy(candidates, ({ query }) => query).filter(
     ({ query }) => !isQueryTooLong(query),
   );
   const suggestions: Suggestion[] = [];
   for (const candidate of validCandidates.slice(0, MAX_CANDIDATE_COUNT)) {
-    const { filter } = await resolveSearchQuery(executor, candidate.query);
+    const { filter } = await resolveSearchQuery(executor, candidate.query, conventions);
     if (await hasMatches(executor, filter.search)) suggestions.push(candidate);
     if (suggestions.length === MAX_SUGGESTION_COUNT) break;
   }

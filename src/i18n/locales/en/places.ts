@@ -33,7 +33,6 @@ export const places = {
   trip: {
     title: 'Trip',
     unnamed: 'Trip in %{month}',
-    dates: '%{from} – %{to}',
     emptyTitle: 'No trips yet',
     emptyMessage: 'Two or more days of photos away from home become a trip.',
     goneTitle: 'This trip has no photos left',

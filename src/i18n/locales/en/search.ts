@@ -27,4 +27,5 @@ export const search = {
     'Searching the content of %{doneCount} of %{totalCount} items. Analysis is paused.',
   resume: 'Resume',
   favorites: 'Favorites',
+  seasons: { spring: 'Spring', summer: 'Summer', autumn: 'Fall', winter: 'Winter' },
 };

@@ -34,7 +34,6 @@ export const places: typeof english = {
   trip: {
     title: '旅程',
     unnamed: '%{month}的旅程',
-    dates: '%{from} – %{to}',
     emptyTitle: '还没有旅程',
     emptyMessage: '在常住地以外连续拍摄两天或更久，就会成为一段旅程。',
     goneTitle: '这段旅程已没有照片',

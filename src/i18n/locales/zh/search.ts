@@ -27,4 +27,5 @@ export const search: typeof english = {
   coveragePaused: '目前可按内容搜索 %{totalCount} 项中的 %{doneCount} 项，分析已暂停。',
   resume: '继续',
   favorites: '收藏',
+  seasons: { spring: '春天', summer: '夏天', autumn: '秋天', winter: '冬天' },
 };

@@ -46,6 +46,10 @@ describe('dates, kinds, places and albums', () => {
     ['may', ['beach2024', 'beach2025']],
     ['12月', ['video']],
     ['Dec 31, 2025', ['video']],
+    ['5/3/2025', ['beach2025']],
+    ['summer 2022', ['newYork', 'shanghai']],
+    ['2025年春天的海边', ['beach2025']],
+    ['beach 2023-2024', ['beach2024']],
   ])('finds assets by date for %s', async (query, expectedIds) => {
     expect(await library.search(query)).toEqual(expectedIds);
   });
@@ -83,6 +87,30 @@ describe('dates, kinds, places and albums', () => {
     ["grandma's 80th", ['video']],
     ['暑假', ['live']],
   ])('finds assets by album title for %s', async (query, expectedIds) => {
+    expect(await library.search(query)).toEqual(expectedIds);
+  });
+});
+
+describe('dates relative to Wednesday, 11 March 2026', () => {
+  let library: SearchLibrary;
+  beforeAll(async () => {
+    library = await openSearchLibrary({
+      thisWeek: { capturedAt: parseLocalTime('2026-03-10T10:00') },
+      lastWeek: { labels: ['Cat'], capturedAt: parseLocalTime('2026-03-04T10:00') },
+      lastSummer: { labels: ['Cat'], capturedAt: parseLocalTime('2025-07-15T10:00') },
+      earlierSummer: { capturedAt: parseLocalTime('2024-07-15T10:00') },
+    });
+  });
+  beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(parseLocalTime('2026-03-11T12:00')));
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each<QueryCase>([
+    ['photos from last week', ['lastWeek']],
+    ['上周拍的猫', ['lastWeek']],
+    ['this month', ['lastWeek', 'thisWeek']],
+    ['cats last summer', ['lastSummer']],
+    ['去年夏天', ['lastSummer']],
+  ])('finds assets for %s', async (query, expectedIds) => {
     expect(await library.search(query)).toEqual(expectedIds);
   });
 });
