@@ -13,7 +13,7 @@ import { useSelectionStore } from '@/store/selectionStore';
 const PENDING_FILTER: AssetFilter = { isPending: true };
 
 export default function PendingScreen(): ReactNode {
-  const { t, formatTotalSize } = useLocale();
+  const { t, formatItemsAndSize } = useLocale();
   const router = useRouter();
   const { data: totals } = useAssetTotals(PENDING_FILTER);
   const isSelecting = useSelectionStore((selection) => selection.isActive);
@@ -22,11 +22,7 @@ export default function PendingScreen(): ReactNode {
     <Screen gap="$xs">
       <ScreenHeader
         title={t('pending.title')}
-        subtitle={
-          hasItems
-            ? `${t('common.itemCount', { count: totals.assetCount })} · ${formatTotalSize(totals)}`
-            : undefined
-        }
+        subtitle={hasItems ? formatItemsAndSize(totals) : undefined}
       />
       <AssetGrid
         filter={PENDING_FILTER}

@@ -10,10 +10,10 @@ import { useLocale } from '@/i18n/LocaleProvider';
 
 export default function ReviewScreen(): ReactNode {
   const { t } = useLocale();
-  const { months, month, setMonth, isError, reload } = useReviewMonth();
+  const { months, month, setMonth, isError, reloadMonths } = useReviewMonth();
 
   function renderPlaceholder(): ReactNode {
-    if (isError) return <ErrorState onRetry={reload} />;
+    if (isError) return <ErrorState onRetry={reloadMonths} />;
     return months?.length === 0 ? <EmptyLibraryState /> : <DeckSkeleton />;
   }
 

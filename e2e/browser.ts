@@ -81,11 +81,15 @@ export async function openApp(browser: Browser, options: AppOptions = {}): Promi
   await protocol.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.goto(route);
   try {
-    await page.waitForFunction(() => 'devContext' in window);
+    await waitForAppStart(page);
   } catch (error) {
     throw new Error(`The app did not start:\n${warnings.join('\n')}`, { cause: error });
   }
   return { page, warnings, close: () => context.close() };
+}
+
+export async function waitForAppStart(page: Page): Promise<void> {
+  await page.waitForFunction(() => 'devContext' in window);
 }
 
 export function changeDevSettings(page: Page, settings: Partial<DevSettings>): Promise<void> {

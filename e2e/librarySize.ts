@@ -7,7 +7,7 @@ import { createDatabasePath, openBenchContext, runSync } from '../bench/benchLib
 import { LIBRARY_ID_KEY } from '../dev/devSettings';
 import { generateAssets, type GeneratorOptions } from '../dev/library/generateAssets';
 import type { LibraryManifest } from '../dev/library/libraryManifest';
-import { changeDevSettings } from './browser';
+import { changeDevSettings, waitForAppStart } from './browser';
 
 /**
  * Has the effect of `LIBRARY_SIZE` on one page, without a second dev server. The app must have been
@@ -53,6 +53,6 @@ async function relaunchWithGeneration(
     { times: 1 },
   );
   await page.goto(url);
-  await page.waitForFunction(() => 'devContext' in window);
+  await waitForAppStart(page);
   await changeDevSettings(page, { access: 'all' });
 }

@@ -1,5 +1,7 @@
 import type { Page } from 'playwright-core';
 
+import { waitForTiles } from './waitForTiles';
+
 export const VIEWER_SAMPLES = {
   photo: 'IMG_2243.JPG',
   olderPhoto: 'IMG_2242.JPG',
@@ -10,10 +12,7 @@ export const VIEWER_SAMPLES = {
 
 /** Opens Detail by link, over the whole library, once the first page has been indexed. */
 export async function openSample(page: Page, assetId: string): Promise<void> {
-  await page
-    .getByTestId(/^tile-/)
-    .first()
-    .waitFor();
+  await waitForTiles(page);
   await page.goto(`/viewer?assetId=${assetId}`);
   await page.getByTestId(`filmstrip-${assetId}`).waitFor();
 }

@@ -1,4 +1,5 @@
 import type { Scene } from '../Scene';
+import { waitForTiles } from '../waitForTiles';
 
 export const scenes: Scene[] = [
   {
@@ -14,11 +15,7 @@ export const scenes: Scene[] = [
   {
     name: 'limited',
     settings: { access: 'limited' },
-    prepare: (page) =>
-      page
-        .getByTestId(/^tile-/)
-        .first()
-        .waitFor(),
+    prepare: (page) => waitForTiles(page),
   },
   {
     name: 'syncError',
@@ -28,10 +25,7 @@ export const scenes: Scene[] = [
   {
     name: 'syncProgress',
     async prepare(page) {
-      await page
-        .getByTestId(/^tile-/)
-        .first()
-        .waitFor();
+      await waitForTiles(page);
       await page.evaluate(async () => {
         const { photoLibrary } = window.devContext;
         const [templateId = ''] = await photoLibrary.listAssetIds();

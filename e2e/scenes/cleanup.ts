@@ -1,15 +1,6 @@
-import type { Page } from 'playwright-core';
-
 import { relaunchWithLibrarySize } from '../librarySize';
 import type { Scene } from '../Scene';
-
-function waitForTiles(page: Page): Promise<void> {
-  return page
-    .getByTestId(/^tile-/)
-    .filter({ visible: true })
-    .first()
-    .waitFor();
-}
+import { waitForTiles } from '../waitForTiles';
 
 export const scenes: Scene[] = [
   {

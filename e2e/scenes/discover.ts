@@ -1,6 +1,7 @@
 import { changeDevSettings } from '../browser';
 import { relaunchWithLibrarySize } from '../librarySize';
 import type { Scene } from '../Scene';
+import { waitForTiles } from '../waitForTiles';
 
 export const scenes: Scene[] = [
   {
@@ -47,10 +48,7 @@ export const scenes: Scene[] = [
     name: 'upgradePopup',
     settings: { appVersion: '0.9.0' },
     async prepare(page, t) {
-      await page
-        .getByTestId(/^tile-/)
-        .first()
-        .waitFor();
+      await waitForTiles(page);
       await changeDevSettings(page, { appVersion: '1.0.0' });
       await page.getByText(t('discover.popupTitle')).waitFor();
     },

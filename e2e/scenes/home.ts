@@ -1,5 +1,6 @@
 import { relaunchWithLibrarySize } from '../librarySize';
 import type { Scene } from '../Scene';
+import { waitForTiles } from '../waitForTiles';
 
 const MODES = ['year', 'month', 'day', 'journal', 'expanded'] as const;
 
@@ -7,10 +8,7 @@ export const scenes: Scene[] = [
   ...MODES.map((mode): Scene => ({
     name: mode,
     async prepare(page, t) {
-      await page
-        .getByTestId(/^tile-/)
-        .first()
-        .waitFor();
+      await waitForTiles(page);
       await page.getByRole('tab', { name: t(`home.modes.${mode}`), exact: true }).click();
       await page.waitForTimeout(2000);
     },
@@ -66,11 +64,7 @@ export const scenes: Scene[] = [
     name: 'recent',
     async prepare(page, t) {
       await page.getByRole('button', { name: t('home.recent') }).click();
-      await page
-        .getByTestId(/^tile-/)
-        .filter({ visible: true })
-        .first()
-        .waitFor();
+      await waitForTiles(page);
     },
   },
   {

@@ -5,14 +5,14 @@ import type { Page } from 'playwright-core';
 
 import { createTranslator } from '@/i18n/translator';
 
-import { answerSystemDialog, changeDevSettings } from '../browser';
+import { answerSystemDialog, changeDevSettings, waitForAppStart } from '../browser';
 import { setUpBrowser } from '../setUpBrowser';
 
 const SAMPLE_ID = 'IMG_2001.JPG';
 
 async function relaunchApp(page: Page): Promise<void> {
   await page.reload();
-  await page.waitForFunction(() => 'devContext' in window);
+  await waitForAppStart(page);
 }
 
 function requestDeletion(page: Page): Promise<string> {

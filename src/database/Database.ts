@@ -26,7 +26,7 @@ export interface Database extends SqlExecutor {
 export function createDatabase(connection: SqlConnection): Database {
   const mutex = new Mutex();
   let reportDamage: (error: unknown) => void;
-  const damage = new Promise((resolve) => (reportDamage = resolve));
+  const damageError = new Promise((resolve) => (reportDamage = resolve));
   const executor: SqlExecutor = {
     run: async ({ text, params }) => (await connection.runAsync(text, params)).changes,
     getAll: ({ text, params }) => connection.getAllAsync(text, params),
@@ -65,7 +65,7 @@ export function createDatabase(connection: SqlConnection): Database {
     getFirst: <Row>(query: SqlQuery) => runExclusive(() => executor.getFirst<Row>(query)),
     executeScript: (script) => runExclusive(() => executor.executeScript(script)),
     runTransaction: (task) => runExclusive(() => runTransaction(task)),
-    waitForDamage: () => damage,
+    waitForDamage: () => damageError,
     close: () => runExclusive(() => connection.closeAsync()),
   };
 }

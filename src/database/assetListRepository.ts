@@ -39,12 +39,12 @@ export async function getAssetListOutline(
 /** Selects `day` and `asset_count`, from stored counts or the search index where they suffice. */
 function buildDayCountQuery(filter: AssetFilter): SqlQuery {
   const { search, albumId, place } = filter;
-  const hasDaysAnd = (...names: (keyof AssetFilter)[]): boolean =>
+  const hasOnlyDaysAnd = (...names: (keyof AssetFilter)[]): boolean =>
     hasOnlyCriteria(filter, ['order', 'fromDay', 'toDay', ...names]);
-  if (search && hasDaysAnd('search')) return buildSearchDayCountQuery(search, filter);
-  if (albumId && hasDaysAnd('albumId')) return buildAlbumDayCountQuery(albumId, filter);
-  if (place && hasDaysAnd('place')) return buildPlaceDayCountQuery(place, filter);
-  if (hasDaysAnd()) {
+  if (search && hasOnlyDaysAnd('search')) return buildSearchDayCountQuery(search, filter);
+  if (albumId && hasOnlyDaysAnd('albumId')) return buildAlbumDayCountQuery(albumId, filter);
+  if (place && hasOnlyDaysAnd('place')) return buildPlaceDayCountQuery(place, filter);
+  if (hasOnlyDaysAnd()) {
     return sql`SELECT day, asset_count FROM day_counts
       WHERE ${buildDayCondition(filter)} AND asset_count > 0`;
   }

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 
 import { FRAME_CENTER } from '@/domain/camera/previewGeometry';
-import type { Point, Rect, Size } from '@/domain/geometry';
+import { getCenter, type Point, type Rect, type Size } from '@/domain/geometry';
 import type { CameraSession, Lens } from '@/platform/CameraServices';
 
 import type { EntryRecognition } from '../../DevContext';
@@ -35,7 +35,7 @@ export class SampleScene implements CameraSession {
     const hasFlash = lens === 'back';
     this.capabilities = { hasFlash, canFocusAtPoint: true, canLock: true, exposureRange };
     const box = recognition.faces[0]?.box ?? recognition.salientBox;
-    const subject = box ? { x: box.x + box.width / 2, y: box.y + box.height / 2 } : FRAME_CENTER;
+    const subject = box ? getCenter(box) : FRAME_CENTER;
     // A subject near an edge needs a larger scene, or it could not be panned to the centre.
     const scale = Math.max(
       (FRAME.width / image.width) * getZoom(subject.x),

@@ -60,11 +60,11 @@ export function AddToAlbumSheet(props: AddToAlbumSheetProps): ReactNode {
   }
 
   function addAssets(album: Album): void {
-    edit.run(async () => reportAdded(album.title, await addToAlbum(runtime, album, assetIds)));
+    edit.runEdit(async () => reportAdded(album.title, await addToAlbum(runtime, album, assetIds)));
   }
 
   function createWithAssets(title: string): void {
-    edit.run(async () => {
+    edit.runEdit(async () => {
       await createAlbum(runtime, title, assetIds);
       reportAdded(title, assetIds.length);
     });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { Banner, EmptyState } from '@/components/ui';
+import { EmptyState, RetryBanner } from '@/components/ui';
 import type { Album } from '@/domain/albums/album';
 import { useAccessActions } from '@/hooks/access/useAccessActions';
 import { useAlbumNavigation } from '@/hooks/albums/useAlbumNavigation';
@@ -72,10 +72,6 @@ export function SyncFailureBanner(): ReactNode {
   const { albumSync } = useRuntime();
   if (useStore(albumSync.status) !== 'failed') return null;
   return (
-    <Banner
-      icon="alert-circle-outline"
-      message={t('albums.syncFailed')}
-      action={{ title: t('common.retry'), onPress: () => void albumSync.requestSync() }}
-    />
+    <RetryBanner message={t('albums.syncFailed')} onRetry={() => void albumSync.requestSync()} />
   );
 }

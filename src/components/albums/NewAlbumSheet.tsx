@@ -57,7 +57,7 @@ export function NewAlbumSheet({ isOpen, onClose, onCreate }: NewAlbumSheetProps)
         text={text}
         onChangeText={setText}
         submitTitle={t('albums.create')}
-        onSubmit={(title) => edit.run(() => createEmptyAlbum(title))}
+        onSubmit={(title) => edit.runEdit(() => createEmptyAlbum(title))}
         edit={edit}
       />
     </Sheet>

@@ -29,7 +29,7 @@ export function CameraScreen(): ReactNode {
       ) : (
         <CameraUnavailable
           status={availability.status === 'available' ? 'checking' : availability.status}
-          onRetry={availability.recheck}
+          onRetry={availability.checkAgain}
         />
       )}
     </Screen>

@@ -7,6 +7,7 @@ import { AssetImage } from '@/components/assets/AssetImage';
 import { Icon, Touchable } from '@/components/ui';
 import type { PhoneRotation } from '@/domain/camera/previewGeometry';
 import type { Shutter } from '@/hooks/camera/useShutter';
+import { useAsset } from '@/hooks/useAsset';
 import { useFirstAssets } from '@/hooks/useAssetList';
 import { useAssetNavigation } from '@/hooks/useAssetNavigation';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -87,9 +88,9 @@ function LastShotButton({ shutter }: { shutter: Shutter }): ReactNode {
   const { t } = useLocale();
   const colors = useColors();
   const { openViewer } = useAssetNavigation();
-  const lastShot = useFirstAssets({ ids: shutter.lastShotId ? [shutter.lastShotId] : [] }, 1);
+  const lastShot = useAsset(shutter.lastShotId ?? undefined);
   const newest = useFirstAssets({}, 1);
-  const assetId = (lastShot.data?.[0] ?? newest.data?.[0])?.id;
+  const assetId = (lastShot ?? newest.data?.[0])?.id;
   return (
     <View {...SIDE_BUTTON_STYLE} borderRadius="$md" overflow="hidden" backgroundColor="$surface">
       {assetId && (

@@ -9,12 +9,12 @@ import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 
 import { HALO_COLOR, METERING_COLOR } from './overlayColors';
 
-const TRAVEL = 112;
+const TRACK_LENGTH = 112;
 const THUMB_SIZE = 28;
 const ACCESSIBILITY_STEP = 1 / 3;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export const SLIDER_SIZE = { width: MIN_TOUCH_SIZE, height: TRAVEL + THUMB_SIZE };
+export const SLIDER_SIZE = { width: MIN_TOUCH_SIZE, height: TRACK_LENGTH + THUMB_SIZE };
 
 interface SunSliderProps {
   bias: number;
@@ -27,7 +27,7 @@ export function SunSlider({ bias, draggedBias, onChange }: SunSliderProps): Reac
   const { t } = useLocale();
   const columnStyle = useAnimatedStyle(() => {
     const position = (draggedBias.get() ?? bias) / MAX_EXPOSURE_BIAS;
-    return { transform: [{ translateY: (-position * TRAVEL) / 2 }] };
+    return { transform: [{ translateY: (-position * TRACK_LENGTH) / 2 }] };
   });
   return (
     <View
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   column: { alignItems: 'center', gap: 3 },
   track: {
     width: 2,
-    height: TRAVEL,
+    height: TRACK_LENGTH,
     backgroundColor: METERING_COLOR,
     boxShadow: `0 0 0 1px ${HALO_COLOR}`,
   },

@@ -11,7 +11,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 /** Renders nothing unless a save has failed. */
 export function UnsavedPhotosBanner(props: XStackProps): ReactNode {
   const { t } = useLocale();
-  const { count, isRetrying, hasRetryFailed, retry, discard } = useUnsavedPhotos();
+  const { count, isRetrying, hasRetryFailed, retrySaving, discardPhotos } = useUnsavedPhotos();
   const runAction = useAction();
   const [isConfirming, setIsConfirming] = useState(false);
   const message = hasRetryFailed ? t('camera.retryFailed') : t('camera.unsaved', { count });
@@ -22,7 +22,7 @@ export function UnsavedPhotosBanner(props: XStackProps): ReactNode {
 
   function confirmDiscard(): void {
     setIsConfirming(false);
-    runAction(discard);
+    runAction(discardPhotos);
   }
 
   const discardAction = { title: t('camera.discard.action'), onPress: () => setIsConfirming(true) };
@@ -32,7 +32,7 @@ export function UnsavedPhotosBanner(props: XStackProps): ReactNode {
         role="alert"
         icon="alert-circle-outline"
         message={isRetrying ? t('camera.saving') : message}
-        action={isRetrying ? undefined : { title: t('common.retry'), onPress: retry }}
+        action={isRetrying ? undefined : { title: t('common.retry'), onPress: retrySaving }}
         secondaryAction={hasRetryFailed ? discardAction : undefined}
         {...props}
       />

@@ -32,7 +32,7 @@ interface ViewfinderProps extends PropsWithChildren {
 /** The preview with its overlays. On a short screen it shrinks, and still shows the whole photo. */
 export function Viewfinder(props: ViewfinderProps): ReactNode {
   const { sessionState, controls, framing, isCapturing, outcome, style, children } = props;
-  const { session, hasFailed, restart } = sessionState;
+  const { session, hasFailed, restartCamera } = sessionState;
   const { width } = useWindowDimensions();
   const fullHeight = width / PREVIEW_ASPECT_RATIO;
   const [height, setHeight] = useState(fullHeight);
@@ -64,7 +64,7 @@ export function Viewfinder(props: ViewfinderProps): ReactNode {
             <ShutterBlink isCapturing={isCapturing} />
           </View>
         </GestureDetector>
-        {!session && <PreviewCover hasFailed={hasFailed} onRetry={restart} />}
+        {!session && <PreviewCover hasFailed={hasFailed} onRetry={restartCamera} />}
       </View>
       <YStack flex={1} width={size.width} padding="$md" gap="$sm" pointerEvents="none">
         <YStack flex={1} gap="$sm" alignItems="center">

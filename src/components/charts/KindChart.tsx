@@ -13,11 +13,11 @@ import { useOpenSegment } from '@/hooks/charts/useOpenSegment';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useColors } from '@/theme/useColors';
 
-const SIZE = 136;
-const CENTER = SIZE / 2;
+const RING_SIZE = 136;
+const CENTER = RING_SIZE / 2;
 const STROKE_WIDTH = 21;
-const RADIUS = CENTER - STROKE_WIDTH / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const RING_RADIUS = CENTER - STROKE_WIDTH / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 const SEGMENT_GAP = 2;
 /** Below this window width, per unit of font scale, the legend goes beneath the ring. */
 const MIN_WIDTH_FOR_SIDE_LEGEND = 370;
@@ -37,13 +37,13 @@ export function KindChart({ kinds, measure }: KindChartProps): ReactNode {
   const shares = getKindShares(kinds, measure);
   const [total, unit = t('cleanup.itemUnit')] = formatValue(sumTotals(kinds)).split(' ');
   const hasSideLegend = width >= MIN_WIDTH_FOR_SIDE_LEGEND * Math.min(fontScale, 1.5);
-  const ring = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
+  const ring = { cx: CENTER, cy: CENTER, r: RING_RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
 
   const tapGesture = Gesture.Tap()
     .withTestId('kind-ring')
     .runOnJS(true)
     .onStart(({ x, y }) => {
-      if (Math.hypot(x - CENTER, y - CENTER) < RADIUS - STROKE_WIDTH) return;
+      if (Math.hypot(x - CENTER, y - CENTER) < RING_RADIUS - STROKE_WIDTH) return;
       const clockwiseFraction = (Math.atan2(x - CENTER, CENTER - y) / (2 * Math.PI) + 1) % 1;
       const share = shares.find(({ end }) => clockwiseFraction < end);
       if (share) openSegment({ kind: share.kind });
@@ -59,7 +59,7 @@ export function KindChart({ kinds, measure }: KindChartProps): ReactNode {
     >
       <GestureDetector gesture={tapGesture} touchAction="pan-y">
         <NativeView collapsable={false} style={styles.ring}>
-          <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+          <Svg width={RING_SIZE} height={RING_SIZE} style={StyleSheet.absoluteFill}>
             {shares.length === 0 && <Circle {...ring} stroke={fill} />}
             {shares.map(({ kind, start, end }) => (
               <Circle
@@ -120,5 +120,5 @@ export function KindChart({ kinds, measure }: KindChartProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

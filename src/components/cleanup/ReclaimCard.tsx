@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Banner, Button, Card, ProgressRing, Skeleton, Text } from '@/components/ui';
+import { Button, Card, ProgressRing, RetryBanner, Skeleton, Text } from '@/components/ui';
 import { getReviewedPercent, type AssetTotals } from '@/domain/asset';
 import { useReclaimableBytes } from '@/hooks/cleanup/useReclaimableBytes';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -16,13 +16,7 @@ export function ReclaimCard({ totals }: { totals: AssetTotals }): ReactNode {
   if (isError) {
     // The hub's other cards have no retry of their own.
     const refetchHub = (): void => void queryClient.refetchQueries({ type: 'active' });
-    return (
-      <Banner
-        icon="alert-circle-outline"
-        message={t('discover.summaryError')}
-        action={{ title: t('common.retry'), onPress: refetchHub }}
-      />
-    );
+    return <RetryBanner message={t('discover.summaryError')} onRetry={refetchHub} />;
   }
 
   const isCounting = totals.unsizedCount > 0;

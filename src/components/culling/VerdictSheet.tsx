@@ -84,29 +84,29 @@ function VerdictActions({ group, member, onClose }: VerdictActionsProps): ReactN
     {
       isOffered: isKeepOffered,
       title: t('culling.keepPhoto'),
-      run: () => overrideVerdict(group.id, assetId, 'keep'),
+      applyAction: () => overrideVerdict(group.id, assetId, 'keep'),
     },
     {
       isOffered: assetId !== group.best.assetId,
       title: t('culling.makePick'),
-      run: () => choosePick(group.id, assetId),
+      applyAction: () => choosePick(group.id, assetId),
     },
     {
       isOffered: !isKeepOffered && !asset.isFavorite && score !== null,
       title: t('culling.suggestDeleting'),
-      run: () => overrideVerdict(group.id, assetId, 'delete'),
+      applyAction: () => overrideVerdict(group.id, assetId, 'delete'),
     },
     {
       isOffered: override !== null || reasons.includes('userPick'),
       title: t('culling.clearOverride'),
-      run: () => overrideVerdict(group.id, assetId, null),
+      applyAction: () => overrideVerdict(group.id, assetId, null),
     },
   ];
   return (
     <YStack gap="$sm">
       {actions
         .filter(({ isOffered }) => isOffered)
-        .map(({ title, run }) => (
+        .map(({ title, applyAction }) => (
           <Button
             key={title}
             variant="secondary"
@@ -114,7 +114,7 @@ function VerdictActions({ group, member, onClose }: VerdictActionsProps): ReactN
             title={title}
             onPress={() => {
               onClose();
-              run();
+              applyAction();
             }}
           />
         ))}

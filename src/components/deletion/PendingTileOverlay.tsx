@@ -9,7 +9,7 @@ import { useAssetLabel } from '@/hooks/useAssetLabel';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useSelectionStore } from '@/store/selectionStore';
 
-/** The file size and a restore button. The picture stays undimmed, for a last look. */
+/** The file size and a restore button. The picture is not dimmed, unlike in other grids. */
 export function PendingTileOverlay({ asset }: { asset: AssetRef }): ReactNode {
   const { t, formatBytes } = useLocale();
   const { restorePending } = useAssetActions();

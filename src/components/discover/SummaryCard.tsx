@@ -3,7 +3,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 
 import { EmptyLibraryState } from '@/components/assets/EmptyLibraryState';
-import { Banner, Card, ProgressBar, Skeleton, Text } from '@/components/ui';
+import { Card, ProgressBar, RetryBanner, Skeleton, Text } from '@/components/ui';
 import { getReviewedPercent } from '@/domain/asset';
 import { useFreedSpace } from '@/hooks/deletion/useFreedSpace';
 import { usePlaceCounts } from '@/hooks/places/usePlaceCounts';
@@ -17,13 +17,9 @@ export function SummaryCard(): ReactNode {
   const [{ data: totals }, { data: places }, { data: freed }] = queries;
   if (queries.some(({ isError }) => isError)) {
     return (
-      <Banner
-        icon="alert-circle-outline"
+      <RetryBanner
         message={t('discover.summaryError')}
-        action={{
-          title: t('common.retry'),
-          onPress: () => queries.forEach(({ refetch }) => void refetch()),
-        }}
+        onRetry={() => queries.forEach(({ refetch }) => void refetch())}
       />
     );
   }

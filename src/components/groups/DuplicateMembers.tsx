@@ -20,7 +20,7 @@ export function DuplicateMembers({ group, onOpen, onChoosePick }: MembersProps):
   const { openAssetList } = useAssetNavigation();
   const { members, best } = group;
 
-  function showAll(): void {
+  function openAllCopies(): void {
     const ids = members.map(({ assetId }) => assetId);
     openAssetList({ ids }, t('similar.groupTitle.duplicate', { count: ids.length }));
   }
@@ -62,7 +62,7 @@ export function DuplicateMembers({ group, onOpen, onChoosePick }: MembersProps):
           variant="link"
           size="small"
           title={t('grid.showAll', { count: members.length })}
-          onPress={showAll}
+          onPress={openAllCopies}
         />
       )}
     </>

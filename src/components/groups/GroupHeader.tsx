@@ -43,7 +43,7 @@ export function GroupHeader({ group, subtitle }: GroupHeaderProps): ReactNode {
   );
 }
 
-// The negative margin takes up the slack of the 44 pt row above.
+// The negative margin overlaps the unused height of the 44 pt row above.
 const styles = StyleSheet.create({
   subtitle: { marginTop: -10, marginBottom: 4, pointerEvents: 'none' },
 });

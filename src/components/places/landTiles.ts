@@ -1,4 +1,5 @@
 import { once } from 'es-toolkit/function/once';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { Feature, Polygon, Position } from 'geojson';
 import GeoJSONVT from 'geojson-vt';
 import { feature } from 'topojson-client';
@@ -31,7 +32,7 @@ const getCoarseIndex = once(() => buildTileIndex(require('world-atlas/land-110m.
 const getDetailedIndex = once(() => buildTileIndex(require('world-atlas/land-50m.json')));
 
 export function getVisibleTiles(camera: MapCamera, frame: MapFrame): TileAddress[] {
-  const level = Math.max(0, Math.min(MAX_TILE_LEVEL, Math.round(camera.zoom)));
+  const level = clamp(Math.round(camera.zoom), 0, MAX_TILE_LEVEL);
   const tileCount = 2 ** level;
   const [topLeft, bottomRight] = getVisibleCorners(camera, frame, OVERSCAN);
   const tiles: TileAddress[] = [];

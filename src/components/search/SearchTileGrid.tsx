@@ -39,7 +39,7 @@ export function SearchTileGrid({ title, tiles, onSearch }: SearchTileGridProps):
 export function SearchTileSkeleton(): ReactNode {
   const { t } = useLocale();
   const cells = range(COLUMN_COUNT).map((index) => (
-    <Skeleton key={index} flex={1} borderRadius="$lg" />
+    <Skeleton key={index} flex={1} borderRadius="$card" />
   ));
   return (
     <YStack gap="$sm" aria-label={t('common.loading')}>
@@ -71,7 +71,7 @@ function Tile({ tile, onPress }: { tile: SearchTile; onPress(): void }): ReactNo
       flex={1}
       justifyContent="flex-end"
       overflow="hidden"
-      borderRadius="$lg"
+      borderRadius="$card"
     >
       <AssetImage
         assetId={tile.cover.id}

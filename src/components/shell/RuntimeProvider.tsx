@@ -2,7 +2,7 @@ import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'rea
 
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { useServices } from '@/hooks/useServices';
-import { holdRuntime, type RuntimeResult } from '@/services/holdRuntime';
+import { acquireRuntime, type RuntimeResult } from '@/services/acquireRuntime';
 
 /**
  * Opens the database. A failure to open it, or damage found later, is thrown to the root error
@@ -12,7 +12,7 @@ export function RuntimeProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const [result, setResult] = useState<RuntimeResult | null>(null);
 
-  useEffect(() => holdRuntime(services, setResult), [services]);
+  useEffect(() => acquireRuntime(services, setResult), [services]);
 
   if (!result) return null;
   if ('error' in result) throw result.error;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { Banner } from '@/components/ui';
+import { Banner, RetryBanner } from '@/components/ui';
 import { classifyFailure } from '@/database/classifyFailure';
 import { useAssetOutline } from '@/hooks/useAssetList';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -18,12 +18,11 @@ export function SyncStatusBanner(): ReactNode {
   if (error && !hasAssets) return null;
   if (error) {
     return (
-      <Banner
-        icon="alert-circle-outline"
+      <RetryBanner
         message={t(
           classifyFailure(error) === 'diskFull' ? 'access.syncDiskFull' : 'access.syncError',
         )}
-        action={{ title: t('common.retry'), onPress: () => void librarySync.requestSync() }}
+        onRetry={() => void librarySync.requestSync()}
         marginHorizontal="$lg"
       />
     );

@@ -13,6 +13,7 @@ export { ListGroup, ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { ProgressBar } from './ProgressBar';
 export { ProgressRing } from './ProgressRing';
+export { RetryBanner } from './RetryBanner';
 export { Screen, ScreenScrollView } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
 export { Scrim } from './Scrim';

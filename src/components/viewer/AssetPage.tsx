@@ -10,7 +10,7 @@ import { VideoAssetView } from './VideoAssetView';
 
 /** A photo or a video, or a placeholder with retry when it cannot be loaded. */
 export function AssetPage(props: Omit<PhotoPageProps, 'onError'>): ReactNode {
-  const { asset, stage, isOpen } = props;
+  const { asset, viewerState, isOpen } = props;
   const { t } = useLocale();
   const [hasFailed, setHasFailed] = useState(false);
   const reportError = (): void => setHasFailed(true);
@@ -20,8 +20,8 @@ export function AssetPage(props: Omit<PhotoPageProps, 'onError'>): ReactNode {
       <>
         <View
           flex={1}
-          paddingTop={stage.chromeInsets.top}
-          paddingBottom={stage.chromeInsets.bottom}
+          paddingTop={viewerState.chromeInsets.top}
+          paddingBottom={viewerState.chromeInsets.bottom}
         >
           <EmptyState
             icon="image-outline"
@@ -30,12 +30,19 @@ export function AssetPage(props: Omit<PhotoPageProps, 'onError'>): ReactNode {
             action={{ title: t('common.retry'), onPress: () => setHasFailed(false) }}
           />
         </View>
-        <PageOverlay stage={stage} isPending={asset.isPending} />
+        <PageOverlay viewerState={viewerState} isPending={asset.isPending} />
       </>
     );
   }
   if (asset.mediaType === 'video') {
-    return <VideoAssetView asset={asset} stage={stage} isOpen={isOpen} onError={reportError} />;
+    return (
+      <VideoAssetView
+        asset={asset}
+        viewerState={viewerState}
+        isOpen={isOpen}
+        onError={reportError}
+      />
+    );
   }
   return <PhotoPage {...props} onError={reportError} />;
 }

@@ -11,7 +11,7 @@ import { useScrubGesture } from '@/hooks/viewer/useScrubGesture';
 import type { ViewerSequence } from '@/hooks/viewer/useViewerSequence';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 
-import { FILMSTRIP_HEIGHT } from './stage';
+import { FILMSTRIP_HEIGHT } from './viewerState';
 
 const FRAME_WIDTH = MIN_TOUCH_SIZE;
 /** The extra space on each side of the open asset's frame. */

@@ -32,14 +32,14 @@ export function MoreMenu({
   const { day } = asset;
   useBackHandler(true, onClose);
 
-  function renderItem(title: string, icon: IconName, action: () => void): ReactNode {
+  function renderItem(title: string, icon: IconName, onSelect: () => void): ReactNode {
     return (
       <ListRow
         title={title}
         trailing={<Icon name={icon} size={20} />}
         onPress={() => {
           onClose();
-          action();
+          onSelect();
         }}
       />
     );

@@ -6,7 +6,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { MIN_TOUCH_SIZE, SPACE } from '@/theme/metrics';
 
 import { FadingView } from './FadingView';
-import type { Stage } from './stage';
+import type { ViewerState } from './viewerState';
 
 /** Keeps the top and bottom rows apart on a panorama. */
 const MIN_OVERLAY_HEIGHT = 200;
@@ -14,7 +14,7 @@ const MIN_OVERLAY_HEIGHT = 200;
 export const MARK_STYLE = { alignSelf: 'center', minHeight: 28, paddingHorizontal: '$md' } as const;
 
 interface PageOverlayProps {
-  stage: Stage;
+  viewerState: ViewerState;
   /** The picture whose corners the marks follow. Without it they sit against the chrome. */
   imageFrame?: Rect;
   isPending: boolean;
@@ -26,7 +26,7 @@ interface PageOverlayProps {
 
 /** The marks and controls over one page. They hide with the chrome. */
 export function PageOverlay({
-  stage,
+  viewerState,
   imageFrame,
   isPending,
   topLeft,
@@ -34,12 +34,12 @@ export function PageOverlay({
   bottomBar,
 }: PageOverlayProps): ReactNode {
   const { t } = useLocale();
-  const { viewport, chromeInsets } = stage;
+  const { viewport, chromeInsets } = viewerState;
   const letterboxHeight = Math.min(imageFrame?.y ?? 0, (viewport.height - MIN_OVERLAY_HEIGHT) / 2);
   const top = Math.max(letterboxHeight, chromeInsets.top) + SPACE.xs;
   const bottom = Math.max(letterboxHeight, chromeInsets.bottom) + SPACE.sm;
   const row = {
-    isVisible: stage.isChromeVisible,
+    isVisible: viewerState.isChromeVisible,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,

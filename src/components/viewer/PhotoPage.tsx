@@ -17,14 +17,14 @@ import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 import { FullImage } from './FullImage';
 import { MARK_STYLE, PageOverlay } from './PageOverlay';
 import { PictureAccessibility } from './PictureAccessibility';
-import type { PageMode, Stage } from './stage';
+import type { PageMode, ViewerState } from './viewerState';
 import { TextButtons } from './TextButtons';
 import { TextHighlights } from './TextHighlights';
 import { ZoomableImage, type ZoomableImageHandle } from './ZoomableImage';
 
 export interface PhotoPageProps {
   asset: AssetRef;
-  stage: Stage;
+  viewerState: ViewerState;
   /** False for the neighbours that wait beside the open page. */
   isOpen: boolean;
   /** Given to the open page only. */
@@ -35,7 +35,7 @@ export interface PhotoPageProps {
 
 export function PhotoPage({
   asset,
-  stage,
+  viewerState,
   isOpen,
   zoomRef,
   onModeChange,
@@ -46,7 +46,7 @@ export function PhotoPage({
   const [loadedSize, setLoadedSize] = useState<Size | null>(null);
   const [isZoomed, setIsZoomed] = useState(false);
   const [isTextShown, setIsTextShown] = useState(false);
-  const live = useLivePlayback(isOpen);
+  const livePlayback = useLivePlayback(isOpen);
   const textBlocks = useAssetRecognition(asset.id)?.textBlocks ?? [];
   const hasText = textBlocks.length > 0;
   const isLive = asset.mediaType === 'live';
@@ -64,19 +64,19 @@ export function PhotoPage({
   function startHoldAction(point: Point): void {
     const frame = zoomRef?.current?.getFrame();
     if (frame && findTextBlockAt(point, frame, textBlocks)) setIsTextShown(true);
-    else if (isLive) live.playWhileHeld();
+    else if (isLive) livePlayback.playWhileHeld();
   }
 
   const hold = useHoldGesture({
     testId: `hold-${asset.id}`,
     onHold: startHoldAction,
-    onRelease: live.release,
+    onRelease: livePlayback.stopIfHeld,
   });
 
   function handleTap(): void {
     if (hold.wasHeld) return;
     if (isTextShown) setIsTextShown(false);
-    else stage.toggleChrome();
+    else viewerState.toggleChrome();
   }
 
   return (
@@ -86,7 +86,7 @@ export function PhotoPage({
           <ZoomableImage
             ref={zoomRef}
             imageSize={imageSize}
-            viewport={stage.viewport}
+            viewport={viewerState.viewport}
             onTap={handleTap}
             onZoomChange={setIsZoomed}
           >
@@ -98,7 +98,7 @@ export function PhotoPage({
                   onLoad={setLoadedSize}
                   onError={onError}
                 />
-                <PictureAccessibility asset={asset} onActivate={stage.toggleChrome} />
+                <PictureAccessibility asset={asset} onActivate={viewerState.toggleChrome} />
                 {isOpen && hasText && (
                   <TextSelectionLayer
                     imageUri={photoLibrary.getImageUri(asset.id, 'full', asset.modifiedAt)}
@@ -107,11 +107,11 @@ export function PhotoPage({
                   />
                 )}
                 {isTextShown && <TextHighlights size={size} textBlocks={textBlocks} />}
-                {live.isPlaying && (
+                {livePlayback.isPlaying && (
                   <LivePhotoPlayer
                     assetId={asset.id}
-                    onEnd={live.stop}
-                    onError={live.reportError}
+                    onEnd={livePlayback.stop}
+                    onError={livePlayback.reportError}
                   />
                 )}
               </>
@@ -120,8 +120,8 @@ export function PhotoPage({
         </View>
       </GestureDetector>
       <PageOverlay
-        stage={isTextShown ? { ...stage, isChromeVisible: true } : stage}
-        imageFrame={isZoomed ? undefined : getImageFrame(imageSize, stage.viewport)}
+        viewerState={isTextShown ? { ...viewerState, isChromeVisible: true } : viewerState}
+        imageFrame={isZoomed ? undefined : getImageFrame(imageSize, viewerState.viewport)}
         isPending={asset.isPending}
         topLeft={
           isLive && (
@@ -129,11 +129,11 @@ export function PhotoPage({
               label={t('viewer.live.play')}
               minHeight={MIN_TOUCH_SIZE}
               justifyContent="center"
-              onPress={live.playOnce}
+              onPress={livePlayback.playOnce}
             >
               <Badge
                 {...MARK_STYLE}
-                tone={live.isPlaying ? 'accent' : 'overlay'}
+                tone={livePlayback.isPlaying ? 'accent' : 'overlay'}
                 icon="radio-button-on"
                 title={t('viewer.live.badge')}
               />

@@ -9,12 +9,12 @@ import { useVideoPlayback } from '@/hooks/viewer/useVideoPlayback';
 import { FullImage } from './FullImage';
 import { PageOverlay } from './PageOverlay';
 import { PictureAccessibility } from './PictureAccessibility';
-import type { Stage } from './stage';
+import type { ViewerState } from './viewerState';
 import { VideoControls } from './VideoControls';
 
 interface VideoAssetViewProps {
   asset: AssetRef;
-  stage: Stage;
+  viewerState: ViewerState;
   isOpen: boolean;
   onError(): void;
 }
@@ -29,19 +29,19 @@ export function VideoAssetView(props: VideoAssetViewProps): ReactNode {
   );
 }
 
-function OpenVideo({ asset, stage, onError }: VideoAssetViewProps): ReactNode {
+function OpenVideo({ asset, viewerState, onError }: VideoAssetViewProps): ReactNode {
   const { VideoSurface } = useServices();
   const { surfaceProps, controls, hasStarted } = useVideoPlayback(asset.id, onError);
   return (
     <>
-      <GestureDetector gesture={Gesture.Tap().runOnJS(true).onStart(stage.toggleChrome)}>
-        <View collapsable={false} style={[stage.viewport, hasStarted && styles.posterCover]}>
+      <GestureDetector gesture={Gesture.Tap().runOnJS(true).onStart(viewerState.toggleChrome)}>
+        <View collapsable={false} style={[viewerState.viewport, hasStarted && styles.posterCover]}>
           {surfaceProps && <VideoSurface {...surfaceProps} />}
-          <PictureAccessibility asset={asset} onActivate={stage.toggleChrome} />
+          <PictureAccessibility asset={asset} onActivate={viewerState.toggleChrome} />
         </View>
       </GestureDetector>
       <PageOverlay
-        stage={stage}
+        viewerState={viewerState}
         isPending={asset.isPending}
         bottomBar={<VideoControls controls={controls} duration={asset.duration ?? 0} />}
       />

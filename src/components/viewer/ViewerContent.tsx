@@ -18,7 +18,7 @@ import { FadingView } from './FadingView';
 import { Filmstrip } from './Filmstrip';
 import { InfoSheet } from './InfoSheet';
 import { MoreMenu } from './MoreMenu';
-import { FILMSTRIP_HEIGHT, TOOLBAR_HEIGHT, type PageMode, type Stage } from './stage';
+import { FILMSTRIP_HEIGHT, TOOLBAR_HEIGHT, type PageMode, type ViewerState } from './viewerState';
 import { ViewerHeader } from './ViewerHeader';
 import { ViewerToolbar } from './ViewerToolbar';
 import type { ZoomableImageHandle } from './ZoomableImage';
@@ -54,7 +54,7 @@ export function ViewerContent({
     top: insets.top + HEADER_HEIGHT,
     bottom: bottomInset + TOOLBAR_HEIGHT + FILMSTRIP_HEIGHT,
   };
-  const stage: Stage = {
+  const viewerState: ViewerState = {
     viewport,
     chromeInsets,
     isChromeVisible: isChromeVisible && !dismissal.isDragging,
@@ -75,7 +75,7 @@ export function ViewerContent({
             renderPage={(pageAsset, isOpen) => (
               <AssetPage
                 asset={pageAsset}
-                stage={stage}
+                viewerState={viewerState}
                 isOpen={isOpen}
                 zoomRef={isOpen ? zoomRef : undefined}
                 onModeChange={setMode}
@@ -84,11 +84,16 @@ export function ViewerContent({
           />
         </Animated.View>
       </GestureDetector>
-      <FadingView isVisible={stage.isChromeVisible} top={0} {...BAR_STYLE} paddingTop={insets.top}>
+      <FadingView
+        isVisible={viewerState.isChromeVisible}
+        top={0}
+        {...BAR_STYLE}
+        paddingTop={insets.top}
+      >
         <ViewerHeader asset={asset} onBack={onClose} onMore={() => setOpenPanel('menu')} />
       </FadingView>
       <FadingView
-        isVisible={stage.isChromeVisible}
+        isVisible={viewerState.isChromeVisible}
         bottom={0}
         {...BAR_STYLE}
         paddingBottom={bottomInset}

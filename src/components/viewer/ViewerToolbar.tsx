@@ -9,7 +9,7 @@ import { useServices } from '@/hooks/useServices';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
-import { TOOLBAR_HEIGHT } from './stage';
+import { TOOLBAR_HEIGHT } from './viewerState';
 
 export function ViewerToolbar({ asset, onInfo }: { asset: AssetRef; onInfo(): void }): ReactNode {
   const { t } = useLocale();

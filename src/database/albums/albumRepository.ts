@@ -86,7 +86,7 @@ export async function removeFromOtherAlbums(
   );
 }
 
-/** The members of `assetIds` that the album lacks. */
+/** Those of `assetIds` that are not in the album. */
 export async function findNonMemberIds(
   executor: SqlExecutor,
   albumId: string,

@@ -1,4 +1,4 @@
-import type { Point } from '../geometry';
+import { getDistance, type Point } from '../geometry';
 
 import { scaleToUnit } from './statistics';
 
@@ -24,9 +24,7 @@ function computePolygonArea(points: readonly Point[]): number {
  * from the area, so that a tilted head changes nothing. Null when the eye is too small to judge.
  */
 export function estimateEyeOpenProbability(contour: readonly Point[]): number | null {
-  const width = Math.max(
-    ...contour.flatMap((from) => contour.map((to) => Math.hypot(to.x - from.x, to.y - from.y))),
-  );
+  const width = Math.max(...contour.flatMap((from) => contour.map((to) => getDistance(from, to))));
   if (width < MIN_EYE_WIDTH_PIXELS) return null;
   const height = computePolygonArea(contour) / (EYE_AREA_FRACTION * width);
   return scaleToUnit(height / width, CLOSED_ASPECT_RATIO, OPEN_ASPECT_RATIO);

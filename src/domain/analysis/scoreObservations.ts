@@ -1,3 +1,5 @@
+import { orderBy } from 'es-toolkit/array/orderBy';
+
 import { scoreAesthetics } from './aesthetics';
 import type { Face, PixelMetrics, Recognition } from './assetAnalysis';
 import { scoreComposition } from './composition';
@@ -24,8 +26,7 @@ export function scoreObservations(observations: Observations): PixelMetrics & Re
     aesthetics: scoreAesthetics(metrics, observations.aestheticsScore),
     eyesClosed: faces.length === 0 ? null : faces.some(hasClosedEye),
     faces,
-    labels: [...labels]
-      .sort((a, b) => b.confidence - a.confidence)
+    labels: orderBy(labels, ['confidence'], ['desc'])
       .slice(0, MAX_LABEL_COUNT)
       .map(({ identifier }) => identifier),
     hasText: textBlocks.length > 0,

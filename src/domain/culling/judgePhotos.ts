@@ -12,9 +12,9 @@ import {
 } from './verdict';
 
 const ALTERNATE_SCORE_MARGIN = 8;
-const SHARP_FROM_SHARPNESS = 0.5;
+const SHARP_THRESHOLD = 0.5;
 
-/** Whether `keptPhoto` directly stands in for `photo`. The relation need not be transitive. */
+/** Whether `photo` directly duplicates `keptPhoto`. The relation need not be transitive. */
 type IsDuplicateOf<Photo> = (photo: Photo, keptPhoto: Photo) => boolean;
 
 /** Sorts best first. `criteria` rank the photos that the user's decisions leave equal. */
@@ -86,7 +86,7 @@ export function getProtection(photo: CullPhoto): Reason | null {
   return photo.isScored ? null : 'unscored';
 }
 
-/** Maps each photo that stays to its reason. A photo goes only if one that stays stands in for it. */
+/** Maps each kept photo to its reason. A photo is left out only if it duplicates a kept one. */
 function findKeepReasons<Photo extends CullPhoto>(
   pick: Photo,
   rankedOthers: readonly Photo[],
@@ -120,7 +120,7 @@ function findKeepReasons<Photo extends CullPhoto>(
 function getPickReasons(photo: CullPhoto, defaultReason: Reason): Reason[] {
   if (photo.pickedAt !== null) return ['userPick', ...getFaults(photo)];
   if (!photo.isScored) return ['unscored'];
-  const isSharp = photo.parts.sharpness >= SHARP_FROM_SHARPNESS;
+  const isSharp = photo.parts.sharpness >= SHARP_THRESHOLD;
   return [isSharp ? 'sharp' : defaultReason, ...getFaults(photo)];
 }
 

@@ -12,7 +12,7 @@ export type Reason =
   | 'onlyShot'
   | 'closeSecond'
   | 'weakerDuplicate'
-  /** In the group, but not directly similar to any photo that is kept. */
+  /** In the group, but not directly similar to any kept photo. */
   | 'differentShot'
   | 'rawPair'
   | 'favorite'

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import type { AssetRef } from '../asset';
 
 export type PendingAsset = Pick<AssetRef, 'id' | 'mediaType' | 'fileSize' | 'isFavorite'>;
@@ -20,7 +22,7 @@ export interface FreedSpace {
 export function summarizeDeletion(assets: readonly PendingAsset[]): DeletionSummary {
   return {
     assetIds: assets.map(({ id }) => id),
-    byteCount: assets.reduce((sum, { fileSize }) => sum + (fileSize ?? 0), 0),
+    byteCount: sumBy(assets, ({ fileSize }) => fileSize ?? 0),
     unsizedCount: assets.filter(({ fileSize }) => fileSize === null).length,
     videoCount: assets.filter(({ mediaType }) => mediaType === 'video').length,
     favoriteCount: assets.filter(({ isFavorite }) => isFavorite).length,

@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit/math/clamp';
+
 import { findContainingIndex, type AssetListOutline } from '../assetListOutline';
 
 /** Consecutive assets of one period. */
@@ -79,7 +81,7 @@ function getRowIndexAt(section: GridSection, metrics: GridMetrics, offset: numbe
   const rowIndex = Math.floor(
     (offset - getRowTop(section, metrics, 0)) / metrics.getRowHeight(section.count),
   );
-  return Math.min(Math.max(rowIndex, 0), getRowCount(section, metrics) - 1);
+  return clamp(rowIndex, 0, getRowCount(section, metrics) - 1);
 }
 
 function findSectionIndex({ sections }: GridLayout, offset: number): number {

@@ -1,9 +1,9 @@
 import { countSetBits } from './hashDistance';
 
-const SIZE = 16;
+const SIGNATURE_SIDE = 16;
 const MEAN_RADIUS = 3;
 const MAX_SHIFT = 3;
-const ROW_MASK = (1 << SIZE) - 1;
+const ROW_MASK = (1 << SIGNATURE_SIDE) - 1;
 
 /** A signature without its local mean, so that exposure and broad gradients do not count. */
 export interface SignatureDetail {
@@ -19,11 +19,11 @@ interface Shift {
 
 export function extractDetail(signature: Uint8Array): SignatureDetail {
   const means = blurAndTranspose(blurAndTranspose(signature));
-  const values = new Float32Array(SIZE * SIZE);
-  const signRows = new Uint16Array(SIZE);
-  for (let y = 0; y < SIZE; y++) {
+  const values = new Float32Array(SIGNATURE_SIDE * SIGNATURE_SIDE);
+  const signRows = new Uint16Array(SIGNATURE_SIDE);
+  for (let y = 0; y < SIGNATURE_SIDE; y++) {
     let signs = 0;
-    for (let x = 0, index = y * SIZE; x < SIZE; x++, index++) {
+    for (let x = 0, index = y * SIGNATURE_SIDE; x < SIGNATURE_SIDE; x++, index++) {
       const value = (signature[index] ?? 0) - (means[index] ?? 0);
       values[index] = value;
       if (value > 0) signs |= 1 << x;
@@ -50,7 +50,7 @@ function findBestShift(firstRows: Uint16Array, secondRows: Uint16Array): Shift {
   let minMismatchRate = Infinity;
   for (let shiftY = -MAX_SHIFT; shiftY <= MAX_SHIFT; shiftY++) {
     const startY = Math.max(0, -shiftY);
-    const endY = Math.min(SIZE, SIZE - shiftY);
+    const endY = Math.min(SIGNATURE_SIDE, SIGNATURE_SIDE - shiftY);
     for (let shiftX = -MAX_SHIFT; shiftX <= MAX_SHIFT; shiftX++) {
       const firstOffset = Math.max(0, -shiftX);
       const secondOffset = Math.max(0, shiftX);
@@ -61,7 +61,7 @@ function findBestShift(firstRows: Uint16Array, secondRows: Uint16Array): Shift {
         const secondSigns = (secondRows[y + shiftY] ?? 0) >> secondOffset;
         mismatchCount += countSetBits((firstSigns ^ secondSigns) & mask);
       }
-      const mismatchRate = mismatchCount / ((endY - startY) * (SIZE - Math.abs(shiftX)));
+      const mismatchRate = mismatchCount / ((endY - startY) * (SIGNATURE_SIDE - Math.abs(shiftX)));
       if (mismatchRate < minMismatchRate) {
         minMismatchRate = mismatchRate;
         bestShift = { x: shiftX, y: shiftY };
@@ -73,14 +73,18 @@ function findBestShift(firstRows: Uint16Array, secondRows: Uint16Array): Shift {
 
 function computeCorrelation(first: Float32Array, second: Float32Array, shift: Shift): number {
   const startX = Math.max(0, -shift.x);
-  const endX = Math.min(SIZE, SIZE - shift.x);
-  const endY = Math.min(SIZE, SIZE - shift.y);
-  const offset = shift.y * SIZE + shift.x;
+  const endX = Math.min(SIGNATURE_SIDE, SIGNATURE_SIDE - shift.x);
+  const endY = Math.min(SIGNATURE_SIDE, SIGNATURE_SIDE - shift.y);
+  const offset = shift.y * SIGNATURE_SIDE + shift.x;
   let product = 0;
   let firstEnergy = 0;
   let secondEnergy = 0;
   for (let y = Math.max(0, -shift.y); y < endY; y++) {
-    for (let index = y * SIZE + startX, end = y * SIZE + endX; index < end; index++) {
+    for (
+      let index = y * SIGNATURE_SIDE + startX, end = y * SIGNATURE_SIDE + endX;
+      index < end;
+      index++
+    ) {
       const firstValue = first[index] ?? 0;
       const secondValue = second[index + offset] ?? 0;
       product += firstValue * secondValue;
@@ -93,13 +97,13 @@ function computeCorrelation(first: Float32Array, second: Float32Array, shift: Sh
 
 /** A box blur of each row, written as a column. Applied twice it is the two-dimensional blur. */
 function blurAndTranspose(cells: Uint8Array | Float32Array): Float32Array {
-  const result = new Float32Array(SIZE * SIZE);
-  for (let y = 0; y < SIZE; y++) {
-    const rowStart = y * SIZE;
+  const result = new Float32Array(SIGNATURE_SIDE * SIGNATURE_SIDE);
+  for (let y = 0; y < SIGNATURE_SIDE; y++) {
+    const rowStart = y * SIGNATURE_SIDE;
     let sum = 0;
     let cellCount = 0;
-    for (let x = -MEAN_RADIUS; x < SIZE; x++) {
-      if (x + MEAN_RADIUS < SIZE) {
+    for (let x = -MEAN_RADIUS; x < SIGNATURE_SIDE; x++) {
+      if (x + MEAN_RADIUS < SIGNATURE_SIDE) {
         sum += cells[rowStart + x + MEAN_RADIUS] ?? 0;
         cellCount++;
       }
@@ -107,7 +111,7 @@ function blurAndTranspose(cells: Uint8Array | Float32Array): Float32Array {
         sum -= cells[rowStart + x - MEAN_RADIUS - 1] ?? 0;
         cellCount--;
       }
-      if (x >= 0) result[x * SIZE + y] = sum / cellCount;
+      if (x >= 0) result[x * SIGNATURE_SIDE + y] = sum / cellCount;
     }
   }
   return result;

@@ -1,6 +1,7 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { minBy } from 'es-toolkit/array/minBy';
 
+import { getDistance, type Point, type Size } from '../geometry';
 import type { Coordinates } from './geoKey';
 import {
   getWorldSize,
@@ -92,7 +93,7 @@ function fitBounds([west, south, east, north]: Bounds, frame: MapFrame): MapCame
   };
 }
 
-function getFitSize(frame: MapFrame): { width: number; height: number } {
+function getFitSize(frame: MapFrame): Size {
   return {
     width: Math.max(1, frame.width - 2 * FIT_PADDING),
     height: Math.max(1, frame.height - frame.topInset - frame.bottomInset - 2 * FIT_PADDING),
@@ -100,11 +101,7 @@ function getFitSize(frame: MapFrame): { width: number; height: number } {
 }
 
 /** Where `point` appears, measured from the frame's top left corner. */
-export function getScreenPosition(
-  point: WorldPoint,
-  camera: MapCamera,
-  frame: MapFrame,
-): { x: number; y: number } {
+export function getScreenPosition(point: WorldPoint, camera: MapCamera, frame: MapFrame): Point {
   'worklet';
   const worldSize = getWorldSize(camera.zoom);
   return {
@@ -114,11 +111,7 @@ export function getScreenPosition(
 }
 
 /** The inverse of `getScreenPosition`. */
-export function getWorldPoint(
-  position: { x: number; y: number },
-  camera: MapCamera,
-  frame: MapFrame,
-): WorldPoint {
+export function getWorldPoint(position: Point, camera: MapCamera, frame: MapFrame): WorldPoint {
   'worklet';
   const worldSize = getWorldSize(camera.zoom);
   const center = getScreenPosition(camera, camera, frame);
@@ -168,7 +161,7 @@ export function findZoomAnchor(
       const { x, y } = getScreenPosition(point, camera, frame);
       return x > 0 && x < frame.width && y > frame.topInset && y < frame.height - frame.bottomInset;
     });
-  return minBy(uncoveredPoints, ({ x, y }) => Math.hypot(x - camera.x, y - camera.y)) ?? camera;
+  return minBy(uncoveredPoints, (point) => getDistance(point, camera)) ?? camera;
 }
 
 /** The copy of `point` in the repeat of the world that is nearest to `origin`. */

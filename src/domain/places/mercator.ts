@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit/math/clamp';
+
 import type { Coordinates } from './geoKey';
 
 /** Web Mercator, with the world as the unit square. `x` repeats with a period of 1. */
@@ -10,10 +12,10 @@ export interface WorldPoint {
 export const TILE_SIZE = 256;
 
 const MAX_LATITUDE = 85.051129;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function projectCoordinates({ lat, lon }: Coordinates): WorldPoint {
-  const radians = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * RADIANS_PER_DEGREE;
+  const radians = clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI) };
 }
 

@@ -4,6 +4,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getMonth, type Day, type DayRange } from '../day';
 import type { Coordinates } from './geoKey';
+import { RADIANS_PER_DEGREE } from './mercator';
 import { getTitleNames, type GeoTotal, type Place } from './place';
 import { findUsualPlaces } from './usualPlaces';
 
@@ -85,11 +86,10 @@ function getDayOffset(fromDay: Day, toDay: Day): number {
 
 /** The haversine formula. */
 function getDistanceKm(from: Coordinates, to: Coordinates): number {
-  const toRadians = Math.PI / 180;
   const haversine =
-    Math.sin(((to.lat - from.lat) * toRadians) / 2) ** 2 +
-    Math.cos(from.lat * toRadians) *
-      Math.cos(to.lat * toRadians) *
-      Math.sin(((to.lon - from.lon) * toRadians) / 2) ** 2;
+    Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
+    Math.cos(from.lat * RADIANS_PER_DEGREE) *
+      Math.cos(to.lat * RADIANS_PER_DEGREE) *
+      Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }

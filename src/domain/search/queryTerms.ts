@@ -31,7 +31,10 @@ export function parseQueryTerms(
     dictionary,
     isLastWordIndexed,
   );
-  const terms = mergeAdjacent(mergeAdjacent(phrases, areAttachedUnknownPhrases), formUnknownWord);
+  const terms = mergeAdjacent(
+    mergeAdjacent(phrases, areAttachedUnknownPhrases),
+    arePartsOfUnknownWord,
+  );
   const contentTerms = terms.filter((term) => !isFiller(term));
   return contentTerms.length > 0 ? contentTerms : terms;
 }
@@ -114,7 +117,7 @@ function areAttachedUnknownPhrases(first: QueryTerm, second: QueryTerm): boolean
 }
 
 /** A lone unknown character forms a word with a one-character neighbour: 上海 is not 上 and 海 (sea). */
-function formUnknownWord(first: QueryTerm, second: QueryTerm): boolean {
+function arePartsOfUnknownWord(first: QueryTerm, second: QueryTerm): boolean {
   const [firstToken] = first.tokens;
   return (
     firstToken !== undefined &&

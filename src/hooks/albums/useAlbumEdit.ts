@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 export interface AlbumEdit {
   status: 'idle' | 'running' | 'failed';
   /** Ignored while another edit runs, so that a double tap makes one request. */
-  run(edit: () => Promise<void>): void;
+  runEdit(edit: () => Promise<void>): void;
   clearFailure(): void;
 }
 
@@ -12,7 +12,7 @@ export function useAlbumEdit(): AlbumEdit {
   const [status, setStatus] = useState<AlbumEdit['status']>('idle');
   const isRunning = useRef(false);
 
-  async function runEdit(edit: () => Promise<void>): Promise<void> {
+  async function trackEdit(edit: () => Promise<void>): Promise<void> {
     if (isRunning.current) return;
     isRunning.current = true;
     setStatus('running');
@@ -27,7 +27,7 @@ export function useAlbumEdit(): AlbumEdit {
 
   return {
     status,
-    run: (edit) => void runEdit(edit),
+    runEdit: (edit) => void trackEdit(edit),
     clearFailure: () => setStatus((current) => (current === 'failed' ? 'idle' : current)),
   };
 }

@@ -11,7 +11,7 @@ export type CameraAvailability =
   | { status: 'available'; lenses: Lens[] };
 
 /** Asks for access once per visit, and reads it again on each return from the system settings. */
-export function useCameraAvailability(): CameraAvailability & { recheck(): void } {
+export function useCameraAvailability(): CameraAvailability & { checkAgain(): void } {
   const { camera } = useServices();
   const isAppActive = useIsAppActive();
   const { data, isError, refetch } = useQuery({
@@ -38,5 +38,5 @@ export function useCameraAvailability(): CameraAvailability & { recheck(): void 
     return { status: canAsk && !hasAsked ? 'asking' : 'denied' };
   }
 
-  return { ...getAvailability(), recheck: () => void refetch() };
+  return { ...getAvailability(), checkAgain: () => void refetch() };
 }

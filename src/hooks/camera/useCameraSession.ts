@@ -16,7 +16,7 @@ export interface CameraSessionState {
   isSteady: boolean;
   rotation: PhoneRotation;
   previewListeners: Omit<CameraPreviewProps, 'lens' | 'flashMode'>;
-  restart(): void;
+  restartCamera(): void;
 }
 
 /** Collects what the preview reports. `isRunning` tells whether the preview is mounted. */
@@ -60,7 +60,7 @@ export function useCameraSession(lens: Lens, isRunning: boolean): CameraSessionS
     hasFailed,
     isSteady,
     rotation,
-    restart: () => setHasFailed(false),
+    restartCamera: () => setHasFailed(false),
     previewListeners: {
       onReady(readySession) {
         steadiness.current = INITIAL_STEADINESS;

@@ -14,8 +14,8 @@ export interface UnsavedPhotos {
   count: number;
   isRetrying: boolean;
   hasRetryFailed: boolean;
-  retry(): void;
-  discard(): Promise<void>;
+  retrySaving(): void;
+  discardPhotos(): Promise<void>;
 }
 
 /** The photos whose save failed, in this launch or an earlier one. */
@@ -42,7 +42,7 @@ export function useUnsavedPhotos(): UnsavedPhotos {
     count,
     isRetrying: isPending,
     hasRetryFailed: isError,
-    retry: () => mutate(),
-    discard: discardAndRecount,
+    retrySaving: () => mutate(),
+    discardPhotos: discardAndRecount,
   };
 }

@@ -1,13 +1,13 @@
-import { useState } from 'react';
-
 import type { Period } from '@/domain/culling/period';
-import { getDay, getYear } from '@/domain/day';
+import { getYear } from '@/domain/day';
 import { useLocale } from '@/i18n/LocaleProvider';
+
+import { useToday } from '../useToday';
 
 /** "Sat, Jan 9", "Jan 3 – Jan 9" or "Jan 2027". A day or week of another year names it. */
 export function usePeriodTitle({ granularity, fromDay, toDay }: Period): string {
   const { t, formatDate, formatRelativeDay } = useLocale();
-  const [currentYear] = useState(() => getYear(getDay(Date.now())));
+  const currentYear = getYear(useToday());
   if (granularity === 'day') return formatRelativeDay(fromDay);
   if (granularity === 'month') return formatDate(fromDay, 'shortMonth');
 

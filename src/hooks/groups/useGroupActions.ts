@@ -42,9 +42,9 @@ export function useGroupActions(): GroupActions {
     networkMode: 'always',
   });
 
-  function decideWithUndo(message: string, decide: () => Promise<DecisionUndo>): void {
+  function decideWithUndo(message: string, saveDecision: () => Promise<DecisionUndo>): void {
     runAction(async () => {
-      const undo = await decide();
+      const undo = await saveDecision();
       const onPress = (): void => runAction(() => undoDecision(runtime, undo));
       showToast(message, { icon: 'checkmark', action: { title: t('common.undo'), onPress } });
     });

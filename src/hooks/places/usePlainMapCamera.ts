@@ -39,7 +39,7 @@ interface PlainMapCamera {
   isPanning(): boolean;
 }
 
-/** How often React hears of a moving camera, to exchange tiles and pins. */
+/** How often a moving camera is reported to React, which replaces tiles and pins. */
 const REPORT_INTERVAL_MS = 120;
 const PAN_RELEASE_MS = 150;
 const FLING_DECELERATION = 0.995;
@@ -54,7 +54,7 @@ export function usePlainMapCamera(
   /** Points travelled since a pan was released. withDecay stops too early in world units. */
   const flingX = useSharedValue(0);
   const flingY = useSharedValue(0);
-  const panSignal = useSharedValue(0);
+  const panActivity = useSharedValue(0);
   const isUserMove = useSharedValue(false);
   const bottomInset = useDerivedValue(() => withTiming(frame.bottomInset));
   const viewport = useDerivedValue(() => ({
@@ -110,10 +110,12 @@ export function usePlainMapCamera(
       cancelAnimation(flingX);
       cancelAnimation(flingY);
     })
-    .onStart(() => panSignal.set(1))
+    .onStart(() => panActivity.set(1))
     .onChange(({ changeX, changeY }) => panBy(changeX, changeY))
     .onEnd(({ velocityX, velocityY }) => {
-      panSignal.set(withTiming(0, { duration: PAN_RELEASE_MS, reduceMotion: ReduceMotion.Never }));
+      panActivity.set(
+        withTiming(0, { duration: PAN_RELEASE_MS, reduceMotion: ReduceMotion.Never }),
+      );
       flingX.set(withDecay({ velocity: velocityX, deceleration: FLING_DECELERATION }));
       flingY.set(withDecay({ velocity: velocityY, deceleration: FLING_DECELERATION }));
     });
@@ -134,7 +136,7 @@ export function usePlainMapCamera(
   return {
     viewport,
     reportedCamera,
-    isPanning: () => panSignal.get() > 0,
+    isPanning: () => panActivity.get() > 0,
     gesture: Gesture.Simultaneous(pan, pinch),
   };
 }

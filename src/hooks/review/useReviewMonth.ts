@@ -17,7 +17,7 @@ interface ReviewMonthState {
   month: Month | null;
   setMonth(month: Month): void;
   isError: boolean;
-  reload(): void;
+  reloadMonths(): void;
 }
 
 /** Starts at the month that was open last time, or the next unfinished one. */
@@ -35,5 +35,5 @@ export function useReviewMonth(): ReviewMonthState {
     if (month !== null) setStoredMonth(month);
   }, [month, setStoredMonth]);
 
-  return { months, month, setMonth, isError, reload: () => void refetch() };
+  return { months, month, setMonth, isError, reloadMonths: () => void refetch() };
 }

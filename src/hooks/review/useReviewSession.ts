@@ -67,9 +67,9 @@ export function useReviewSession(month: Month): ReviewSession {
     entryStore.setState((current) => current.filter((other) => other !== entry), true);
   }
 
-  function runWrite(write: () => Promise<unknown>, rollBack: () => void): void {
+  function runWrite(writeDecision: () => Promise<unknown>, rollBack: () => void): void {
     runAction(() =>
-      writeMutex.runExclusive(write).catch((error: unknown) => {
+      writeMutex.runExclusive(writeDecision).catch((error: unknown) => {
         rollBack();
         throw error;
       }),

@@ -11,7 +11,7 @@ interface LivePlayback {
   playOnce(): void;
   playWhileHeld(): void;
   /** Stops playback that `playWhileHeld` started. */
-  release(): void;
+  stopIfHeld(): void;
   stop(): void;
   reportError(): void;
 }
@@ -31,7 +31,7 @@ export function useLivePlayback(isOpen: boolean): LivePlayback {
       void impactAsync(ImpactFeedbackStyle.Medium);
       setTrigger('hold');
     },
-    release: () => setTrigger((current) => (current === 'hold' ? null : current)),
+    stopIfHeld: () => setTrigger((current) => (current === 'hold' ? null : current)),
     stop: () => setTrigger(null),
     reportError() {
       setTrigger(null);

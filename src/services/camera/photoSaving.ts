@@ -19,7 +19,7 @@ export interface SaveResult {
   isCropped: boolean;
 }
 
-/** Keeps one full-size photo in memory at a time, and a retry away from a file in mid-import. */
+/** Limits memory to one full-size photo, and keeps a retry from importing a file twice. */
 const savingMutex = new Mutex();
 
 /** Rejects only when the photo could not be kept for a retry either. */

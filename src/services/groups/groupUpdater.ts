@@ -28,7 +28,7 @@ export function createGroupUpdater({
   scheduler,
 }: WorkflowContext): GroupUpdater {
   const task = createBackgroundTask(async (signal) => {
-    // Stops at the first partial batch: a running analysis would otherwise feed it one photo at a time.
+    // Stops at the first partial batch, or a running analysis would cause batches of one photo.
     let hasMore = (await getDirtyIds(database, 1)).length > 0;
     while (hasMore) {
       await scheduler.waitForIdle(signal);

@@ -23,7 +23,7 @@ export async function suggestCompletions(
   conventions?: DateConventions,
 ): Promise<Suggestion[]> {
   const entities = await getSuggestibleEntities(executor);
-  return keepSuggestionsWithMatches(
+  return filterSuggestionsWithMatches(
     executor,
     getCompletions(terms, entities, language),
     conventions,
@@ -38,7 +38,7 @@ export async function suggestNearQueries(
   conventions?: DateConventions,
 ): Promise<Suggestion[]> {
   const entities = await getSuggestibleEntities(executor);
-  return keepSuggestionsWithMatches(
+  return filterSuggestionsWithMatches(
     executor,
     getNearQueries(terms, entities, language),
     conventions,
@@ -52,7 +52,7 @@ async function getSuggestibleEntities(executor: SqlExecutor): Promise<Entity[]> 
 }
 
 /** No suggestion leads to "No matches". */
-async function keepSuggestionsWithMatches(
+async function filterSuggestionsWithMatches(
   executor: SqlExecutor,
   candidates: readonly Suggestion[],
   conventions?: DateConventions,

@@ -55,7 +55,7 @@ export function JournalCard({
   const selectDayLabel = t('grid.selectSection', { title });
 
   // Opening the day would end the selection.
-  function pressDay(): void {
+  function handleDayPress(): void {
     if (isSelecting) toggleSection();
     else openAssetList(narrowToPeriod(filter, day), title);
   }
@@ -70,7 +70,7 @@ export function JournalCard({
     >
       <Touchable
         {...(isSelecting && { role: 'checkbox', label: selectDayLabel, isChecked: isSelected })}
-        onPress={pressDay}
+        onPress={handleDayPress}
         onLongPress={toggleSection}
         flex={1}
         flexDirection="row"
@@ -104,7 +104,7 @@ export function JournalCard({
             <AssetThumbnail
               asset={stripAssets[stripPictureCount]}
               label={isSelecting ? selectDayLabel : t('grid.showAll', { count })}
-              onPress={pressDay}
+              onPress={handleDayPress}
               style={stripStyle}
             >
               <View flex={1} alignItems="center" justifyContent="center" backgroundColor="$overlay">

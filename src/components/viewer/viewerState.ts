@@ -3,8 +3,8 @@ import type { Size } from '@/domain/geometry';
 export const FILMSTRIP_HEIGHT = 60;
 export const TOOLBAR_HEIGHT = 56;
 
-/** The space that the viewer gives to each page. */
-export interface Stage {
+/** The viewport and the chrome, which every page of the viewer shares. */
+export interface ViewerState {
   viewport: Size;
   /** The heights that the header and the bottom bars cover. */
   chromeInsets: { top: number; bottom: number };

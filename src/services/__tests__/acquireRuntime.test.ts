@@ -4,12 +4,12 @@ import { sql } from '@/database/sql';
 import type { Services } from '@/platform/Services';
 import { createTestServices } from '@test/createTestServices';
 
-import { holdRuntime } from '../holdRuntime';
+import { acquireRuntime } from '../acquireRuntime';
 import type { Runtime } from '../runtime';
 
 function waitForRuntime(services: Services): Promise<{ runtime: Runtime; releaseRuntime(): void }> {
   return new Promise((resolve, reject) => {
-    const releaseRuntime = holdRuntime(services, (result) =>
+    const releaseRuntime = acquireRuntime(services, (result) =>
       'error' in result
         ? reject(result.error)
         : resolve({ runtime: result.runtime, releaseRuntime }),
@@ -17,7 +17,7 @@ function waitForRuntime(services: Services): Promise<{ runtime: Runtime; release
   });
 }
 
-describe('holdRuntime', () => {
+describe('acquireRuntime', () => {
   it('reopens a shared connection only after the previous transaction has ended', async () => {
     const services = createTestServices();
     const { runtime, releaseRuntime } = await waitForRuntime(services);
@@ -33,7 +33,7 @@ describe('holdRuntime', () => {
     const services = createTestServices();
     const onResult = jest.fn();
 
-    holdRuntime(services, onResult)();
+    acquireRuntime(services, onResult)();
     await waitForRuntime(services);
 
     expect(onResult).not.toHaveBeenCalled();

@@ -8,23 +8,25 @@ export type RuntimeResult = { runtime: Runtime } | { error: unknown };
  * expo-sqlite returns the same connection for a name until it is closed, so a runtime that opened
  * early would run its statements inside its predecessor's transaction.
  */
-const lastClosings = new WeakMap<Services, Promise<void>>();
+const lastClosePromises = new WeakMap<Services, Promise<void>>();
 
 /**
  * Opens a runtime once the previous one has closed, and returns the function that closes it.
  * `onResult` is called again if the database later proves damaged.
  */
-export function holdRuntime(
+export function acquireRuntime(
   services: Services,
   onResult: (result: RuntimeResult) => void,
 ): () => void {
-  let isHeld = true;
+  let isAcquired = true;
   function reportResult(result: RuntimeResult): void {
-    if (isHeld) onResult(result);
+    if (isAcquired) onResult(result);
   }
 
-  const opening = Promise.resolve(lastClosings.get(services)).then(() => openRuntime(services));
-  opening.then(
+  const openPromise = Promise.resolve(lastClosePromises.get(services)).then(() =>
+    openRuntime(services),
+  );
+  openPromise.then(
     async (runtime) => {
       reportResult({ runtime });
       reportResult({ error: await runtime.database.waitForDamage() });
@@ -33,9 +35,9 @@ export function holdRuntime(
   );
 
   return () => {
-    isHeld = false;
+    isAcquired = false;
     // A failed opening has closed its own connection.
-    const closing = opening.then((runtime) => runtime.close()).catch(() => undefined);
-    lastClosings.set(services, closing);
+    const closePromise = openPromise.then((runtime) => runtime.close()).catch(() => undefined);
+    lastClosePromises.set(services, closePromise);
   };
 }
