@@ -24,12 +24,12 @@ describe('Discover', () => {
   it('loads the totals again after a failed read', async () => {
     const services = createTestServices({ assets: [buildAsset()] });
     await renderApp(services);
-    const read = jest
+    const readSpy = jest
       .spyOn(await services.openDatabase(), 'getAllAsync')
       .mockRejectedValue(new Error('Database is locked'));
     fireEvent.press(screen.getByRole('tab', { name: 'Discover' }));
     await advanceTime(3000);
-    read.mockRestore();
+    readSpy.mockRestore();
 
     screen
       .getAllByRole('button', { name: 'Try again' })
@@ -67,7 +67,7 @@ describe('Settings', () => {
     });
   });
 
-  it('hands the chosen theme to the system’s keyboard and menus', async () => {
+  it('passes the chosen theme to the system’s keyboard and menus', async () => {
     const services = createTestServices();
     await renderApp(services, '/settings');
 

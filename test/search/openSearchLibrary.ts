@@ -11,6 +11,8 @@ import { createSearchIndexer, type SearchIndexer } from '@/services/search/searc
 
 export type SearchAsset = Partial<FakeAsset> & CannedRecognition;
 
+export type QueryCase = [query: string, expectedIds: string[]];
+
 export interface SearchLibrary extends SyncedContext {
   searchIndexer: SearchIndexer;
   /** Catches up on indexing, then returns the sorted ids of the grid's assets. */

@@ -41,7 +41,7 @@ function readSavedOrientation(): Promise<number | undefined> {
   return exifr.orientation(getSavedJpeg(context.services));
 }
 
-async function failToSave(overrides: Partial<Capture> = {}): Promise<void> {
+async function createUnsavedPhoto(overrides: Partial<Capture> = {}): Promise<void> {
   jest.spyOn(photoLibrary, 'savePhoto').mockRejectedValueOnce(new Error('No space'));
   expect(await saveCapture(context, await buildCapture(overrides))).toMatchObject({
     assetId: null,
@@ -130,7 +130,7 @@ describe('saveCapture', () => {
   });
 
   it('keeps only the finished file, outside the cache, when the library rejects it', async () => {
-    await failToSave(UNALIGNED);
+    await createUnsavedPhoto(UNALIGNED);
 
     expect([...captureFiles.existingUris]).toEqual([
       'file:///documents/unsaved/IMG_20260501_093000_000.jpg',
@@ -140,7 +140,7 @@ describe('saveCapture', () => {
 
 describe('retryUnsavedPhotos', () => {
   it('imports a photo once when it is retried twice at the same time', async () => {
-    await failToSave();
+    await createUnsavedPhoto();
 
     await Promise.all([retryUnsavedPhotos(context), retryUnsavedPhotos(context)]);
 
@@ -148,8 +148,8 @@ describe('retryUnsavedPhotos', () => {
   });
 
   it('saves the other photos when one fails again', async () => {
-    await failToSave({ capturedAt: 1000 });
-    await failToSave({ capturedAt: 2000 });
+    await createUnsavedPhoto({ capturedAt: 1000 });
+    await createUnsavedPhoto({ capturedAt: 2000 });
     jest.spyOn(photoLibrary, 'savePhoto').mockRejectedValueOnce(new Error('Invalid file'));
 
     await expect(retryUnsavedPhotos(context)).rejects.toThrow('Invalid file');

@@ -1,7 +1,9 @@
 import { parseLocalTime } from '@test/builders';
-import { openSearchLibrary, type SearchLibrary } from '@test/search/openSearchLibrary';
-
-type QueryCase = [query: string, expectedIds: string[]];
+import {
+  openSearchLibrary,
+  type QueryCase,
+  type SearchLibrary,
+} from '@test/search/openSearchLibrary';
 
 describe('dates, kinds, places and albums', () => {
   let library: SearchLibrary;

@@ -1,6 +1,8 @@
-import { openSearchLibrary, type SearchLibrary } from '@test/search/openSearchLibrary';
-
-type QueryCase = [query: string, expectedIds: string[]];
+import {
+  openSearchLibrary,
+  type QueryCase,
+  type SearchLibrary,
+} from '@test/search/openSearchLibrary';
 
 describe('subjects', () => {
   let library: SearchLibrary;

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
-import { openSearchLibrary, type SearchLibrary } from '@test/search/openSearchLibrary';
-
-type QueryCase = [query: string, expectedIds: string[]];
+import {
+  openSearchLibrary,
+  type QueryCase,
+  type SearchLibrary,
+} from '@test/search/openSearchLibrary';
 
 describe('recognised text', () => {
   let library: SearchLibrary;
@@ -47,8 +49,11 @@ describe('recognised text', () => {
     expect(await library.search(query)).toEqual(expectedIds);
   });
 
-  it('reads two letters as the beginning of a word, but not one', async () => {
+  it('reads two letters as the beginning of a word', async () => {
     expect(await library.search('вы')).toEqual(['russian']);
+  });
+
+  it('does not read one letter as the beginning of a word', async () => {
     expect(await library.search('в')).toEqual([]);
   });
 
@@ -86,8 +91,13 @@ describe('recognised text', () => {
     );
   });
 
-  it.each(['🐱', '龘', '㍿', 'ﷺ'])('accepts %s repeated 200 times', async (character) => {
-    await expect(library.search(character.repeat(200))).resolves.toBeInstanceOf(Array);
+  it.each<QueryCase>([
+    ['🐱', ['labelOnly']],
+    ['龘', []],
+    ['㍿', []],
+    ['ﷺ', []],
+  ])('accepts %s repeated 200 times', async (character, expectedIds) => {
+    expect(await library.search(character.repeat(200))).toEqual(expectedIds);
   });
 
   it('refuses a query of 201 characters', async () => {
