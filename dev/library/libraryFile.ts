@@ -10,7 +10,7 @@ const fraction = z.number().min(0).max(1);
 const box = z.object({ x: fraction, y: fraction, width: fraction, height: fraction });
 const dateTime = z
   .string()
-  .transform((text) => text.replace(' ', 'T'))
+  .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
   .pipe(
     z.iso.datetime({
       offset: true,
@@ -42,7 +42,7 @@ const assetOverridesSchema = z.object({
 });
 
 const libraryFileSchema = z.object({
-  assets: z.array(assetOverridesSchema),
+  assets: z.array(assetOverridesSchema).default([]),
   albums: z
     .array(
       z.object({

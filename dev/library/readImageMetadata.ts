@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import exifr from 'exifr';
 import sharp from 'sharp';
 
@@ -27,8 +29,9 @@ interface ExifTags {
 
 /** A damaged file is still an asset, as on a phone: its unreadable fields are empty. */
 export async function readImageMetadata(filePath: string): Promise<ImageMetadata> {
-  const tags: ExifTags | undefined = await exifr
-    .parse(filePath, { reviveValues: false })
+  // Given a path, exifr leaves the file open when it does not know the format.
+  const tags: ExifTags | undefined = await readFile(filePath)
+    .then((bytes) => exifr.parse(bytes, { reviveValues: false }))
     .catch(() => undefined);
   const header = await sharp(filePath, { unlimited: true })
     .metadata()

@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -6,8 +7,9 @@ import { LIBRARY_FILE_NAME, readLibraryFile, type AssetOverrides } from './libra
 import type { LibraryContents, LibraryEntry } from './libraryManifest';
 import { EMPTY_METADATA, readImageMetadata } from './readImageMetadata';
 
-const IMAGE_PATTERN = /\.(jpe?g|png|gif|webp|avif|hei[cf]|tiff?|bmp|dng|cr[23]|nef|arw|raf)$/i;
-const VIDEO_PATTERN = /\.(mp4|m4v|mov|webm|3gp)$/i;
+const IMAGE_PATTERN =
+  /\.(jpe?g|jpe|jfif|png|gif|webp|avif|hei[cf]|hif|tiff?|bmp|dng|cr[23]|nef|arw|raf|orf|rw2|pef)$/i;
+const VIDEO_PATTERN = /\.(mp4|m4v|mov|webm|3gp|avi|mkv|mts|mpe?g)$/i;
 const HIDDEN_PATTERN = /(^|\/)\./;
 
 const DEFAULT_TEXT_BOX = { x: 0.1, y: 0.45, width: 0.8, height: 0.1 };
@@ -17,8 +19,10 @@ const DEFAULT_FACE_BOX = { x: 0.35, y: 0.2, width: 0.3, height: 0.4 };
 export async function readLibraryDirectory(directory: string): Promise<LibraryContents> {
   const files = await listMediaFiles(directory);
   const libraryFile = await readLibraryFile(directory);
+  const filesByKey = new Map(files.map((file) => [getPathKey(file), file]));
+  const resolveFile = (file: string): string => filesByKey.get(getPathKey(file)) ?? file;
   const overridesByFile = new Map(
-    libraryFile.assets.map((overrides) => [normalizePath(overrides.file), overrides]),
+    libraryFile.assets.map((overrides) => [resolveFile(overrides.file), overrides]),
   );
 
   const entries: LibraryEntry[] = [];
@@ -36,7 +40,7 @@ export async function readLibraryDirectory(directory: string): Promise<LibraryCo
     id: `directory-album-${index + 1}`,
     title,
     origin,
-    assetIds: albumFiles.map(normalizePath),
+    assetIds: albumFiles.map(resolveFile),
   }));
   return { entries, albums };
 }
@@ -88,12 +92,14 @@ function getRecognition(overrides: AssetOverrides): EntryRecognition {
 async function listMediaFiles(directory: string): Promise<string[]> {
   const files = await readdir(directory, { recursive: true });
   return files
-    .map(normalizePath)
+    .map((file) => file.replaceAll(path.sep, '/'))
     .filter((file) => IMAGE_PATTERN.test(file) || VIDEO_PATTERN.test(file))
     .filter((file) => !HIDDEN_PATTERN.test(file))
+    .filter((file) => statSync(path.join(directory, file), { throwIfNoEntry: false })?.isFile())
     .sort();
 }
 
-function normalizePath(file: string): string {
-  return path.normalize(file).replaceAll(path.sep, '/');
+/** Equal for the ways in which Windows and macOS write one path: separators and accents. */
+function getPathKey(file: string): string {
+  return path.posix.normalize(file.replaceAll('\\', '/')).normalize('NFC');
 }

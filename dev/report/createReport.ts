@@ -6,6 +6,7 @@ import type { SqlExecutor } from '@/database/Database';
 import { getAllAssetVerdicts, type AssetVerdict } from '@/database/groups/groupListRepository';
 import type { AssetRef } from '@/domain/asset';
 import type { Day } from '@/domain/day';
+import { mirrorAlbums } from '@/services/albums/mirrorAlbums';
 import { createAnalysisQueue } from '@/services/analysis/analysisQueue';
 import { createWorkflowContext } from '@/services/createWorkflowContext';
 import { createGroupUpdater } from '@/services/groups/groupUpdater';
@@ -72,7 +73,7 @@ async function runWorkflows(
   context: WorkflowContext<'photoLibrary' | 'analyzer' | 'placeLookup' | 'network'>,
 ): Promise<void> {
   await syncLibrary({ librarySync: createLibrarySync(context) });
-
+  await mirrorAlbums(context, new AbortController().signal);
   await createAnalysisQueue(context).runUntilIdle();
   await createGroupUpdater(context).runUntilIdle();
   await createPlaceResolver(context).resolvePlaces();

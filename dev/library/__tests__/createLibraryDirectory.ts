@@ -1,4 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -17,7 +17,9 @@ export async function createLibraryDirectory(
   const directory = await mkdtemp(path.join(tmpdir(), 'keeplight-'));
   directories.push(directory);
   for (const [file, content] of Object.entries(contentByFile)) {
-    await writeFile(path.join(directory, file), content);
+    const filePath = path.join(directory, file);
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(filePath, content);
   }
   return directory;
 }

@@ -64,6 +64,39 @@ describe('readLibraryDirectory', () => {
     expect(entry?.asset.capturedAt).toBe(Date.UTC(2026, 4, 1, 10));
   });
 
+  it('does not take a directory with the extension of an image for one', async () => {
+    const entries = await readEntries({ 'trip.jpg/a.JPG': '' });
+
+    expect(entries.map(({ asset }) => asset.id)).toEqual(['trip.jpg/a.JPG']);
+  });
+
+  it.each([
+    ['Windows separators', 'trip/a.jpg', '.\\trip\\a.jpg'],
+    ['composed accents', 'cafe\u0301.jpg', 'caf\u00e9.jpg'],
+  ])('finds the file of an entry written with %s', async (_form, file, listedFile) => {
+    const libraryJson = JSON.stringify({ assets: [{ file: listedFile, labels: ['cat'] }] });
+
+    const [entry] = await readEntries({ [file]: '', 'library.json': libraryJson });
+
+    expect(entry?.recognition.labels).toEqual(['cat']);
+  });
+
+  it('reads a library.json with a byte order mark and Windows line ends', async () => {
+    const libraryJson = '\ufeff{\r\n"assets": [{ "file": "a.jpg", "isFavorite": true }]\r\n}\r\n';
+
+    const [entry] = await readEntries({ 'a.jpg': '', 'library.json': libraryJson });
+
+    expect(entry?.asset.isFavorite).toBe(true);
+  });
+
+  it('reads a time offset without a colon', async () => {
+    const assets = [{ file: 'a.jpg', createdAt: '2026-05-01T10:00:00+0200' }];
+
+    const [entry] = await readEntries({ 'a.jpg': '', 'library.json': JSON.stringify({ assets }) });
+
+    expect(entry?.asset.capturedAt).toBe(Date.UTC(2026, 4, 1, 8));
+  });
+
   it('names the invalid field of library.json', async () => {
     const libraryJson = JSON.stringify({ assets: [{ file: 'a.jpg', createdAt: '01/02/2024' }] });
 

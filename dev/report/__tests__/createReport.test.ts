@@ -44,4 +44,15 @@ describe('createReport', () => {
 
     expect(searches).toEqual({ 猫: ['a.jpg'], exit: ['b.jpg'], dog: [] });
   });
+
+  it('finds files by the title of their album', async () => {
+    const directory = await createLibraryDirectory({
+      'a.jpg': await createJpeg(),
+      'library.json': JSON.stringify({ albums: [{ title: 'Reunion', files: ['a.jpg'] }] }),
+    });
+
+    const { searches } = await createReport(directory, ['reunion']);
+
+    expect(searches).toEqual({ reunion: ['a.jpg'] });
+  });
 });
