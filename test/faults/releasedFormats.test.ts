@@ -1,9 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { pick } from 'es-toolkit';
+
+import type { Database } from '@/database/Database';
 import { MIGRATIONS } from '@/database/migrations';
 import { openDatabase } from '@/database/openDatabase';
 import { sql } from '@/database/sql';
+import { hideAllAssets } from '@/database/sync/accessibilityRepository';
 import type { SqlConnection } from '@/platform/SqlConnection';
 
 import { version } from '../../package.json';
@@ -67,5 +71,44 @@ describe.each(FIXTURE_NAMES)('the released database %s', (fixtureName) => {
 
     expect(await getIndexedIds(runtime, { isPending: true })).toEqual(['burst-3']);
     expect(await getIndexedIds(runtime, { isReviewed: true })).toEqual(['burst-1', 'video']);
+  });
+});
+
+// The current fixture has a row in every table, so a derived table that is not cleared shows as drift.
+describe('hiding every asset of the current fixture', () => {
+  async function hideFixtureAssets(connection: SqlConnection): Promise<Database> {
+    const database = await openDatabase(connection);
+    await database.runTransaction(hideAllAssets);
+    return database;
+  }
+
+  it('clears every derived table', async () => {
+    const database = await hideFixtureAssets(await loadFixture(`${version}.sql`));
+
+    expect(await findDriftedTables(database)).toEqual([]);
+  });
+
+  it('leaves the schema as it was', async () => {
+    const connection = await loadFixture(`${version}.sql`);
+    const definitions = await readDefinitions(connection);
+
+    await hideFixtureAssets(connection);
+
+    expect(await readDefinitions(connection)).toEqual(definitions);
+  });
+
+  it('keeps decisions, analyses and album members', async () => {
+    const connection = await loadFixture(`${version}.sql`);
+    const keptColumns = pick(await readTableColumns(connection), [
+      'pending_items',
+      'photo_decisions',
+      'asset_analyses',
+      'album_assets',
+    ]);
+    const keptRows = await readRows(connection, keptColumns);
+
+    await hideFixtureAssets(connection);
+
+    expect(await readRows(connection, keptColumns)).toEqual(keptRows);
   });
 });

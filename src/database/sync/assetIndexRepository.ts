@@ -5,6 +5,9 @@ import type { LibraryAsset } from '@/platform/PhotoLibrary';
 import type { SqlExecutor } from '../Database';
 import { sql, sqlList } from '../sql';
 
+/** Assets per call of `removeAssets`, whose triggers would otherwise hold the connection for seconds. */
+export const REMOVAL_BATCH_SIZE = 250;
+
 function toListingRow(asset: LibraryAsset): unknown[] {
   const createdAt = getCreationTime(asset);
   return [
@@ -59,20 +62,15 @@ export function removeAssets(executor: SqlExecutor, ids: readonly string[]): Pro
   return executor.run(sql`DELETE FROM assets WHERE id IN ${sqlList(ids)}`);
 }
 
-export function hideAssets(executor: SqlExecutor, ids: readonly string[]): Promise<number> {
-  return executor.run(
-    sql`UPDATE assets SET is_accessible = 0 WHERE id IN ${sqlList(ids)} AND is_accessible`,
-  );
-}
-
-export function removeAssetsExcept(executor: SqlExecutor, ids: readonly string[]): Promise<number> {
-  return executor.run(sql`DELETE FROM assets WHERE id NOT IN ${sqlList(ids)}`);
-}
-
-export function hideAssetsExcept(executor: SqlExecutor, ids: readonly string[]): Promise<number> {
-  return executor.run(
-    sql`UPDATE assets SET is_accessible = 0 WHERE is_accessible AND id NOT IN ${sqlList(ids)}`,
-  );
+/** The indexed assets, hidden ones included, that are not in `ids`. Newest first. */
+export async function findUnlistedIds(
+  executor: SqlExecutor,
+  ids: readonly string[],
+): Promise<string[]> {
+  const row = await executor.getFirst<{ json: string }>(sql`
+    SELECT json_group_array(id ORDER BY created_at DESC) AS json FROM assets
+    WHERE id NOT IN ${sqlList(ids)}`);
+  return JSON.parse(row?.json ?? '[]') as string[];
 }
 
 /** The members of `ids` that have no accessible row. */

@@ -3,7 +3,12 @@ import { difference } from 'es-toolkit/array/difference';
 
 import type { Database, SqlExecutor } from '@/database/Database';
 import { addFreedSpace, getUnchangedPendingAssets } from '@/database/deletion/deletionRepository';
-import { hideAssets, removeAssets, upsertAssets } from '@/database/sync/assetIndexRepository';
+import { hideAssets } from '@/database/sync/accessibilityRepository';
+import {
+  REMOVAL_BATCH_SIZE,
+  removeAssets,
+  upsertAssets,
+} from '@/database/sync/assetIndexRepository';
 import { clearSyncCheckpoint } from '@/database/sync/syncCheckpointRepository';
 import {
   summarizeDeletion,
@@ -116,12 +121,13 @@ async function deleteBatch(
   const access = await photoLibrary.getAccess();
   const isAbsenceProof = access === 'all' || (access === 'limited' && isApproved);
   const deletedAssets = isAbsenceProof ? assets.filter(({ id }) => !survivingIds.has(id)) : [];
-  if (deletedAssets.length === 0) return [];
 
-  const { assetIds, byteCount } = summarizeDeletion(deletedAssets);
-  await updateIndex(async (transaction) => {
-    await removeAssets(transaction, assetIds);
-    await addFreedSpace(transaction, { assetCount: assetIds.length, byteCount });
-  });
+  for (const batch of chunk(deletedAssets, REMOVAL_BATCH_SIZE)) {
+    const { assetIds, byteCount } = summarizeDeletion(batch);
+    await updateIndex(async (transaction) => {
+      await removeAssets(transaction, assetIds);
+      await addFreedSpace(transaction, { assetCount: assetIds.length, byteCount });
+    });
+  }
   return deletedAssets;
 }

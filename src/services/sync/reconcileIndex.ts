@@ -1,10 +1,13 @@
 import { chunk } from 'es-toolkit/array/chunk';
+import { difference } from 'es-toolkit/array/difference';
 
 import { getLibraryTotals } from '@/database/assetTotalsRepository';
+import { hideAssetsExcept } from '@/database/sync/accessibilityRepository';
 import {
   findUnindexedIds,
-  hideAssetsExcept,
-  removeAssetsExcept,
+  findUnlistedIds,
+  REMOVAL_BATCH_SIZE,
+  removeAssets,
   upsertAssets,
 } from '@/database/sync/assetIndexRepository';
 import { clearSyncCheckpoint } from '@/database/sync/syncCheckpointRepository';
@@ -22,6 +25,25 @@ export async function indexAssets(run: SyncRun, ids: readonly string[]): Promise
     }
   } finally {
     publishAssetChanges(run, changedCount);
+  }
+}
+
+/** Removes the assets that the library has deleted. The screens follow batch by batch. */
+export async function removeDeletedAssets(run: SyncRun, ids: readonly string[]): Promise<void> {
+  let removedCount = 0;
+  try {
+    for (const [batchIndex, batchIds] of chunk(ids, REMOVAL_BATCH_SIZE).entries()) {
+      if (batchIndex > 0) {
+        run.changes.publishThrottled('assets', 'pending');
+        await run.scheduler.waitForIdle(run.signal);
+      }
+      // The wait can be long enough for an asset to return from the system's trash.
+      const restoredAssets = await run.services.photoLibrary.getAssets(batchIds);
+      const restoredIds = restoredAssets.map(({ id }) => id);
+      removedCount += await removeAssets(run.database, difference(batchIds, restoredIds));
+    }
+  } finally {
+    publishAssetChanges(run, removedCount);
   }
 }
 
@@ -50,7 +72,7 @@ export async function reconcileIndex(run: SyncRun): Promise<boolean> {
     await hideInaccessibleAssets(run, ids);
     return false;
   }
-  publishAssetChanges(run, await removeAssetsExcept(database, ids));
+  await removeDeletedAssets(run, await findUnlistedIds(database, ids));
   const { assetCount } = await getLibraryTotals(database);
   if (assetCount < ids.length) await indexAssets(run, await findUnindexedIds(database, ids));
   return true;

@@ -1,13 +1,18 @@
 import { getLibraryTotals } from '@/database/assetTotalsRepository';
 import { invalidateAssetDetails } from '@/database/sync/assetDetailsRepository';
-import { removeAssets, upsertAssets } from '@/database/sync/assetIndexRepository';
+import { upsertAssets } from '@/database/sync/assetIndexRepository';
 import {
   getSyncCheckpoint,
   setSyncCheckpoint,
   type ScanPosition,
 } from '@/database/sync/syncCheckpointRepository';
 
-import { hideInaccessibleAssets, indexAssets, reconcileIndex } from './reconcileIndex';
+import {
+  hideInaccessibleAssets,
+  indexAssets,
+  reconcileIndex,
+  removeDeletedAssets,
+} from './reconcileIndex';
 import { syncDays } from './syncDays';
 import { PAGE_SIZE, publishAssetChanges, type SyncRun } from './syncRun';
 
@@ -94,7 +99,7 @@ async function applyChanges(run: SyncRun, changeToken: string): Promise<boolean>
   if (!libraryChanges) return false;
   const { changedIds, deletedIds, nextToken } = libraryChanges;
 
-  if (deletedIds?.length) publishAssetChanges(run, await removeAssets(database, deletedIds));
+  await removeDeletedAssets(run, deletedIds ?? []);
   await indexAssets(run, changedIds);
   // A location can change while every listed field stays the same.
   if (changedIds.length > 0) await invalidateAssetDetails(database, changedIds);
