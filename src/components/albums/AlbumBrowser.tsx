@@ -12,6 +12,7 @@ import { useAlbums, useCanAccessAlbums } from '@/hooks/albums/useAlbums';
 import { useAlbumSearch } from '@/hooks/albums/useAlbumSearch';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
+import { useListOverscan } from '@/hooks/useListOverscan';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { SCREEN_GUTTER, SPACE } from '@/theme/metrics';
 
@@ -39,6 +40,7 @@ export function AlbumBrowser({ origin, onOriginChange, onCreate }: AlbumBrowserP
   const isFocused = useIsScreenFocused();
   const canAccessAlbums = useCanAccessAlbums();
   const listRef = useRef<FlatList<Album[]>>(null);
+  const overscan = useListOverscan();
   const [query, setQuery] = useState('');
   const [isSearching, setIsSearching] = useState(false);
   const [isScrolledPastCover, setIsScrolledPastCover] = useState(false);
@@ -110,15 +112,16 @@ export function AlbumBrowser({ origin, onOriginChange, onCreate }: AlbumBrowserP
           data={rows}
           keyExtractor={(row) => row.map(({ id }) => id).join()}
           initialNumToRender={4}
-          windowSize={5}
+          windowSize={overscan.windowSize}
           // Android would detach the search field, and drop its focus, once it scrolls away.
           removeClippedSubviews={false}
           scrollEventThrottle={32}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          onScroll={({ nativeEvent }) =>
-            setIsScrolledPastCover(nativeEvent.contentOffset.y > coverHeight)
-          }
+          onScroll={({ nativeEvent }) => {
+            overscan.onScroll();
+            setIsScrolledPastCover(nativeEvent.contentOffset.y > coverHeight);
+          }}
           contentContainerStyle={{ paddingBottom }}
           ListHeaderComponent={header}
           ListEmptyComponent={

@@ -1,5 +1,5 @@
 import { XStack, YStack } from '@tamagui/stacks';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Skeleton, Text, Touchable } from '@/components/ui';
 import type { Album } from '@/domain/albums/album';
@@ -10,7 +10,13 @@ import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 import { AlbumCover } from './AlbumCover';
 
-export function AlbumTile({ album, size }: { album: Album; size: number }): ReactNode {
+export const AlbumTile = memo(function AlbumTile({
+  album,
+  size,
+}: {
+  album: Album;
+  size: number;
+}): ReactNode {
   const { t, formatCount } = useLocale();
   const { openAlbum } = useAlbumNavigation();
   const { id, title, assetCount } = album;
@@ -38,7 +44,7 @@ export function AlbumTile({ album, size }: { album: Album; size: number }): Reac
       </XStack>
     </Touchable>
   );
-}
+});
 
 export function AlbumTileSkeleton({ size }: { size: number }): ReactNode {
   return (

@@ -1,7 +1,7 @@
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
 import { range as getIndexes } from 'es-toolkit/math/range';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui';
 import { LONE_PHOTOS_PER_ROW } from '@/domain/culling/resultRows';
@@ -34,7 +34,7 @@ export function LonePhotoRow({
   );
 }
 
-function LonePhoto({
+const LonePhoto = memo(function LonePhoto({
   groupId,
   range,
   onOpenVerdict,
@@ -60,4 +60,4 @@ function LonePhoto({
       onOpenVerdict={() => onOpenVerdict({ groupId, assetId: group.best.assetId })}
     />
   );
-}
+});

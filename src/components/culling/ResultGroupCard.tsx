@@ -1,5 +1,5 @@
 import { YStack } from '@tamagui/stacks';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AssetThumbnail } from '@/components/assets/AssetThumbnail';
@@ -25,7 +25,7 @@ interface ResultGroupCardProps {
   onOpenVerdict(memberKey: MemberKey): void;
 }
 
-export function ResultGroupCard({
+export const ResultGroupCard = memo(function ResultGroupCard({
   groupId,
   showsDay,
   onOpenVerdict,
@@ -79,6 +79,6 @@ export function ResultGroupCard({
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ hero: { aspectRatio: 5 / 3, borderRadius: RADIUS.md } });

@@ -1,5 +1,5 @@
 import { View } from '@tamagui/core';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
 import { EmptyState, ErrorState, SectionTitle, Text } from '@/components/ui';
@@ -8,6 +8,7 @@ import type { Period } from '@/domain/culling/period';
 import { buildResultRows, type ResultRow } from '@/domain/culling/resultRows';
 import { useBlurryGroupIds } from '@/hooks/culling/usePeriodQueries';
 import { useGroupOutline } from '@/hooks/groups/useGroups';
+import { useListOverscan } from '@/hooks/useListOverscan';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { SCREEN_GUTTER, SPACE } from '@/theme/metrics';
 
@@ -26,10 +27,16 @@ export function ResultList({
   summary: PeriodSummary;
 }): ReactNode {
   const { t } = useLocale();
-  const range = { fromDay: period.fromDay, toDay: period.toDay };
+  const { fromDay, toDay } = period;
+  const range = useMemo(() => ({ fromDay, toDay }), [fromDay, toDay]);
+  const overscanProps = useListOverscan();
   const outline = useGroupOutline(range);
   const blurryIds = useBlurryGroupIds(range);
   const [sheet, setSheet] = useState<{ memberKey: MemberKey; isOpen: boolean } | null>(null);
+  const openVerdict = useCallback(
+    (memberKey: MemberKey) => setSheet({ memberKey, isOpen: true }),
+    [],
+  );
   const rows = useMemo(
     () => outline.data && blurryIds.data && buildResultRows(outline.data, new Set(blurryIds.data)),
     [outline.data, blurryIds.data],
@@ -41,8 +48,6 @@ export function ResultList({
     );
   }
   if (!rows) return <PeriodSkeleton />;
-
-  const openVerdict = (memberKey: MemberKey): void => setSheet({ memberKey, isOpen: true });
 
   function renderRow(row: ResultRow): ReactElement {
     switch (row.type) {
@@ -90,7 +95,7 @@ export function ResultList({
         }
         initialNumToRender={5}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        {...overscanProps}
         style={{ flex: 1 }}
         contentContainerStyle={{ flexGrow: 1, paddingVertical: SPACE.xs }}
       />

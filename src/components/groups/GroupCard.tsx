@@ -1,5 +1,5 @@
 import { XStack } from '@tamagui/stacks';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Banner, Card, Skeleton } from '@/components/ui';
 import type { GroupCollection, PhotoGroup } from '@/domain/groups/photoGroup';
@@ -20,7 +20,10 @@ interface GroupCardProps {
 }
 
 /** Loads its own group, so that a list holds only ids. */
-export function GroupCard({ groupId, collection }: GroupCardProps): ReactNode {
+export const GroupCard = memo(function GroupCard({
+  groupId,
+  collection,
+}: GroupCardProps): ReactNode {
   const { t } = useLocale();
   const { data: group, isError, refetch } = useGroup(groupId);
   if (group) return <LoadedGroupCard group={group} />;
@@ -32,7 +35,7 @@ export function GroupCard({ groupId, collection }: GroupCardProps): ReactNode {
       action={{ title: t('common.retry'), onPress: () => void refetch() }}
     />
   );
-}
+});
 
 function LoadedGroupCard({ group }: { group: PhotoGroup }): ReactNode {
   const { t, formatDate, formatBytes } = useLocale();

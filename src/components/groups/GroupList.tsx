@@ -8,6 +8,7 @@ import { Banner, ErrorState, ScreenScrollView, SectionTitle } from '@/components
 import type { GroupCollection } from '@/domain/groups/photoGroup';
 import { useGroupList, type GroupListPage } from '@/hooks/groups/useGroups';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { useListOverscan } from '@/hooks/useListOverscan';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { SCREEN_GUTTER, SPACE } from '@/theme/metrics';
 
@@ -26,6 +27,7 @@ function buildRows({ openIds, resolvedIds }: GroupListPage): string[] {
 export function GroupList({ collection }: { collection: GroupCollection }): ReactNode {
   const { t } = useLocale();
   const paddingBottom = useBottomClearance();
+  const overscanProps = useListOverscan();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const { data: page, isError, refetch } = useGroupList(collection, limit);
 
@@ -52,9 +54,9 @@ export function GroupList({ collection }: { collection: GroupCollection }): Reac
     <FlatList
       data={rows}
       keyExtractor={(row) => row}
-      initialNumToRender={3}
+      initialNumToRender={collection === 'duplicate' ? 3 : 2}
       maxToRenderPerBatch={3}
-      windowSize={5}
+      {...overscanProps}
       onEndReached={() => setLimit(rows.length + PAGE_SIZE)}
       onEndReachedThreshold={3}
       style={{ flex: 1 }}

@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { IconButton, ProgressRing, TabHeader, Touchable } from '@/components/ui';
 import { getReviewedPercent } from '@/domain/asset';
 import { useLibraryTotals } from '@/hooks/useAssetTotals';
 import { useLocale } from '@/i18n/LocaleProvider';
 
-export function HomeHeader(): ReactNode {
+export const HomeHeader = memo(function HomeHeader(): ReactNode {
   const { t } = useLocale();
   const router = useRouter();
   const { data: totals } = useLibraryTotals();
@@ -42,4 +42,4 @@ export function HomeHeader(): ReactNode {
       }
     />
   );
-}
+});

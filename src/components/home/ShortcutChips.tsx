@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Chip, ChipRow } from '@/components/ui';
 import { getDay } from '@/domain/day';
@@ -10,7 +10,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 
 const RECENT_DAY_COUNT = 30;
 
-export function ShortcutChips(): ReactNode {
+export const ShortcutChips = memo(function ShortcutChips(): ReactNode {
   const { t } = useLocale();
   const router = useRouter();
   const { openAssetList } = useAssetNavigation();
@@ -48,4 +48,4 @@ export function ShortcutChips(): ReactNode {
       />
     </ChipRow>
   );
-}
+});

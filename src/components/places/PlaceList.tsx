@@ -1,6 +1,6 @@
 import { View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ListRow, Skeleton } from '@/components/ui';
 import type { PlaceLevel } from '@/database/places/geoTotalsRepository';
@@ -18,15 +18,14 @@ import { SheetList } from './SheetList';
 
 const COVER_STYLE = { width: 52, height: 52, borderRadius: RADIUS.md };
 
-export function PlaceList({
+export const PlaceList = memo(function PlaceList({
   level,
   bottomPadding,
 }: {
   level: PlaceLevel;
   bottomPadding: number;
 }): ReactNode {
-  const { t, formatCount } = useLocale();
-  const { openAssetList } = useAssetNavigation();
+  const { t } = useLocale();
   const query = usePlaceSummaries(level);
   const { permission, requestPermission } = useLookupPermission();
   const unknownReason = useUnknownReason(permission);
@@ -48,23 +47,35 @@ export function PlaceList({
         ) : undefined
       }
       getKey={({ filter }) => JSON.stringify(filter)}
-      renderItem={(summary) => {
-        const title = summary.place?.[level] ?? t('places.unknownPlace');
-        return (
-          <View borderBottomWidth={1} borderColor="$fill">
-            <ListRow
-              leading={<CoverImage geoKey={summary.coverGeoKey} style={COVER_STYLE} />}
-              title={title}
-              subtitle={getSubtitle(summary)}
-              value={formatCount(summary.count)}
-              onPress={() => openAssetList({ place: summary.filter }, title)}
-            />
-          </View>
-        );
-      }}
+      renderItem={(summary) => (
+        <PlaceRow summary={summary} level={level} subtitle={getSubtitle(summary)} />
+      )}
     />
   );
+});
+
+interface PlaceRowProps {
+  summary: PlaceSummary;
+  level: PlaceLevel;
+  subtitle: string;
 }
+
+const PlaceRow = memo(function PlaceRow({ summary, level, subtitle }: PlaceRowProps): ReactNode {
+  const { t, formatCount } = useLocale();
+  const { openAssetList } = useAssetNavigation();
+  const title = summary.place?.[level] ?? t('places.unknownPlace');
+  return (
+    <View borderBottomWidth={1} borderColor="$fill">
+      <ListRow
+        leading={<CoverImage geoKey={summary.coverGeoKey} style={COVER_STYLE} />}
+        title={title}
+        subtitle={subtitle}
+        value={formatCount(summary.count)}
+        onPress={() => openAssetList({ place: summary.filter }, title)}
+      />
+    </View>
+  );
+});
 
 function PlaceListSkeleton(): ReactNode {
   const { t } = useLocale();

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
 import { Banner } from '@/components/ui';
+import { useListOverscan } from '@/hooks/useListOverscan';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { SCREEN_GUTTER } from '@/theme/metrics';
 
@@ -20,6 +21,8 @@ interface SheetListProps<Item> {
 export function SheetList<Item>(props: SheetListProps<Item>): ReactNode {
   const { query, getKey, renderItem, skeleton, empty, header, bottomPadding } = props;
   const { t } = useLocale();
+  // The list is as tall as the expanded sheet, so its lower half is already overscan.
+  const overscanProps = useListOverscan(1);
 
   function renderPlaceholder(): ReactElement | undefined {
     if (query.isError) {
@@ -43,10 +46,9 @@ export function SheetList<Item>(props: SheetListProps<Item>): ReactNode {
       renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={renderPlaceholder()}
-      // The sheet first shows about three rows of its full-height list, and each loads a cover.
       initialNumToRender={4}
       maxToRenderPerBatch={4}
-      windowSize={2}
+      {...overscanProps}
       contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom: bottomPadding }}
     />
   );

@@ -1,6 +1,6 @@
 import { YStack } from '@tamagui/stacks';
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Icon, Skeleton, Text, Touchable } from '@/components/ui';
 import { useTrips } from '@/hooks/places/usePlaceQueries';
@@ -11,7 +11,11 @@ import { TripCover } from './TripCover';
 
 const CARD_HEIGHT = 156;
 
-export function TripList({ bottomPadding }: { bottomPadding: number }): ReactNode {
+export const TripList = memo(function TripList({
+  bottomPadding,
+}: {
+  bottomPadding: number;
+}): ReactNode {
   const { t } = useLocale();
   const router = useRouter();
   return (
@@ -47,4 +51,4 @@ export function TripList({ bottomPadding }: { bottomPadding: number }): ReactNod
       )}
     />
   );
-}
+});

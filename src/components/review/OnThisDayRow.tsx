@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AssetImage } from '@/components/assets/AssetImage';
 import { Badge, Scrim, Text, Touchable } from '@/components/ui';
@@ -7,6 +7,7 @@ import { getMemories, type Memory } from '@/database/review/memoryRepository';
 import { getYear } from '@/domain/day';
 import { useAssetNavigation } from '@/hooks/useAssetNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useListOverscan } from '@/hooks/useListOverscan';
 import { useToday } from '@/hooks/useToday';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { SCREEN_GUTTER, SPACE } from '@/theme/metrics';
@@ -15,36 +16,38 @@ const MIN_CARD_WIDTH = 158;
 const CARD_GAP = SPACE.sm;
 
 /** Draws nothing unless an earlier year has photos for today. */
-export function OnThisDayRow(): ReactNode {
+export const OnThisDayRow = memo(function OnThisDayRow(): ReactNode {
   const today = useToday();
   const { width } = useWindowDimensions();
+  const overscanProps = useListOverscan();
   const { data: memories = [] } = useDatabaseQuery({
     queryKey: ['memories', today],
     topics: ['assets', 'pending', 'analysis'],
-    // One turn of the database queue, so that the row does not arrive long after the timeline.
-    load: (database) => database.runTransaction((transaction) => getMemories(transaction, today)),
+    load: (database) => getMemories(database, today),
   });
   if (memories.length === 0) return null;
 
   const sharedWidth = (width - 2 * SCREEN_GUTTER + CARD_GAP) / memories.length - CARD_GAP;
   return (
-    <ScrollView
+    <FlatList
       horizontal
+      data={memories}
+      keyExtractor={({ day }) => day}
+      initialNumToRender={Math.ceil(width / MIN_CARD_WIDTH)}
+      {...overscanProps}
       showsHorizontalScrollIndicator={false}
       style={styles.row}
       contentContainerStyle={styles.cards}
-    >
-      {memories.map((memory) => (
+      renderItem={({ item: memory }) => (
         <MemoryCard
-          key={memory.day}
           memory={memory}
           yearCount={Number(getYear(today)) - Number(getYear(memory.day))}
           width={Math.max(MIN_CARD_WIDTH, sharedWidth)}
         />
-      ))}
-    </ScrollView>
+      )}
+    />
   );
-}
+});
 
 interface MemoryCardProps {
   memory: Memory;
@@ -52,7 +55,11 @@ interface MemoryCardProps {
   width: number;
 }
 
-function MemoryCard({ memory, yearCount, width }: MemoryCardProps): ReactNode {
+const MemoryCard = memo(function MemoryCard({
+  memory,
+  yearCount,
+  width,
+}: MemoryCardProps): ReactNode {
   const { t, formatDate } = useLocale();
   const { openAssetList } = useAssetNavigation();
   return (
@@ -75,7 +82,7 @@ function MemoryCard({ memory, yearCount, width }: MemoryCardProps): ReactNode {
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0 },

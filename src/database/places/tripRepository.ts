@@ -1,5 +1,3 @@
-import { sumBy } from 'es-toolkit/math/sumBy';
-
 import type { DayRange } from '@/domain/day';
 import type { GeoTotal } from '@/domain/places/place';
 import { findTrips, summarizeTrip, type DayLocation, type Trip } from '@/domain/places/trips';
@@ -22,17 +20,13 @@ const ALL_DAYS: DayRange = { fromDay: '0000-01-01', toDay: '9999-12-31' };
 
 /** Newest first. */
 export async function getTrips(executor: SqlExecutor): Promise<CountedTrip[]> {
-  // Queued together, so that no sync transaction runs between them.
-  const [locations, outline] = await Promise.all([
-    getDayLocations(executor, ALL_DAYS),
-    getAssetListOutline(executor, {}),
-  ]);
-  return findTrips(locations).map((trip) => ({
-    ...trip,
-    assetCount: sumBy(outline.days, ({ day, count }) =>
-      day >= trip.fromDay && day <= trip.toDay ? count : 0,
-    ),
-  }));
+  const trips = findTrips(await getDayLocations(executor, ALL_DAYS));
+  const ranges = trips.map(({ fromDay, toDay }) => ({ fromDay, toDay }));
+  const counts = await executor.getAll<{ assetCount: number }>(sql`
+    SELECT (SELECT total(asset_count) FROM day_counts
+      WHERE day BETWEEN value ->> 'fromDay' AND value ->> 'toDay') AS assetCount
+    FROM json_each(${JSON.stringify(ranges)}) ORDER BY key`);
+  return trips.map((trip, index) => ({ ...trip, assetCount: counts[index]?.assetCount ?? 0 }));
 }
 
 /** Null when no located asset is left in `range`. */

@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { maxBy } from 'es-toolkit/array/maxBy';
 
 import type { AssetFilter } from '@/domain/assetFilter';
@@ -18,19 +19,18 @@ export interface Memory {
   coverId: string;
 }
 
+const MEMORY_FILTER: AssetFilter = { isScreenshot: false, isPending: false };
+
 /** The most recent year first. Screenshots and pending items are left out. */
 export async function getMemories(executor: SqlExecutor, today: Day): Promise<Memory[]> {
-  const days = await executor.getAll<{ day: Day }>(sql`
-    SELECT day FROM day_counts
-    WHERE day < ${today} AND substr(day, 5) = ${today.slice(4)} AND asset_count > 0 ORDER BY day DESC`);
-  const memories: Memory[] = [];
-  for (const { day } of days) {
-    const filter: AssetFilter = { ...getDayRange(day), isScreenshot: false, isPending: false };
-    const rows = await executor.getAll<ScoreRow & { id: string }>(sql`
-      SELECT id, ${SCORE_COLUMNS} FROM assets LEFT JOIN asset_analyses ON asset_id = id
-      WHERE ${buildAssetCondition(filter)} ORDER BY created_at DESC`);
-    const cover = maxBy(rows, (row) => (row.isScored ? computeScore(row) : -1));
-    if (cover) memories.push({ day, filter, count: rows.length, coverId: cover.id });
-  }
-  return memories;
+  const rows = await executor.getAll<ScoreRow & { id: string; day: Day }>(sql`
+    SELECT id, day, ${SCORE_COLUMNS} FROM assets LEFT JOIN asset_analyses ON asset_id = id
+    WHERE ${buildAssetCondition(MEMORY_FILTER)} AND day IN (
+      SELECT day FROM day_counts WHERE day < ${today} AND substr(day, 5) = ${today.slice(4)})
+    ORDER BY day DESC, created_at DESC`);
+  return Object.entries(groupBy(rows, ({ day }) => day)).flatMap(([day, dayRows]) => {
+    const cover = maxBy(dayRows, (row) => (row.isScored ? computeScore(row) : -1));
+    const filter = { ...getDayRange(day), ...MEMORY_FILTER };
+    return cover ? [{ day, filter, count: dayRows.length, coverId: cover.id }] : [];
+  });
 }

@@ -1,5 +1,6 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { maxBy } from 'es-toolkit/array/maxBy';
+import { memoize } from 'es-toolkit/function/memoize';
 import { meanBy } from 'es-toolkit/math/meanBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
@@ -29,17 +30,20 @@ export function findUsualPlaces(days: readonly DatedPoint[]): Map<Month, Coordin
   const daysByMonth = Object.entries(groupBy(days, ({ day }) => getMonth(day)));
   const stays = daysByMonth.flatMap(([month, monthDays]) => getStays(month, monthDays));
   const overallHome = findHome(stays, 1);
+  // Each window is the year after one month, and the year before another.
+  const findWindowHome = memoize((firstIndex: number) => {
+    const windowStays = stays.filter(
+      ({ monthIndex }) => monthIndex >= firstIndex && monthIndex < firstIndex + WINDOW_MONTH_COUNT,
+    );
+    return findHome(windowStays, MIN_HOME_MONTH_COUNT);
+  });
 
   return new Map(
     daysByMonth.map(([month]) => {
       const index = getMonthIndex(month);
-      const homes = [index - WINDOW_MONTH_COUNT + 1, index].flatMap((firstIndex) => {
-        const windowStays = stays.filter(
-          ({ monthIndex }) =>
-            monthIndex >= firstIndex && monthIndex < firstIndex + WINDOW_MONTH_COUNT,
-        );
-        return findHome(windowStays, MIN_HOME_MONTH_COUNT) ?? [];
-      });
+      const homes = [index - WINDOW_MONTH_COUNT + 1, index].flatMap(
+        (firstIndex) => findWindowHome(firstIndex) ?? [],
+      );
       return [month, homes.length === 0 && overallHome ? [overallHome] : homes];
     }),
   );

@@ -11,7 +11,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getCanvasOrigin, MAX_CANVAS_HEIGHT } from '@/domain/grid/scrollCanvas';
 
 /** Rows are chosen again each time the offset crosses a multiple of this distance. */
-export const WINDOW_STEP = 160;
+const WINDOW_STEP = 160;
+/** Rows this far outside the viewport are rendered ahead. */
+const OVERSCAN = 400;
+/** The overscan on opening and after a jump, when every row is new. It lasts until a scroll. */
+const JUMP_OVERSCAN = 120;
 const SETTLE_DELAY_MS = 300;
 
 interface ScrollWindowOptions {
@@ -25,8 +29,8 @@ interface ScrollWindowOptions {
 export interface ScrollWindow {
   /** The exact offset into the content. It changes on every frame of a scroll. */
   offsetStore: StoreApi<number>;
-  /** The offset, rounded down to `WINDOW_STEP`. */
-  windowOffset: number;
+  /** The content offsets between which rows are rendered. */
+  renderRange: { top: number; bottom: number };
   /** The content offset of the canvas's top edge. */
   canvasOrigin: number;
   canvasHeight: number;
@@ -39,29 +43,23 @@ export function useScrollWindow(options: ScrollWindowOptions): ScrollWindow {
   const { scrollViewRef, contentHeight, viewportHeight, initialOffset, onSettle } = options;
   const maxOffset = Math.max(0, contentHeight - viewportHeight);
   const [offsetStore] = useState(() => createStore<number>(() => initialOffset));
-  const [windowOffset, setWindowOffset] = useState(initialOffset);
+  // The offset, rounded down to `WINDOW_STEP`. Null until the list scrolls away from `jump`.
+  const [windowOffset, setWindowOffset] = useState<number | null>(null);
   const [jump, setJump] = useState({
     offset: initialOffset,
     origin: getCanvasOrigin(initialOffset, contentHeight),
   });
   const isJumpUnsettled = useRef(true);
 
-  const setOffset = useCallback(
-    (offset: number) => {
-      offsetStore.setState(offset);
-      setWindowOffset(offset - (offset % WINDOW_STEP));
-    },
-    [offsetStore],
-  );
-
   const scrollToOffset = useCallback(
     (requestedOffset: number) => {
       const offset = clamp(requestedOffset, 0, maxOffset);
       isJumpUnsettled.current = true;
-      setOffset(offset);
+      offsetStore.setState(offset);
+      setWindowOffset(null);
       setJump({ offset, origin: getCanvasOrigin(offset, contentHeight) });
     },
-    [contentHeight, maxOffset, setOffset],
+    [contentHeight, maxOffset, offsetStore],
   );
 
   const applyJump = useCallback(() => {
@@ -88,15 +86,27 @@ export function useScrollWindow(options: ScrollWindowOptions): ScrollWindow {
     };
   }, [contentHeight, jump, maxOffset, offsetStore, onSettle, scrollToOffset]);
 
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const offset = jump.origin + Math.max(0, nativeEvent.contentOffset.y);
+    offsetStore.setState(offset);
+    // A jump also emits a scroll event, at its offset rounded to a pixel.
+    const isJumpEvent = windowOffset === null && Math.abs(offset - jump.offset) <= 1;
+    if (!isJumpEvent) setWindowOffset(offset - (offset % WINDOW_STEP));
+  }
+
+  const top = Math.min(windowOffset ?? jump.offset, maxOffset);
+  const bottom = top + viewportHeight;
   return {
     offsetStore,
-    windowOffset: Math.min(windowOffset, maxOffset),
+    renderRange:
+      windowOffset === null
+        ? { top: top - JUMP_OVERSCAN, bottom: bottom + JUMP_OVERSCAN }
+        : { top: top - OVERSCAN, bottom: bottom + WINDOW_STEP + OVERSCAN },
     canvasOrigin: jump.origin,
     canvasHeight: Math.min(contentHeight, MAX_CANVAS_HEIGHT),
     scrollToOffset,
     scrollViewProps: {
-      onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-        setOffset(jump.origin + Math.max(0, nativeEvent.contentOffset.y)),
+      onScroll: handleScroll,
       onScrollBeginDrag: () => {
         isJumpUnsettled.current = false;
       },

@@ -11,7 +11,7 @@ import { getGridMetrics, getZoomedMode } from '@/domain/grid/gridMetrics';
 import { buildScrubberStops } from '@/domain/grid/scrubberScale';
 import { useDragSelection } from '@/hooks/grid/useDragSelection';
 import { GridContext, type GridContextValue } from '@/hooks/grid/useGridContext';
-import { useScrollWindow, WINDOW_STEP } from '@/hooks/grid/useScrollWindow';
+import { useScrollWindow } from '@/hooks/grid/useScrollWindow';
 import { useTopAssetAnchor } from '@/hooks/grid/useTopAssetAnchor';
 import { useAction } from '@/hooks/useAction';
 import { useAssetNavigation } from '@/hooks/useAssetNavigation';
@@ -23,8 +23,6 @@ import type { AssetGridProps } from '../AssetGrid';
 import { DateScrubber } from './DateScrubber';
 import { GridRowView } from './GridRowView';
 
-/** Rows this far outside the viewport are rendered ahead. */
-const OVERSCAN = 400;
 const MIN_SCREEN_COUNT_FOR_SCRUBBER = 3;
 
 interface GridScrollViewProps extends AssetGridProps {
@@ -71,7 +69,7 @@ export function GridScrollView(props: GridScrollViewProps): ReactNode {
     initialOffset,
     onSettle,
   });
-  const { offsetStore, scrollToOffset, canvasOrigin } = scrollWindow;
+  const { offsetStore, scrollToOffset, canvasOrigin, renderRange } = scrollWindow;
   const setAnchor = useTopAssetAnchor(layout, headerHeight, scrollWindow);
 
   const scrollToTopRef = useRef({ scrollToTop: () => scrollToOffset(0) });
@@ -120,11 +118,10 @@ export function GridScrollView(props: GridScrollViewProps): ReactNode {
     return Gesture.Race(dragGesture, Gesture.Simultaneous(pinchGesture, Gesture.Native()));
   }, [dragGesture, mode, onModeChange]);
 
-  const windowTop = scrollWindow.windowOffset - headerHeight;
   const rows = getVisibleRows(
     layout,
-    windowTop - OVERSCAN,
-    windowTop + WINDOW_STEP + viewport.height + OVERSCAN,
+    renderRange.top - headerHeight,
+    renderRange.bottom - headerHeight,
   );
   const hasScrubber =
     mode !== 'year' &&
