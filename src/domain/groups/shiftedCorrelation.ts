@@ -4,6 +4,8 @@ const SIGNATURE_SIDE = 16;
 const MEAN_RADIUS = 3;
 const MAX_SHIFT = 3;
 const ROW_MASK = (1 << SIGNATURE_SIDE) - 1;
+/** Without a JIT, a lookup costs far less than a call. */
+const SET_BIT_COUNTS = Uint8Array.from({ length: 256 }, (_, byte) => countSetBits(byte));
 
 /** A signature without its local mean, so that exposure and broad gradients do not count. */
 export interface SignatureDetail {
@@ -59,7 +61,8 @@ function findBestShift(firstRows: Uint16Array, secondRows: Uint16Array): Shift {
       for (let y = startY; y < endY; y++) {
         const firstSigns = (firstRows[y] ?? 0) >> firstOffset;
         const secondSigns = (secondRows[y + shiftY] ?? 0) >> secondOffset;
-        mismatchCount += countSetBits((firstSigns ^ secondSigns) & mask);
+        const bits = (firstSigns ^ secondSigns) & mask;
+        mismatchCount += (SET_BIT_COUNTS[bits & 0xff] ?? 0) + (SET_BIT_COUNTS[bits >> 8] ?? 0);
       }
       const mismatchRate = mismatchCount / ((endY - startY) * (SIGNATURE_SIDE - Math.abs(shiftX)));
       if (mismatchRate < minMismatchRate) {

@@ -43,13 +43,13 @@ export async function regroupPhotos(
   );
   const candidates = await getCandidates(transaction, union(similarIds, duplicateIds));
 
-  const similarGroups = findSimilarGroups(filterByIds(candidates, similarIds));
-  const retakeGroups = findRetakeGroups(filterByIds(candidates, retakeIds), similarGroups);
+  // Each write ends the JavaScript task, so no task holds more than one of the three searches.
   const duplicateGroups = findDuplicateGroups(filterByIds(candidates, duplicateIds));
-
-  await replaceGroups(transaction, 'similar', similarIds, similarGroups);
-  await replaceGroups(transaction, 'retake', retakeIds, retakeGroups);
   await replaceGroups(transaction, 'duplicate', duplicateIds, duplicateGroups);
+  const similarGroups = findSimilarGroups(filterByIds(candidates, similarIds));
+  await replaceGroups(transaction, 'similar', similarIds, similarGroups);
+  const retakeGroups = findRetakeGroups(filterByIds(candidates, retakeIds), similarGroups);
+  await replaceGroups(transaction, 'retake', retakeIds, retakeGroups);
   await clearDirtyFlags(transaction, assetIds);
   await prioritizeRecognition(
     transaction,
