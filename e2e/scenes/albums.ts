@@ -3,7 +3,10 @@ import type { Page } from 'playwright-core';
 import type { Translate } from '@/i18n/translator';
 
 import { changeDevSettings } from '../browser';
+import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
+
+const RECENTS_PATH = '/album?id=recents';
 
 function pressTopmostButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).filter({ visible: true }).last().click();
@@ -15,10 +18,11 @@ function showUserAlbums(page: Page, t: Translate): Promise<void> {
 
 async function openAlbumSheet(page: Page, t: Translate): Promise<void> {
   const tiles = page.getByTestId(/^tile-/);
-  await tiles.nth(1).click({ delay: 600 });
+  await pressButton(page, t('grid.select'));
+  await tiles.nth(1).click();
   await tiles.nth(2).click();
   await pressTopmostButton(page, t('grid.addToAlbum'));
-  await page.getByText('Iceland').waitFor();
+  await page.getByRole('dialog').waitFor();
 }
 
 async function submitTitle(page: Page, t: Translate, title: string): Promise<void> {
@@ -75,6 +79,11 @@ const TAB_SCENES: Scene[] = [
       await page.getByText(t('albums.emptyTitle')).waitFor();
     },
   },
+  ...(['ios', 'android'] as const).map((platform): Scene => ({
+    name: `newAlbum-${platform}`,
+    settings: { platform },
+    prepare: (page, t) => pressTopmostButton(page, t('albums.newAlbum')),
+  })),
   {
     name: 'albumEmpty',
     async prepare(page, t) {
@@ -101,6 +110,7 @@ const TAB_SCENES: Scene[] = [
       await showUserAlbums(page, t);
       await pressTopmostButton(page, /^Iceland/);
       await page.getByRole('tab', { name: t(`albums.displayModes.${mode}`) }).click();
+      await page.locator('img').filter({ visible: true }).first().waitFor();
     },
   })),
 ];
@@ -112,9 +122,29 @@ export const scenes: Scene[] = [
     path: '/album?id=missing',
     prepare: (page, t) => page.getByText(t('albums.missingTitle')).waitFor(),
   },
-  { name: 'albumPicker', prepare: openAlbumSheet },
+  {
+    name: 'albumLimited',
+    path: '/album?id=hidden',
+    settings: { access: 'limited' },
+    prepare: (page, t) => page.getByText(t('albums.limitedTitle')).waitFor(),
+  },
+  {
+    name: 'albumPicker',
+    path: RECENTS_PATH,
+    async prepare(page, t) {
+      await openAlbumSheet(page, t);
+      await page.getByText(t('common.itemCount', { count: 25 })).waitFor();
+    },
+  },
+  {
+    name: 'albumPickerLimited',
+    path: RECENTS_PATH,
+    settings: { access: 'limited' },
+    prepare: openAlbumSheet,
+  },
   {
     name: 'albumMove',
+    path: RECENTS_PATH,
     settings: { platform: 'android' },
     async prepare(page, t) {
       await openAlbumSheet(page, t);
@@ -123,6 +153,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'albumTitleError',
+    path: RECENTS_PATH,
     settings: { platform: 'android' },
     async prepare(page, t) {
       await openAlbumSheet(page, t);

@@ -8,7 +8,12 @@ import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
 
 const DARK_SCENE_PATH = '/camera?scene=people,night_sky';
-const PAN_STEP_COUNT = 10;
+/** The fraction of the preview that one arrow key pans. */
+const PAN_STEP_FRACTION = 0.02;
+const PAN_AXES = [
+  { axis: 'x', decreaseKey: 'ArrowLeft', increaseKey: 'ArrowRight' },
+  { axis: 'y', decreaseKey: 'ArrowUp', increaseKey: 'ArrowDown' },
+] as const;
 
 /** Allows the camera and waits until the guide shows its dot. */
 export async function startCamera(page: Page, t: Translate): Promise<void> {
@@ -16,14 +21,18 @@ export async function startCamera(page: Page, t: Translate): Promise<void> {
   await page.getByText(t('camera.framing.guiding')).waitFor();
 }
 
-/** Drags the scene by the dot's distance from the crosshair. */
+/** Pans the dot onto the crosshair with the arrow keys, since a slow drag counts as a long-press. */
 export async function alignTarget(page: Page, t: Translate): Promise<void> {
-  const center = await getElementCenter(page.getByTestId('viewfinder'));
+  const viewfinder = page.getByTestId('viewfinder');
+  const center = await getElementCenter(viewfinder);
+  const size = await viewfinder.evaluate((view) => ({ x: view.clientWidth, y: view.clientHeight }));
   const target = await getElementCenter(page.getByTestId('framing-target'));
-  await page.mouse.move(target.x, target.y);
-  await page.mouse.down();
-  await page.mouse.move(center.x, center.y, { steps: PAN_STEP_COUNT });
-  await page.mouse.up();
+  for (const { axis, decreaseKey, increaseKey } of PAN_AXES) {
+    const stepCount = Math.round((center[axis] - target[axis]) / size[axis] / PAN_STEP_FRACTION);
+    for (let step = 0; step < Math.abs(stepCount); step++) {
+      await page.keyboard.press(stepCount < 0 ? decreaseKey : increaseKey);
+    }
+  }
   await page.getByText(t('camera.framing.aligned'), { exact: true }).waitFor();
 }
 
@@ -96,6 +105,18 @@ export const scenes: Scene[] = [
       await pressButton(page, t('camera.shutter'));
       await pressButton(page, t('common.retry'));
       await page.getByRole('button', { name: t('camera.discard.action') }).waitFor();
+    },
+  },
+  {
+    name: 'cameraDiscard',
+    path: '/camera',
+    settings: { failures: ['save'] },
+    async prepare(page, t) {
+      await startCamera(page, t);
+      await pressButton(page, t('camera.shutter'));
+      await pressButton(page, t('common.retry'));
+      await pressButton(page, t('camera.discard.action'));
+      await page.getByText(t('camera.discard.confirm')).waitFor();
     },
   },
   {

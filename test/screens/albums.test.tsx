@@ -56,6 +56,15 @@ describe('the Albums tab', () => {
     expect(await screen.findByText('Albums need full access')).toBeOnTheScreen();
   });
 
+  it('leaves out the search field above a notice', async () => {
+    await renderApp(createTestServices({ platform: 'ios', assets: [buildAsset()] }), '/albums');
+
+    fireEvent.press(screen.getByRole('tab', { name: 'My Albums' }));
+
+    expect(await screen.findByText('No albums yet')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Search albums')).toBeNull();
+  });
+
   it('shows a new empty album under My Albums on iOS', async () => {
     await renderApp(createServices('ios'), '/albums');
     await pressButton('New album');
@@ -81,6 +90,19 @@ describe('Choose photos', () => {
 
     expect(screen.getByRole('heading', { name: 'Pets' })).toBeOnTheScreen();
     expect(await screen.findByTestId('tile-cat')).toBeOnTheScreen();
+  });
+
+  it('adds to an album that already has items on iOS', async () => {
+    await renderApp(createServices('ios'), '/albums');
+    fireEvent.press(screen.getByRole('tab', { name: 'My Albums' }));
+    await pressButton('Café, 1 item');
+    await pressButton('Choose photos');
+
+    fireEvent.press(screen.getByTestId('tile-cat'));
+    await pressButton('Add');
+
+    expect(screen.getByRole('heading', { name: 'Café' })).toBeOnTheScreen();
+    expect(await screen.findByText('2 items')).toBeOnTheScreen();
   });
 
   it('starts a new album and returns to My Albums on Android', async () => {

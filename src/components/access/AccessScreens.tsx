@@ -7,6 +7,7 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { Button, Icon, Screen, Text, type IconName } from '@/components/ui';
 import { useAccessActions } from '@/hooks/access/useAccessActions';
 import { useFloatingBarOffset } from '@/hooks/useBottomClearance';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { SPACE } from '@/theme/metrics';
 
@@ -56,6 +57,7 @@ interface AccessLayoutProps extends PropsWithChildren {
 
 function AccessLayout({ title, actionTitle, onAction, children }: AccessLayoutProps): ReactNode {
   const { height } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const illustrationHeight = clamp(
     height - TEXT_AREA_HEIGHT,
     ILLUSTRATION_HEIGHT.min,
@@ -66,9 +68,9 @@ function AccessLayout({ title, actionTitle, onAction, children }: AccessLayoutPr
       <ScrollView
         contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.sm }}
       >
-        <PhotoStackIllustration height={illustrationHeight} />
+        {!hasLargeText && <PhotoStackIllustration height={illustrationHeight} />}
         <YStack gap="$lg" paddingTop={illustrationHeight / 8} paddingHorizontal="$xxl">
-          <Text role="heading" variant="display">
+          <Text role="heading" variant={hasLargeText ? 'title' : 'display'}>
             {title}
           </Text>
           {children}

@@ -101,22 +101,29 @@ export function AddToAlbumSheet(props: AddToAlbumSheetProps): ReactNode {
           submitTitle={t(`albums.${albumModel}.create`)}
           onSubmit={createWithAssets}
           edit={edit}
+          backButton={!isCreateOnly && backButton}
         />
-        {!isCreateOnly && backButton}
       </Sheet>
     );
   }
   if (step.name === 'confirmMove') {
     return (
-      <Sheet {...sheetProps} title={t('albums.confirmMove', { title: step.album.title })}>
+      <Sheet
+        {...sheetProps}
+        title={t('albums.confirmMove', { title: step.album.title })}
+        footer={
+          <>
+            <Button
+              title={t('albums.move', { count })}
+              isLoading={isRunning}
+              onPress={() => addAssets(step.album)}
+            />
+            {backButton}
+          </>
+        }
+      >
         <Text color="$textSecondary">{t('albums.moveNotice')}</Text>
         <EditFailure edit={edit} />
-        <Button
-          title={t('albums.move', { count })}
-          isLoading={isRunning}
-          onPress={() => addAssets(step.album)}
-        />
-        {backButton}
       </Sheet>
     );
   }

@@ -45,7 +45,7 @@ export function AlbumBrowser({ origin, onOriginChange, onCreate }: AlbumBrowserP
   const [isSearching, setIsSearching] = useState(false);
   const [isScrolledPastCover, setIsScrolledPastCover] = useState(false);
 
-  const { albums } = useAlbums();
+  const { albums, isSyncing } = useAlbums();
   const matches = useAlbumSearch(albums, query);
   const hasQuery = query.trim() !== '';
   // A search covers both origins, so that no match hides behind the capsule.
@@ -55,6 +55,8 @@ export function AlbumBrowser({ origin, onOriginChange, onCreate }: AlbumBrowserP
     [hasQuery, matches, origin],
   );
 
+  // A notice takes the search field's room, so that its action stays above the capsule.
+  const isOriginEmpty = Boolean(origin && albums) && !isSyncing && !hasQuery && rows.length === 0;
   const tileSize = Math.floor((width - 2 * SCREEN_GUTTER - SPACE.md) / COLUMN_COUNT);
   const coverHeight = Math.round(height * COVER_HEIGHT_FRACTION);
   const isCoverVisible = !isSearching && !isScrolledPastCover;
@@ -81,25 +83,29 @@ export function AlbumBrowser({ origin, onOriginChange, onCreate }: AlbumBrowserP
           onCreate={canAccessAlbums ? onCreate : undefined}
         />
       )}
-      <YStack paddingHorizontal={SCREEN_GUTTER} paddingVertical="$md" gap="$md">
-        <XStack gap="$xs" alignItems="center">
-          <View flex={1}>
-            <SearchField
-              placeholder={t('albums.search')}
-              value={query}
-              onChangeText={setQuery}
-              onFocus={() => {
-                setIsSearching(true);
-                scrollToTop();
-              }}
-            />
-          </View>
-          {isSearching && (
-            <Button variant="link" size="small" title={t('common.cancel')} onPress={endSearch} />
-          )}
-        </XStack>
-        {rows.length > 0 && <SyncFailureBanner />}
-      </YStack>
+      {isOriginEmpty && !isSearching ? (
+        <View height={SPACE.md} />
+      ) : (
+        <YStack paddingHorizontal={SCREEN_GUTTER} paddingVertical="$md" gap="$md">
+          <XStack gap="$xs" alignItems="center">
+            <View flex={1}>
+              <SearchField
+                placeholder={t('albums.search')}
+                value={query}
+                onChangeText={setQuery}
+                onFocus={() => {
+                  setIsSearching(true);
+                  scrollToTop();
+                }}
+              />
+            </View>
+            {isSearching && (
+              <Button variant="link" size="small" title={t('common.cancel')} onPress={endSearch} />
+            )}
+          </XStack>
+          {rows.length > 0 && <SyncFailureBanner />}
+        </YStack>
+      )}
     </View>
   );
 
@@ -122,7 +128,7 @@ export function AlbumBrowser({ origin, onOriginChange, onCreate }: AlbumBrowserP
             overscan.onScroll();
             setIsScrolledPastCover(nativeEvent.contentOffset.y > coverHeight);
           }}
-          contentContainerStyle={{ paddingBottom }}
+          contentContainerStyle={{ flexGrow: isSearching ? 0 : 1, paddingBottom }}
           ListHeaderComponent={header}
           ListEmptyComponent={
             <AlbumGridPlaceholder

@@ -32,6 +32,8 @@ export function AlbumCover({ album, size, borderRadius }: AlbumCoverProps): Reac
   return (
     <View>
       <AssetImage assetId={album.coverAssetId} version={album.coverModifiedAt ?? 0} style={frame} />
+      {/* Outlines a cover that has the colour of the screen, such as a screenshot. */}
+      <View {...frame} position="absolute" borderWidth={1} borderColor="$text" opacity={0.08} />
       {icon && (
         <View
           position="absolute"

@@ -4,14 +4,14 @@ import { useWindowDimensions } from 'react-native';
 
 import { Button, Card, EmptyState, Icon, Text } from '@/components/ui';
 
-/** Beneath the cover of a shorter window, an illustration would push the action behind the capsule. */
-const MIN_HEIGHT_FOR_ILLUSTRATION = 780;
+/** In points at a font scale of 1. With less, an illustration pushes the action behind the capsule. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 720;
 
 /** An empty state, drawn as a compact card in a short window. */
 export function AlbumNotice(props: ComponentProps<typeof EmptyState>): ReactNode {
   const { icon, title, message, action } = props;
-  const { height } = useWindowDimensions();
-  if (height >= MIN_HEIGHT_FOR_ILLUSTRATION) return <EmptyState {...props} />;
+  const { height, fontScale } = useWindowDimensions();
+  if (height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION) return <EmptyState {...props} />;
   return (
     <Card marginHorizontal="$lg" gap="$sm">
       <XStack gap="$sm" alignItems="center">
@@ -20,7 +20,9 @@ export function AlbumNotice(props: ComponentProps<typeof EmptyState>): ReactNode
           {title}
         </Text>
       </XStack>
-      <Text color="$textHint">{message}</Text>
+      <Text variant="label" color="$textHint">
+        {message}
+      </Text>
       {action && (
         <Button title={action.title} size="small" marginTop="$xs" onPress={action.onPress} />
       )}

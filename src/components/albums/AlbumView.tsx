@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 
 import { AssetGrid } from '@/components/assets/AssetGrid';
 import { SelectButton } from '@/components/assets/SelectButton';
-import { ScreenHeader, SegmentedControl } from '@/components/ui';
+import { IconButton, ScreenHeader, SegmentedControl } from '@/components/ui';
 import { DISPLAY_MODES, getAlbumFilter, type Album, type DisplayMode } from '@/domain/albums/album';
 import type { GridMode } from '@/domain/grid/gridMetrics';
+import { useAlbumNavigation } from '@/hooks/albums/useAlbumNavigation';
+import { useServices } from '@/hooks/useServices';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useSelectionStore } from '@/store/selectionStore';
 
 import { EmptyAlbumState } from './AlbumStates';
 
@@ -30,7 +33,14 @@ export function AlbumView({ album }: { album: Album }): ReactNode {
       <ScreenHeader
         title={album.title}
         subtitle={t('common.itemCount', { count: album.assetCount })}
-        actions={hasAssets ? <SelectButton /> : undefined}
+        actions={
+          hasAssets && (
+            <>
+              <AddPhotosButton album={album} />
+              <SelectButton />
+            </>
+          )
+        }
       />
       {displayMode && hasAssets && (
         <SegmentedControl
@@ -53,5 +63,22 @@ export function AlbumView({ album }: { album: Album }): ReactNode {
         />
       )}
     </>
+  );
+}
+
+/** Not offered for a directory album, where adding moves files and starts from a selection. */
+function AddPhotosButton({ album }: { album: Album }): ReactNode {
+  const { t } = useLocale();
+  const { choosePhotos } = useAlbumNavigation();
+  const { albumModel } = useServices().photoLibrary;
+  const isSelecting = useSelectionStore((selection) => selection.isActive);
+  if (album.origin !== 'user' || albumModel !== 'collection' || isSelecting) return null;
+  return (
+    <IconButton
+      icon="add"
+      color="$accentText"
+      label={t('albums.choosePhotos')}
+      onPress={() => choosePhotos(album.id)}
+    />
   );
 }

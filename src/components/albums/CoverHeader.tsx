@@ -2,14 +2,16 @@ import { XStack, YStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AssetImage } from '@/components/assets/AssetImage';
-import { IconButton, Text } from '@/components/ui';
+import { IconButton, Scrim, Text } from '@/components/ui';
 import type { AssetRef } from '@/domain/asset';
 import { useFirstAssets } from '@/hooks/useAssetList';
 import { useLibraryTotals } from '@/hooks/useAssetTotals';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { THEMES } from '@/theme/colors';
+import { SPACE } from '@/theme/metrics';
 
 const CANDIDATE_COUNT = 24;
 /** Holds the summary's height while it loads. */
@@ -17,10 +19,10 @@ const BLANK_LINE = '\u00A0';
 /** Stands in for a photo, and is dark enough for white text in both themes. */
 const BACKDROP_COLORS = [THEMES.light.accentText, THEMES.dark.accentTint] as const;
 
-/** Keeps the status bar and the title readable on a white photo. */
-const SCRIM = {
-  colors: ['rgba(0,0,0,0.55)', 'rgba(0,0,0,0.1)', 'rgba(0,0,0,0.4)', 'rgba(0,0,0,0.75)'],
-  locations: [0, 0.32, 0.62, 1],
+/** Keeps the title readable on a white photo, and grows with the text. */
+const TITLE_SCRIM = {
+  colors: ['rgba(0,0,0,0)', 'rgba(0,0,0,0.42)', 'rgba(0,0,0,0.72)'],
+  locations: [0, 0.42, 1],
 } as const;
 
 interface CoverHeaderProps {
@@ -33,6 +35,7 @@ interface CoverHeaderProps {
 
 export function CoverHeader({ height, albumCount, onCreate }: CoverHeaderProps): ReactNode {
   const { t } = useLocale();
+  const topInset = useSafeAreaInsets().top;
   const photo = useCoverPhoto();
   const assetCount = useLibraryTotals().data?.assetCount;
   const summary =
@@ -54,9 +57,10 @@ export function CoverHeader({ height, albumCount, onCreate }: CoverHeaderProps):
           style={StyleSheet.absoluteFill}
         />
       )}
-      {photo && <LinearGradient {...SCRIM} style={StyleSheet.absoluteFill} />}
-      <XStack position="relative" padding="$lg" gap="$md" alignItems="flex-end">
-        <YStack flex={1}>
+      {photo && <Scrim edge="top" height={topInset + SPACE.xxxl} />}
+      <XStack position="relative" padding="$lg" paddingTop="$huge" gap="$md" alignItems="flex-end">
+        {photo && <LinearGradient {...TITLE_SCRIM} style={StyleSheet.absoluteFill} />}
+        <YStack position="relative" flex={1}>
           <Text role="heading" variant="display" color="$white">
             {t('common.tabs.albums')}
           </Text>

@@ -18,10 +18,12 @@ interface NewAlbumFormProps {
   /** Receives a valid, normalised title. */
   onSubmit(title: string): void;
   edit: AlbumEdit;
+  /** Shown beneath the submit button. */
+  backButton?: ReactNode;
 }
 
 export function NewAlbumForm(props: NewAlbumFormProps): ReactNode {
-  const { text, onChangeText, submitTitle, onSubmit, edit } = props;
+  const { text, onChangeText, submitTitle, onSubmit, edit, backButton } = props;
   const { t } = useLocale();
   const { albumModel } = useServices().photoLibrary;
   const { albums = [] } = useAlbums();
@@ -50,6 +52,7 @@ export function NewAlbumForm(props: NewAlbumFormProps): ReactNode {
           aria-label={t('albums.titleLabel')}
           placeholder={t('albums.titlePlaceholder')}
           value={text}
+          isInvalid={isSubmitted && error !== null}
           onChangeText={onChangeText}
           returnKeyType="done"
           submitBehavior="submit"
@@ -67,7 +70,10 @@ export function NewAlbumForm(props: NewAlbumFormProps): ReactNode {
           {t('albums.moveNotice')}
         </Text>
       )}
-      <Button title={submitTitle} isLoading={edit.status === 'running'} onPress={submitForm} />
+      <YStack gap="$xs" paddingTop="$xs">
+        <Button title={submitTitle} isLoading={edit.status === 'running'} onPress={submitForm} />
+        {backButton}
+      </YStack>
     </>
   );
 }

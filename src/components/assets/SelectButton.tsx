@@ -19,7 +19,7 @@ export function SelectButton({ filter }: { filter?: AssetFilter }): ReactNode {
   const { database } = useRuntime();
   const runAction = useAction();
   const isSelecting = useSelectionStore((selection) => selection.isActive);
-  const style = { variant: 'link', size: 'small' } as const;
+  const style = { variant: 'link', size: 'small', marginRight: '$xs' } as const;
 
   if (!isSelecting) return <Button {...style} title={t('grid.select')} onPress={startSelection} />;
   if (!filter) return <Button {...style} title={t('common.cancel')} onPress={clearSelection} />;

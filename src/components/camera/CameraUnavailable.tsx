@@ -24,7 +24,7 @@ export function CameraUnavailable({ status, onRetry }: CameraUnavailableProps): 
   const goBack = useGoBack();
   const actions = {
     denied: { title: t('common.openSettings'), onPress: () => runAction(openSystemSettings) },
-    noCamera: { title: t('common.goHome'), onPress: goBack },
+    noCamera: { title: t('common.back'), onPress: goBack },
     failed: { title: t('common.retry'), onPress: onRetry },
   };
   return (

@@ -74,7 +74,7 @@ export function ShutterBar(props: ShutterBarProps): ReactNode {
             backgroundColor="$surface"
           >
             <Upright rotation={rotation}>
-              <Icon name="sync-outline" size={24} color="$white" />
+              <Icon name="camera-reverse-outline" size={24} color="$white" />
             </Upright>
           </Touchable>
         )}

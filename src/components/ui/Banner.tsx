@@ -34,31 +34,35 @@ export function Banner({
   ...props
 }: BannerProps): ReactNode {
   const areActionsStacked = useHasLargeText() || secondaryAction !== undefined;
-  const actionButton = action && <Button variant="link" size="small" {...action} />;
   return (
-    <XStack
-      {...CARD_STYLE}
-      minHeight={48}
-      paddingLeft="$md"
-      paddingRight={action ? '$xs' : '$md'}
-      gap="$md"
-      alignItems="center"
-      {...props}
-    >
-      <Icon name={icon} size={20} color="$accentText" />
-      <YStack flex={1} paddingVertical="$sm" gap={6}>
-        <Text variant="label" color="$textSecondary">
-          {message}
-        </Text>
-        {progress !== undefined && <ProgressBar value={progress} label={message} height={4} />}
-        {action && areActionsStacked && (
-          <XStack marginVertical={-SPACE.sm} gap="$sm" justifyContent="flex-end" flexWrap="wrap">
-            {secondaryAction && <Button variant="link" size="small" {...secondaryAction} />}
-            {actionButton}
-          </XStack>
-        )}
-      </YStack>
-      {!areActionsStacked && actionButton}
-    </XStack>
+    <YStack {...CARD_STYLE} {...props}>
+      <XStack minHeight={46} paddingHorizontal="$md" gap="$md" alignItems="center">
+        <Icon name={icon} size={20} color="$accentText" />
+        <YStack flex={1} paddingVertical="$sm" gap={6}>
+          <Text variant="label" color="$textSecondary">
+            {message}
+          </Text>
+          {progress !== undefined && <ProgressBar value={progress} label={message} height={4} />}
+        </YStack>
+        {action && !areActionsStacked && <ActionButton {...action} />}
+      </XStack>
+      {action && areActionsStacked && (
+        <XStack
+          marginTop={-SPACE.md}
+          paddingHorizontal="$md"
+          columnGap="$xxl"
+          justifyContent="flex-end"
+          flexWrap="wrap"
+        >
+          {secondaryAction && <ActionButton {...secondaryAction} />}
+          <ActionButton {...action} />
+        </XStack>
+      )}
+    </YStack>
   );
+}
+
+/** The margin cancels the button's padding, which aligns its title with the banner's content. */
+function ActionButton(action: BannerAction): ReactNode {
+  return <Button variant="link" size="small" marginHorizontal={-SPACE.sm} {...action} />;
 }

@@ -18,6 +18,7 @@ interface EmptyStateProps {
 
 /** In points at a font scale of 1. In a shorter window the text and the action need the room. */
 const MIN_HEIGHT_FOR_ILLUSTRATION = 500;
+const MAX_MESSAGE_WIDTH = 320;
 const CARD = { position: 'absolute', width: 84, height: 104, borderRadius: 20 } as const;
 
 /** Fills and centres itself in the space that its parent has left. */
@@ -36,7 +37,12 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       <Text role="heading" variant="subtitle" textAlign="center">
         {title}
       </Text>
-      <Text color="$textHint" textAlign="center">
+      <Text
+        color="$textHint"
+        textAlign="center"
+        textBreakStrategy="balanced"
+        style={{ maxWidth: MAX_MESSAGE_WIDTH }}
+      >
         {message}
       </Text>
       {action && (
@@ -59,7 +65,7 @@ function Illustration({ icon }: { icon: IconName }): ReactNode {
         borderColor="$background"
         backgroundColor="$accent"
       >
-        <Icon name={icon} size={38} color="$white" />
+        <Icon name={icon} size={38} color="$background" />
       </View>
     </View>
   );

@@ -118,7 +118,8 @@ function SheetContent({
                 height={5}
                 alignSelf="center"
                 borderRadius="$full"
-                backgroundColor="$fill"
+                backgroundColor="$textHint"
+                opacity={0.35}
               />
               <Text role="heading" variant="title">
                 {title}

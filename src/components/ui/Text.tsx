@@ -34,6 +34,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
+      // Avoids a single word on the last line, as the system's own labels do.
+      lineBreakStrategyIOS="standard"
       style={[
         getFontStyle(language, weight ?? defaultWeight),
         {

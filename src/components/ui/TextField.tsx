@@ -16,14 +16,16 @@ interface TextFieldProps extends TextInputProps {
   /** Also the field's accessibility label. */
   placeholder: string;
   icon?: IconName;
+  isInvalid?: boolean;
 }
 
-export function TextField({ icon, ...props }: TextFieldProps): ReactNode {
+export function TextField({ icon, isInvalid = false, ...props }: TextFieldProps): ReactNode {
   const { t, language } = useLocale();
   const colors = useColors();
   return (
     <XStack
       {...CARD_STYLE}
+      borderColor={isInvalid ? '$dangerText' : CARD_STYLE.borderColor}
       minHeight={50}
       paddingLeft="$lg"
       paddingRight="$xs"

@@ -18,7 +18,6 @@ export function GridSkeleton({ mode }: { mode: GridMode }): ReactNode {
   const { width, height } = useWindowDimensions();
   const { columnCount, headerHeight, getRowHeight } = getGridMetrics(mode, { width, fontScale: 1 });
   const rowHeight = getRowHeight(Infinity);
-  const hasTiles = columnCount > 1 && Number.isFinite(columnCount);
   return (
     <YStack
       accessible
@@ -35,23 +34,47 @@ export function GridSkeleton({ mode }: { mode: GridMode }): ReactNode {
           marginVertical={(headerHeight - 18) / 2}
         />
       )}
-      {range(Math.ceil(height / rowHeight)).map((rowIndex) =>
-        hasTiles ? (
-          <XStack key={rowIndex} height={rowHeight} paddingBottom={TILE_GAP} gap={TILE_GAP}>
-            {range(columnCount).map((column) => (
-              <Skeleton key={column} flex={1} borderRadius={0} />
-            ))}
-          </XStack>
-        ) : (
-          <Skeleton
-            key={rowIndex}
-            height={rowHeight - CARD_GAP}
-            marginHorizontal={CARD_MARGIN}
-            marginBottom={CARD_GAP}
-            borderRadius="$card"
-          />
-        ),
-      )}
+      {range(Math.ceil(height / rowHeight)).map((rowIndex) => (
+        <RowSkeleton key={rowIndex} mode={mode} columnCount={columnCount} height={rowHeight} />
+      ))}
     </YStack>
+  );
+}
+
+interface RowSkeletonProps {
+  mode: GridMode;
+  columnCount: number;
+  height: number;
+}
+
+function RowSkeleton({ mode, columnCount, height }: RowSkeletonProps): ReactNode {
+  if (mode === 'list') {
+    return (
+      <XStack height={height} paddingHorizontal={CARD_MARGIN} gap="$md" alignItems="center">
+        <Skeleton width={52} height={52} borderRadius="$sm" />
+        <YStack flex={1} gap="$sm">
+          <Skeleton width="40%" height={14} />
+          <Skeleton width="55%" height={11} />
+        </YStack>
+        <Skeleton width={44} height={14} />
+      </XStack>
+    );
+  }
+  if (columnCount > 1 && Number.isFinite(columnCount)) {
+    return (
+      <XStack height={height} paddingBottom={TILE_GAP} gap={TILE_GAP}>
+        {range(columnCount).map((column) => (
+          <Skeleton key={column} flex={1} borderRadius={0} />
+        ))}
+      </XStack>
+    );
+  }
+  return (
+    <Skeleton
+      height={height - CARD_GAP}
+      marginHorizontal={CARD_MARGIN}
+      marginBottom={CARD_GAP}
+      borderRadius="$card"
+    />
   );
 }

@@ -25,6 +25,7 @@ import { useLabelNames } from '@/hooks/search/useLabelNames';
 import { useAssetNavigation } from '@/hooks/useAssetNavigation';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { RADIUS } from '@/theme/metrics';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 import { AssetThumbnail } from '../AssetThumbnail';
 import { JournalPicture } from './JournalPicture';
@@ -82,7 +83,12 @@ export function JournalCard({
           <Text weight={700} numberOfLines={1}>
             {title}
           </Text>
-          <Text variant="label" color="$textHint" numberOfLines={1}>
+          <Text
+            variant="label"
+            color="$textHint"
+            numberOfLines={1}
+            maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+          >
             {details.filter(Boolean).join(' · ')}
           </Text>
         </YStack>

@@ -7,14 +7,14 @@ export const access = {
   controlTitle: 'You decide what goes',
   controlMessage: 'Nothing is deleted until you confirm twice.',
   allow: 'Allow',
-  deniedTitle: 'Keeplight can’t see your photos',
+  deniedTitle: 'Keeplight can’t see your\u00A0photos',
   deniedMessage: 'Allow photo access in Settings, for your whole library or just a few photos.',
   requestError: 'Your phone didn’t respond. Try again.',
-  limitedMessage: 'Showing selected photos only',
+  limitedMessage: 'Selected photos only',
   changeSelection: 'Change',
   progress: {
     listing: 'Reading your library · %{done}\u00A0of\u00A0%{total}',
-    details: 'Adding sizes and places · %{done}\u00A0of\u00A0%{total}',
+    details: 'Reading details · %{done}\u00A0of\u00A0%{total}',
   },
   syncError: 'Your library couldn’t be read in full.',
   syncDiskFull:

@@ -17,7 +17,7 @@ export const albums = {
   emptyTitle: 'No albums yet',
   emptyMessage: 'Keep a trip or a project together.',
   limitedTitle: 'Albums need full access',
-  limitedMessage: 'Your iPhone hides albums from apps that can see only selected photos.',
+  limitedMessage: 'Your iPhone hides them while you share only selected photos.',
   syncFailed: 'Your albums couldn’t be updated.',
   emptyAlbumTitle: 'Nothing here yet',
   emptyAlbumMessage: 'Choose the photos and videos that belong in this album.',

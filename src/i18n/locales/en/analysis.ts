@@ -15,5 +15,5 @@ export const analysis = {
   cloudOnlyCount: { one: '%{count} is only in iCloud', other: '%{count} are only in iCloud' },
   cloudOnlyHint: 'Keeplight doesn’t download photos. Open them in Photos, then try again.',
   failedCount: { one: '%{count} couldn’t be read', other: '%{count} couldn’t be read' },
-  failedHint: 'The file may be damaged, or in a format this phone can’t open.',
+  failedHint: 'The usual cause is a damaged file, or a format this phone can’t open.',
 };

@@ -2,7 +2,7 @@ export const camera = {
   styles: {
     general: {
       name: 'General',
-      tip: 'Pick one subject and step closer to it. Keep the light behind you.',
+      tip: 'Pick one subject, step closer and keep the light behind you.',
     },
     fullBody: {
       name: 'Full-body outfit',

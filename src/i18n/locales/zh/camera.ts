@@ -35,8 +35,8 @@ export const camera: typeof english = {
     controlFailed: '相机未能应用这项设置，请重试。',
   },
   unsaved: {
-    one: '%{count} 张照片未能存入图库，已为你暂存。',
-    other: '%{count} 张照片未能存入图库，已为你暂存。',
+    one: '%{count} 张照片尚未存入图库。',
+    other: '%{count} 张照片尚未存入图库。',
   },
   retryFailed: '仍未保存，请先腾出一些空间。',
   discard: {
@@ -51,5 +51,5 @@ export const camera: typeof english = {
   asking: { title: '允许使用相机', message: '留光帮你构图，取景画面只留在手机上。' },
   denied: { title: '相机权限已关闭', message: '在“设置”中允许留光使用相机，即可在这里拍照。' },
   noCamera: { title: '未找到相机', message: '这台设备没有留光可用的相机。' },
-  failed: { title: '相机未能启动', message: '可能有其他应用正在使用相机，请关闭后重试。' },
+  failed: { title: '相机未能启动', message: '相机可能被其他应用占用，请关闭该应用后重试。' },
 };
