@@ -2,8 +2,9 @@ import type { Page } from 'playwright-core';
 
 import { setAnalysisPaused } from '@/database/analysis/analysisBacklogRepository';
 import { FakePhotoLibrary } from '@test/fakes/FakePhotoLibrary';
+import { syncLibrary } from '@test/syncLibrary';
 
-import { createDatabasePath, openBenchContext, runSync } from '../bench/benchLibrary';
+import { createDatabasePath, openBenchContext } from '../bench/benchLibrary';
 import { LIBRARY_ID_KEY } from '../dev/devSettings';
 import { generateAssets, type GeneratorOptions } from '../dev/library/generateAssets';
 import type { LibraryManifest } from '../dev/library/libraryManifest';
@@ -25,7 +26,7 @@ export async function relaunchWithSyncedLibrary(page: Page, assetCount: number):
   });
   const path = createDatabasePath();
   const context = await openBenchContext(photoLibrary, path);
-  await runSync(context);
+  await syncLibrary(context);
   await setAnalysisPaused(context.database, true);
   context.changes.dispose();
   await context.database.executeScript('PRAGMA journal_mode = DELETE');

@@ -7,7 +7,7 @@ import { GroupCardSkeleton } from '@/components/groups/GroupCard';
 import { GroupHeader } from '@/components/groups/GroupHeader';
 import { GROUP_CARD_PADDING, MemberStrip } from '@/components/groups/MemberStrip';
 import { VerdictBadge } from '@/components/groups/VerdictBadge';
-import { Banner, Card } from '@/components/ui';
+import { Card, RetryBanner } from '@/components/ui';
 import type { AssetRef } from '@/domain/asset';
 import { useGroup } from '@/hooks/groups/useGroups';
 import { useAssetNavigation } from '@/hooks/useAssetNavigation';
@@ -34,13 +34,7 @@ export const ResultGroupCard = memo(function ResultGroupCard({
   const { openViewer } = useAssetNavigation();
   const { data: group, isError, refetch } = useGroup(groupId);
   if (isError) {
-    return (
-      <Banner
-        icon="alert-circle-outline"
-        message={t('common.loadErrorTitle')}
-        action={{ title: t('common.retry'), onPress: () => void refetch() }}
-      />
-    );
+    return <RetryBanner onRetry={() => void refetch()} />;
   }
   if (!group) return <GroupCardSkeleton collection="similar" />;
 

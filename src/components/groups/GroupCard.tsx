@@ -1,7 +1,7 @@
 import { XStack } from '@tamagui/stacks';
 import { memo, type ReactNode } from 'react';
 
-import { Banner, Card, Skeleton } from '@/components/ui';
+import { Card, RetryBanner, Skeleton } from '@/components/ui';
 import type { GroupCollection, PhotoGroup } from '@/domain/groups/photoGroup';
 import { useGroupActions } from '@/hooks/groups/useGroupActions';
 import { useGroup } from '@/hooks/groups/useGroups';
@@ -28,13 +28,7 @@ export const GroupCard = memo(function GroupCard({
   const { data: group, isError, refetch } = useGroup(groupId);
   if (group) return <LoadedGroupCard group={group} />;
   if (!isError) return <GroupCardSkeleton collection={collection} />;
-  return (
-    <Banner
-      icon="alert-circle-outline"
-      message={t('common.loadErrorTitle')}
-      action={{ title: t('common.retry'), onPress: () => void refetch() }}
-    />
-  );
+  return <RetryBanner onRetry={() => void refetch()} />;
 });
 
 function LoadedGroupCard({ group }: { group: PhotoGroup }): ReactNode {

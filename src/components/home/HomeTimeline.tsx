@@ -22,7 +22,7 @@ interface HomeTimelineProps {
 export function HomeTimeline({ mode, onModeChange }: HomeTimelineProps): ReactNode {
   const { database } = useRuntime();
   const [savedOffset] = useStoredValue(SCROLL_OFFSET_KEY, 0);
-  // Written past the hook, so that scrolling renders nothing and a lost position raises no toast.
+  // Bypasses `useStoredValue`, so that scrolling renders nothing and a failure raises no toast.
   const saveOffset = useCallback(
     (offset: number) =>
       void setStoredValue(database, SCROLL_OFFSET_KEY, offset).catch(() => undefined),

@@ -2,9 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
-import { Banner } from '@/components/ui';
+import { RetryBanner } from '@/components/ui';
 import { useListOverscan } from '@/hooks/useListOverscan';
-import { useLocale } from '@/i18n/LocaleProvider';
 import { SCREEN_GUTTER } from '@/theme/metrics';
 
 interface SheetListProps<Item> {
@@ -20,21 +19,12 @@ interface SheetListProps<Item> {
 
 export function SheetList<Item>(props: SheetListProps<Item>): ReactNode {
   const { query, getKey, renderItem, skeleton, empty, header, bottomPadding } = props;
-  const { t } = useLocale();
   // The list is as tall as the expanded sheet, so its lower half is already overscan.
   const overscanProps = useListOverscan(1);
 
   function renderPlaceholder(): ReactElement | undefined {
     if (query.isError) {
-      // `ErrorState` is so tall that its button would lie behind the tab bar.
-      return (
-        <Banner
-          icon="alert-circle-outline"
-          message={t('common.loadErrorTitle')}
-          action={{ title: t('common.retry'), onPress: () => void query.refetch() }}
-          marginTop="$md"
-        />
-      );
+      return <RetryBanner onRetry={() => void query.refetch()} marginTop="$md" />;
     }
     return query.isPending ? skeleton : empty;
   }

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import { useScrollToTop } from 'expo-router';
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -46,7 +47,7 @@ export function GridScrollView(props: GridScrollViewProps): ReactNode {
   const { openViewer } = useAssetNavigation();
   const runAction = useAction();
   const windowSize = useWindowDimensions();
-  const fontScale = Math.min(Math.max(windowSize.fontScale, 1), TEXT_VARIANTS.body.maxScale);
+  const fontScale = clamp(windowSize.fontScale, 1, TEXT_VARIANTS.body.maxScale);
   const [viewport, setViewport] = useState<Size>(windowSize);
   const [headerHeight, setHeaderHeight] = useState(0);
   const { width } = viewport;

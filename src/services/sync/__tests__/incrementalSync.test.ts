@@ -30,7 +30,8 @@ describe.each(['ios', 'android'] as const)('a later sync on %s', (platform) => {
 
     await createLibrarySync(context).requestSync();
 
-    expect([listAssets.mock.calls, listAssetIds.mock.calls]).toEqual([[], []]);
+    expect(listAssets).not.toHaveBeenCalled();
+    expect(listAssetIds).not.toHaveBeenCalled();
   });
 
   it('writes no unchanged row when an expired history forces a full scan', async () => {
