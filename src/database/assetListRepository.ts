@@ -8,6 +8,7 @@ import { ASSET_COLUMNS, toAssetRef, type AssetRow } from './assetRow';
 import { buildAssetCondition } from './buildAssetCondition';
 import { buildDayCondition } from './buildDayCondition';
 import type { SqlExecutor } from './Database';
+import { getIds } from './getIds';
 import { buildPlaceDayCountQuery } from './places/buildPlaceCondition';
 import { buildSearchDayCountQuery } from './search/buildSearchCondition';
 import { sql, type SqlQuery } from './sql';
@@ -27,13 +28,15 @@ export async function getAssetListOutline(
     );
     return { count: row?.count ?? 0, days: [] };
   }
-  // One JSON value crosses the native boundary much faster than thousands of rows.
+  // Two flat JSON arrays cross the native boundary much faster than thousands of rows or pairs.
   // Oldest first, the only order in which SQLite groups merged search postings without sorting.
-  const row = await executor.getFirst<{ json: string }>(
-    sql`SELECT json_group_array(json_array(day, asset_count)) AS json
+  const row = await executor.getFirst<{ days: string; counts: string }>(
+    sql`SELECT json_group_array(day) AS days, json_group_array(asset_count) AS counts
       FROM (${buildDayCountQuery(filter)} ORDER BY day)`,
   );
-  return buildOutline((JSON.parse(row?.json ?? '[]') as [Day, number][]).reverse());
+  const days = JSON.parse(row?.days ?? '[]') as Day[];
+  const counts = JSON.parse(row?.counts ?? '[]') as number[];
+  return buildOutline(days.map((day, index) => [day, counts[index] ?? 0] as const).reverse());
 }
 
 /** Selects `day` and `asset_count`, from stored counts or the search index where they suffice. */
@@ -64,16 +67,13 @@ export async function getAssetRange(
   return rows.map(toAssetRef);
 }
 
-export async function getAssetIdRange(
+export function getAssetIdRange(
   executor: SqlExecutor,
   filter: AssetFilter,
   outline: AssetListOutline,
   range: IndexRange,
 ): Promise<string[]> {
-  const row = await executor.getFirst<{ json: string }>(
-    sql`SELECT json_group_array(id) AS json FROM (SELECT id ${buildRangeClauses(filter, outline, range)})`,
-  );
-  return JSON.parse(row?.json ?? '[]') as string[];
+  return getIds(executor, sql`SELECT id ${buildRangeClauses(filter, outline, range)}`);
 }
 
 /** Seeks to the day that holds `startIndex`, so that `OFFSET` skips at most one day's assets. */

@@ -47,6 +47,18 @@ export interface LibraryAlbum {
   origin: 'system' | 'user';
 }
 
+/** An album's members in brief. A digest depends only on the set of their ids. */
+export interface AlbumDigest {
+  albumId: string;
+  /** Of all the members. */
+  digest: string;
+  /** The members that the caller named as new. */
+  newMemberIds: string[];
+  /** Of the other members. */
+  otherDigest: string;
+  otherCount: number;
+}
+
 export type ImageSize = 'thumbnail' | 'full';
 
 /** The system photo library. Calls that take ids omit the ones that are missing or inaccessible. */
@@ -84,6 +96,8 @@ export interface PhotoLibrary {
   /** Rejects on iOS under limited access. */
   listAlbums(): Promise<LibraryAlbum[]>;
   listAlbumAssetIds(albumId: string): Promise<string[]>;
+  /** One entry per album, computed off the JavaScript thread. A missing album counts as empty. */
+  getAlbumDigests(albumIds: readonly string[], newIds: readonly string[]): Promise<AlbumDigest[]>;
   /** Returns the new album's id. */
   createAlbum(title: string, assetIds: readonly string[]): Promise<string>;
   addToAlbum(albumId: string, assetIds: readonly string[]): Promise<void>;

@@ -1,4 +1,5 @@
 import type {
+  AlbumDigest,
   AssetDetails,
   AssetPage,
   ImageSize,
@@ -8,6 +9,8 @@ import type {
   LibraryChanges,
   PhotoLibrary,
 } from '@/platform/PhotoLibrary';
+
+import { buildAlbumDigest } from './albums/buildAlbumDigest';
 
 export type FakeAsset = LibraryAsset & AssetDetails;
 
@@ -198,7 +201,15 @@ export class FakePhotoLibrary implements PhotoLibrary {
   }
 
   async listAlbumAssetIds(albumId: string): Promise<string[]> {
-    return this.findAccessibleAssets(this.getAlbum(albumId).assetIds).map(({ id }) => id);
+    return this.getMemberIds(albumId);
+  }
+
+  async getAlbumDigests(
+    albumIds: readonly string[],
+    newIds: readonly string[],
+  ): Promise<AlbumDigest[]> {
+    const newIdSet = new Set(newIds);
+    return albumIds.map((id) => buildAlbumDigest(id, this.getMemberIds(id), newIdSet));
   }
 
   async createAlbum(title: string, assetIds: readonly string[]): Promise<string> {
@@ -230,6 +241,10 @@ export class FakePhotoLibrary implements PhotoLibrary {
     const album = this.albums.find(({ id }) => id === albumId);
     if (!album) throw new Error(`No album has albumId "${albumId}"`);
     return album;
+  }
+
+  private getMemberIds(albumId: string): string[] {
+    return this.findAccessibleAssets(this.getAlbum(albumId).assetIds).map(({ id }) => id);
   }
 
   private isAccessible(id: string): boolean {

@@ -1,6 +1,7 @@
 import type { LibraryAlbum } from '@/platform/PhotoLibrary';
 
 import type { SqlExecutor } from '../Database';
+import { getIds } from '../getIds';
 import { sql, sqlList, type SqlQuery } from '../sql';
 
 /** Returns the number of albums inserted or changed. */
@@ -34,16 +35,16 @@ export async function countStoredMembers(executor: SqlExecutor, albumId: string)
 }
 
 /** The album's stored members that are not in `assetIds`. */
-export async function findUnlistedMemberIds(
+export function findUnlistedMemberIds(
   executor: SqlExecutor,
   albumId: string,
   assetIds: readonly string[],
 ): Promise<string[]> {
-  const row = await executor.getFirst<{ json: string }>(sql`
-    WITH listed AS MATERIALIZED ${sqlList(assetIds)}
-    SELECT json_group_array(asset_id) AS json FROM (${selectStoredMembers(albumId)})
-    WHERE asset_id NOT IN listed`);
-  return JSON.parse(row?.json ?? '[]') as string[];
+  return getIds(
+    executor,
+    sql`WITH listed AS MATERIALIZED ${sqlList(assetIds)}
+      SELECT asset_id AS id FROM (${selectStoredMembers(albumId)}) WHERE asset_id NOT IN listed`,
+  );
 }
 
 /**
@@ -87,15 +88,16 @@ export async function removeFromOtherAlbums(
 }
 
 /** Those of `assetIds` that are not in the album. */
-export async function findNonMemberIds(
+export function findNonMemberIds(
   executor: SqlExecutor,
   albumId: string,
   assetIds: readonly string[],
 ): Promise<string[]> {
-  const rows = await executor.getAll<{ value: string }>(sql`
-    SELECT value FROM json_each(${JSON.stringify(assetIds)})
-    WHERE NOT EXISTS (SELECT 1 FROM album_assets WHERE album_id = ${albumId} AND asset_id = value)`);
-  return rows.map(({ value }) => value);
+  return getIds(
+    executor,
+    sql`SELECT value AS id FROM ${sqlList(assetIds)}
+      WHERE NOT EXISTS (SELECT 1 FROM album_assets WHERE album_id = ${albumId} AND asset_id = value)`,
+  );
 }
 
 /** The albums that contain every one of `assetIds`. */

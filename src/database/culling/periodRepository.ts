@@ -4,7 +4,7 @@ import type { Period } from '@/domain/culling/period';
 import type { Day, DayCount, DayRange } from '@/domain/day';
 
 import type { SqlExecutor } from '../Database';
-import { getIds } from '../groups/groupedPhotoRepository';
+import { getIds } from '../getIds';
 import { buildMembersInRange } from '../groups/groupListRepository';
 import { sql, type SqlQuery } from '../sql';
 import { getCullRun } from './cullRunRepository';

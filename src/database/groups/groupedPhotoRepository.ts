@@ -4,8 +4,11 @@ import type { GroupCandidate, GroupCollection, JudgedGroup } from '@/domain/grou
 import { SIMILARITY_WINDOW_MS } from '@/domain/groups/similarity';
 
 import type { SqlExecutor } from '../Database';
-import { sql, sqlList, type SqlQuery } from '../sql';
+import { getIds } from '../getIds';
+import { sql, sqlList } from '../sql';
 import { SELECT_CANDIDATES, toCandidate, type CandidateRow } from './candidateRow';
+
+export { getIds };
 
 /** Newest first, so that a batch is contiguous in time and recent groups appear first. */
 export function getDirtyIds(executor: SqlExecutor, limit: number): Promise<string[]> {
@@ -143,9 +146,4 @@ function toRows(
       isRedundant,
     ]),
   };
-}
-
-export async function getIds(executor: SqlExecutor, query: SqlQuery): Promise<string[]> {
-  const rows = await executor.getAll<{ id: string }>(query);
-  return rows.map(({ id }) => id);
 }

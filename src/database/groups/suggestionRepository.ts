@@ -2,8 +2,8 @@ import type { DayRange } from '@/domain/day';
 import type { SuggestionTotals } from '@/domain/groups/photoGroup';
 
 import type { SqlExecutor } from '../Database';
+import { getIds } from '../getIds';
 import { sql, type SqlQuery } from '../sql';
-import { getIds } from './groupedPhotoRepository';
 import { buildMembersInRange } from './groupListRepository';
 
 /** What a bulk action covers. Retakes have no collection-wide scope: they go group by group. */

@@ -23,7 +23,9 @@ export function buildSearchDayCountQuery(
   search: SearchFilter,
   bounds: Partial<DayRange>,
 ): SqlQuery {
-  const matches = joinSql(listMatchQueries(search, buildDayCondition(bounds)), ' UNION ');
+  const queries = listMatchQueries(search, buildDayCondition(bounds));
+  const union = joinSql(queries, ' UNION ');
+  const matches = queries.length > 1 ? union : sql`SELECT DISTINCT * FROM (${union})`;
   return sql`SELECT day, count(*) AS asset_count
     FROM (${matches} ORDER BY day, asset_row_id) GROUP BY day`;
 }
@@ -36,7 +38,12 @@ export function buildMatchQuery(search: SearchFilter, scope = buildDayCondition(
   return joinSql(listMatchQueries(search, scope), ' UNION ALL ');
 }
 
-/** Queries whose union is the matches. None of them repeats a row. */
+/** A condition on the `term` column. */
+export function buildPrefixCondition(prefix: string): SqlQuery {
+  return sql`term BETWEEN ${prefix} AND ${prefix + LAST_CODE_POINT}`;
+}
+
+/** Queries whose union is the matches. Each may repeat a row. */
 function listMatchQueries(search: SearchFilter, scope: SqlQuery): SqlQuery[] {
   const postings = sql`day, asset_row_id FROM search_postings WHERE ${scope}`;
   const selectAssets = sql`SELECT day, row_id AS asset_row_id`;
@@ -48,19 +55,25 @@ function listMatchQueries(search: SearchFilter, scope: SqlQuery): SqlQuery[] {
       const [first, ...others] = search.operands;
       const lookups = others.map((other) => sql`EXISTS (${buildMatchQuery(other, IS_CANDIDATE)})`);
       return [
-        sql`SELECT DISTINCT * FROM (${buildMatchQuery(first, scope)}) AS candidate
+        sql`SELECT * FROM (${buildMatchQuery(first, scope)}) AS candidate
           WHERE ${joinSql(lookups, ' AND ')}`,
       ];
     }
     case 'indexTerms':
       return search.terms.length > 0 && search.terms.length <= MAX_MERGED_TERM_COUNT
         ? search.terms.map((term) => sql`SELECT ${postings} AND term = ${term}`)
-        : [sql`SELECT DISTINCT ${postings} AND term IN ${sqlList(search.terms)}`];
+        : [sql`SELECT ${postings} AND term IN ${sqlList(search.terms)}`];
     case 'indexPrefix':
+      // One text can hold many such words, and dropping the repeats early shortens the sort.
+      return [sql`SELECT DISTINCT ${postings} AND ${buildPrefixCondition(search.prefix)}`];
+    case 'documentPrefix': {
+      // How a term with this prefix begins in the document's JSON array.
+      const termStart = JSON.stringify(search.prefix).slice(0, -1);
       return [
-        sql`SELECT DISTINCT ${postings}
-          AND term BETWEEN ${search.prefix} AND ${search.prefix + LAST_CODE_POINT}`,
+        sql`${selectAssets} FROM assets WHERE is_accessible AND ${scope} AND EXISTS (
+          SELECT 1 FROM search_documents WHERE asset_row_id = row_id AND instr(terms, ${termStart}))`,
       ];
+    }
     case 'kind': {
       const isKind = search.kind === 'favorite' ? sql`is_favorite` : sql`kind = ${search.kind}`;
       return [sql`${selectAssets} FROM assets WHERE is_accessible AND ${scope} AND ${isKind}`];

@@ -5,7 +5,7 @@ import type { SearchFilter } from '@/domain/search/searchFilter';
 import { ASSET_COLUMNS, toAssetRef, type AssetRow } from '../assetRow';
 import type { SqlExecutor } from '../Database';
 import { sql } from '../sql';
-import { buildMatchQuery } from './buildSearchCondition';
+import { buildMatchQuery, buildPrefixCondition } from './buildSearchCondition';
 
 /** The entities of `type` that have assets, those with the most first. */
 export async function getLibraryEntities(
@@ -20,6 +20,14 @@ export async function getLibraryEntities(
 
 export async function hasMatches(executor: SqlExecutor, search: SearchFilter): Promise<boolean> {
   return (await executor.getFirst(sql`${buildMatchQuery(search)} LIMIT 1`)) !== null;
+}
+
+/** Whether the terms that begin with `prefix` have more postings than the library has assets. */
+export async function isPrefixBroad(executor: SqlExecutor, prefix: string): Promise<boolean> {
+  const row = await executor.getFirst(sql`
+    SELECT 1 FROM search_postings WHERE ${buildPrefixCondition(prefix)}
+    LIMIT 1 OFFSET (SELECT total(asset_count) FROM month_totals)`);
+  return row !== null;
 }
 
 /** The entity's newest assets, the best-looking first, with pending items and screenshots last. */

@@ -2,6 +2,7 @@ import { getGeoKey, toValidCoordinates } from '@/domain/places/geoKey';
 import type { AssetDetails } from '@/platform/PhotoLibrary';
 
 import type { SqlExecutor } from '../Database';
+import { getIds } from '../getIds';
 import { sql, sqlList } from '../sql';
 
 const LACKS_DETAILS = sql`is_accessible AND NOT has_details`;
@@ -14,14 +15,11 @@ export async function countAssetsWithoutDetails(executor: SqlExecutor): Promise<
 }
 
 /** Newest first. */
-export async function getIdsWithoutDetails(
-  executor: SqlExecutor,
-  limit: number,
-): Promise<string[]> {
-  const row = await executor.getFirst<{ json: string }>(sql`
-    SELECT json_group_array(id) AS json
-    FROM (SELECT id FROM assets WHERE ${LACKS_DETAILS} ORDER BY created_at DESC LIMIT ${limit})`);
-  return JSON.parse(row?.json ?? '[]') as string[];
+export function getIdsWithoutDetails(executor: SqlExecutor, limit: number): Promise<string[]> {
+  return getIds(
+    executor,
+    sql`SELECT id FROM assets WHERE ${LACKS_DETAILS} ORDER BY created_at DESC LIMIT ${limit}`,
+  );
 }
 
 /** The stored size and location stay in use until they are read again. */

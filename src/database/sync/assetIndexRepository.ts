@@ -3,6 +3,7 @@ import { getCreationTime, toValidTime } from '@/domain/sync/creationTime';
 import type { LibraryAsset } from '@/platform/PhotoLibrary';
 
 import type { SqlExecutor } from '../Database';
+import { getIds } from '../getIds';
 import { sql, sqlList } from '../sql';
 
 /** Assets per call of `removeAssets`, whose triggers would otherwise hold the connection for seconds. */
@@ -63,25 +64,20 @@ export function removeAssets(executor: SqlExecutor, ids: readonly string[]): Pro
 }
 
 /** The indexed assets, hidden ones included, that are not in `ids`. Newest first. */
-export async function findUnlistedIds(
-  executor: SqlExecutor,
-  ids: readonly string[],
-): Promise<string[]> {
-  const row = await executor.getFirst<{ json: string }>(sql`
-    SELECT json_group_array(id ORDER BY created_at DESC) AS json FROM assets
-    WHERE id NOT IN ${sqlList(ids)}`);
-  return JSON.parse(row?.json ?? '[]') as string[];
+export function findUnlistedIds(executor: SqlExecutor, ids: readonly string[]): Promise<string[]> {
+  return getIds(
+    executor,
+    sql`SELECT id FROM assets WHERE id NOT IN ${sqlList(ids)} ORDER BY created_at DESC`,
+  );
 }
 
 /** The members of `ids` that have no accessible row. */
-export async function findUnindexedIds(
-  executor: SqlExecutor,
-  ids: readonly string[],
-): Promise<string[]> {
-  const rows = await executor.getAll<{ value: string }>(sql`
-    SELECT value FROM json_each(${JSON.stringify(ids)})
-    WHERE NOT EXISTS (SELECT 1 FROM assets WHERE id = value AND is_accessible)`);
-  return rows.map(({ value }) => value);
+export function findUnindexedIds(executor: SqlExecutor, ids: readonly string[]): Promise<string[]> {
+  return getIds(
+    executor,
+    sql`SELECT value AS id FROM ${sqlList(ids)}
+      WHERE NOT EXISTS (SELECT 1 FROM assets WHERE assets.id = value AND is_accessible)`,
+  );
 }
 
 export interface AssetDay {

@@ -79,6 +79,7 @@ export function createPhotoLibrary(): PhotoLibrary {
       });
     },
     listAlbumAssetIds: (albumId) => MediaIndex.listAlbumAssetIds(albumId),
+    getAlbumDigests: (albumIds, newIds) => MediaIndex.getAlbumDigests(albumIds, newIds),
     async createAlbum(title, assetIds) {
       const [firstBatch = [], ...otherBatches] = await listRequestBatches(assetIds);
       const album = await Album.create(title, toAssets(firstBatch));

@@ -8,7 +8,8 @@ export type SearchFilter =
   | { type: 'all' | 'any'; operands: readonly [SearchFilter, ...SearchFilter[]] }
   /** Assets indexed under any of `terms`. */
   | { type: 'indexTerms'; terms: readonly string[] }
-  | { type: 'indexPrefix'; prefix: string }
+  /** Assets with a term that begins with `prefix`, found through the postings or in the documents. */
+  | { type: 'indexPrefix' | 'documentPrefix'; prefix: string }
   | { type: 'kind'; kind: SearchKind }
   /** `pattern` is a glob over `YYYY-MM-DD`. */
   | { type: 'days'; pattern: string }

@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@/database/Database';
-import { getLibraryEntities, hasMatches } from '@/database/search/searchRepository';
+import { getLibraryEntities, hasMatches, isPrefixBroad } from '@/database/search/searchRepository';
 import type { AssetFilter } from '@/domain/assetFilter';
 import { buildSearchFilter, getWordTerms } from '@/domain/search/buildSearchFilter';
 import { US_DATE_CONVENTIONS, type DateConventions } from '@/domain/search/dates/dateConventions';
@@ -40,5 +40,23 @@ export async function resolveSearchQuery(
     (lastToken.type === 'word' || !lastToken.isAttached) &&
     (await hasMatches(executor, { type: 'indexTerms', terms: getWordTerms(lastToken) }));
   const terms = parseQueryTerms(tokens, dictionary, isLastWordIndexed);
-  return { terms, filter: { search: buildSearchFilter(terms) } };
+  return {
+    terms,
+    filter: { search: await choosePrefixSource(executor, buildSearchFilter(terms)) },
+  };
+}
+
+/** Reading each document once is cheaper than reading a broad prefix's postings. The matches are the same. */
+async function choosePrefixSource(
+  executor: SqlExecutor,
+  search: SearchFilter,
+): Promise<SearchFilter> {
+  if (search.type === 'indexPrefix' && (await isPrefixBroad(executor, search.prefix))) {
+    return { ...search, type: 'documentPrefix' };
+  }
+  if (search.type !== 'all' && search.type !== 'any') return search;
+  const [first, ...others] = search.operands;
+  const choose = (operand: SearchFilter): Promise<SearchFilter> =>
+    choosePrefixSource(executor, operand);
+  return { ...search, operands: [await choose(first), ...(await Promise.all(others.map(choose)))] };
 }
