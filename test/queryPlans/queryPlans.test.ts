@@ -1,7 +1,7 @@
 // The app never runs ANALYZE, so a plan does not depend on the size of the library.
 import { getAssetListOutline, getAssetRange } from '@/database/assetListRepository';
 import type { SqlExecutor } from '@/database/Database';
-import { getGroup, getGroupIds } from '@/database/groups/groupListRepository';
+import { getGroupIds, getGroups } from '@/database/groups/groupListRepository';
 import { sql } from '@/database/sql';
 import { getAssetWindow } from '@/database/viewer/assetWindowRepository';
 import type { AssetFilter } from '@/domain/assetFilter';
@@ -80,7 +80,7 @@ describe('scrolling and paging', () => {
   it('reads a page of groups with no full scan and no sort', async () => {
     const steps = await explainQueries(database, async (executor) => {
       await getGroupIds(executor, 'similar', { isResolved: false, limit: 20 });
-      await getGroup(executor, 'similar:anchor');
+      await getGroups(executor, ['similar:anchor']);
     });
 
     expect(findSlowSteps(steps)).toEqual([]);

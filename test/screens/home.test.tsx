@@ -7,7 +7,7 @@ import { buildAsset, parseLocalTime } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import type { FakeAsset } from '@test/fakes/FakePhotoLibrary';
 import { advanceTime, relaunchApp, renderApp } from '@test/renderApp';
-import { performGesture, scrollGrid } from '@test/steps/screenSteps';
+import { getTileIds, performGesture, scrollGrid } from '@test/steps/screenSteps';
 
 const DAY_MS = 86_400_000;
 const NEWEST_TIME = parseLocalTime('2026-05-01T12:00');
@@ -68,6 +68,15 @@ describe('the timeline', () => {
 
     expect(screen.getByTestId('tile-photo-100')).toBeOnTheScreen();
     expect(screen.queryByTestId('tile-photo-0')).toBeNull();
+  });
+
+  it('renders rows further ahead once the list scrolls', async () => {
+    await renderApp(createTestServices({ assets: buildAssets(200, DAY_MS) }));
+    const initialTileCount = getTileIds().length;
+
+    await scrollGrid(10);
+
+    expect(getTileIds().length).toBeGreaterThan(initialTileCount);
   });
 
   it('opens at the saved position after a relaunch', async () => {

@@ -1,5 +1,5 @@
 import { View } from '@tamagui/core';
-import { useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -9,12 +9,17 @@ import { PhotoPage, type PhotoPageProps } from './PhotoPage';
 import { VideoAssetView } from './VideoAssetView';
 
 /** A photo or a video, or a placeholder with retry when it cannot be loaded. */
-export function AssetPage(props: Omit<PhotoPageProps, 'onError'>): ReactNode {
+export const AssetPage = memo(function AssetPage(
+  props: Omit<PhotoPageProps, 'onError'>,
+): ReactNode {
   const { asset, viewerState, isOpen } = props;
   const { t } = useLocale();
   const [hasFailed, setHasFailed] = useState(false);
   const reportError = (): void => setHasFailed(true);
+  // A neighbour is off the screen, so it mounts after the open page has been drawn.
+  const isReady = useDeferredValue(true, isOpen) || isOpen;
 
+  if (!isReady) return null;
   if (hasFailed) {
     return (
       <>
@@ -45,4 +50,4 @@ export function AssetPage(props: Omit<PhotoPageProps, 'onError'>): ReactNode {
     );
   }
   return <PhotoPage {...props} onError={reportError} />;
-}
+});

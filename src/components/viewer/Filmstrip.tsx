@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -28,7 +28,8 @@ export function Filmstrip({
 }): ReactNode {
   const { assets, openIndex, openAsset, moveBy } = sequence;
   const gesture = useScrubGesture(FRAME_WIDTH, moveBy);
-  const maxOffset = Math.ceil(width / 2 / FRAME_WIDTH) + 1;
+  // The neighbours' frames mount after the open photo has been drawn.
+  const maxOffset = useDeferredValue(Math.ceil(width / 2 / FRAME_WIDTH) + 1, 0);
   return (
     <GestureDetector gesture={gesture}>
       <View testID="filmstrip" collapsable={false} style={styles.strip}>
@@ -51,39 +52,49 @@ interface FrameProps {
 }
 
 const Frame = memo(function Frame({ asset, offset, onOpen }: FrameProps): ReactNode {
-  const label = useAssetLabel(asset);
-  const isOpen = offset === 0;
   const translateX = offset * FRAME_WIDTH + Math.sign(offset) * OPEN_FRAME_GAP;
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(translateX, SLIDE_TIMING) }],
   }));
   return (
     <Animated.View style={[styles.frame, slideStyle]}>
-      <Touchable
-        testID={`filmstrip-${asset.id}`}
-        label={label}
-        isSelected={isOpen}
-        width={FRAME_WIDTH}
-        height={MIN_TOUCH_SIZE}
-        alignItems="center"
-        justifyContent="center"
-        onPress={() => onOpen(asset.id)}
-      >
-        <AssetImage
-          assetId={asset.id}
-          version={asset.modifiedAt}
-          style={[
-            styles.thumbnail,
-            isOpen && styles.openThumbnail,
-            asset.isPending && styles.dimmed,
-          ]}
-        />
-        {asset.isPending && <Icon name="trash" size={14} color="$dangerText" />}
-        {!asset.isPending && asset.mediaType === 'video' && (
-          <Icon name="play" size={14} color="$white" />
-        )}
-      </Touchable>
+      <FrameButton asset={asset} isOpen={offset === 0} onOpen={onOpen} />
     </Animated.View>
+  );
+});
+
+interface FrameButtonProps extends Omit<FrameProps, 'offset'> {
+  isOpen: boolean;
+}
+
+/** Apart from `Frame`, because a swipe changes every offset but only two values of `isOpen`. */
+const FrameButton = memo(function FrameButton({
+  asset,
+  isOpen,
+  onOpen,
+}: FrameButtonProps): ReactNode {
+  const label = useAssetLabel(asset);
+  return (
+    <Touchable
+      testID={`filmstrip-${asset.id}`}
+      label={label}
+      isSelected={isOpen}
+      width={FRAME_WIDTH}
+      height={MIN_TOUCH_SIZE}
+      alignItems="center"
+      justifyContent="center"
+      onPress={() => onOpen(asset.id)}
+    >
+      <AssetImage
+        assetId={asset.id}
+        version={asset.modifiedAt}
+        style={[styles.thumbnail, isOpen && styles.openThumbnail, asset.isPending && styles.dimmed]}
+      />
+      {asset.isPending && <Icon name="trash" size={14} color="$dangerText" />}
+      {!asset.isPending && asset.mediaType === 'video' && (
+        <Icon name="play" size={14} color="$white" />
+      )}
+    </Touchable>
   );
 });
 

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,16 +50,20 @@ export function ViewerContent({
   useAnalyzeOnOpen(asset);
 
   const bottomInset = Math.max(insets.bottom, SPACE.xs);
-  const chromeInsets = {
-    top: insets.top + HEADER_HEIGHT,
-    bottom: bottomInset + TOOLBAR_HEIGHT + FILMSTRIP_HEIGHT,
-  };
-  const viewerState: ViewerState = {
-    viewport,
-    chromeInsets,
-    isChromeVisible: isChromeVisible && !dismissal.isDragging,
-    toggleChrome: () => setIsChromeVisible((isVisible) => !isVisible),
-  };
+  const { isDragging } = dismissal;
+  const viewerState = useMemo<ViewerState>(
+    () => ({
+      viewport,
+      chromeInsets: {
+        top: insets.top + HEADER_HEIGHT,
+        bottom: bottomInset + TOOLBAR_HEIGHT + FILMSTRIP_HEIGHT,
+      },
+      isChromeVisible: isChromeVisible && !isDragging,
+      toggleChrome: () => setIsChromeVisible((isVisible) => !isVisible),
+    }),
+    [viewport, insets.top, bottomInset, isChromeVisible, isDragging],
+  );
+  const openInfo = useCallback(() => setOpenPanel('info'), []);
   const closePanel = (): void => setOpenPanel(null);
 
   return (
@@ -99,12 +103,12 @@ export function ViewerContent({
         paddingBottom={bottomInset}
       >
         <Filmstrip sequence={sequence} width={viewport.width} />
-        <ViewerToolbar asset={asset} onInfo={() => setOpenPanel('info')} />
+        <ViewerToolbar asset={asset} onInfo={openInfo} />
       </FadingView>
       {openPanel === 'menu' && (
         <MoreMenu
           asset={asset}
-          top={chromeInsets.top}
+          top={viewerState.chromeInsets.top}
           isZoomed={mode === 'zoomed'}
           onToggleZoom={() => zoomRef.current?.toggleZoom()}
           onAddToAlbum={() => setOpenPanel('albums')}

@@ -1,5 +1,5 @@
 import { XStack } from '@tamagui/stacks';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Icon, Text, Touchable, type IconName } from '@/components/ui';
 import type { AssetRef } from '@/domain/asset';
@@ -11,7 +11,13 @@ import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 import { TOOLBAR_HEIGHT } from './viewerState';
 
-export function ViewerToolbar({ asset, onInfo }: { asset: AssetRef; onInfo(): void }): ReactNode {
+export const ViewerToolbar = memo(function ViewerToolbar({
+  asset,
+  onInfo,
+}: {
+  asset: AssetRef;
+  onInfo(): void;
+}): ReactNode {
   const { t } = useLocale();
   const { photoLibrary } = useServices();
   const { queueWithoutUndo, restorePending, setFavorite } = useAssetActions();
@@ -41,7 +47,7 @@ export function ViewerToolbar({ asset, onInfo }: { asset: AssetRef; onInfo(): vo
       />
     </XStack>
   );
-}
+});
 
 interface ToolbarButtonProps {
   icon: IconName;

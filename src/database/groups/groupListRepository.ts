@@ -1,3 +1,6 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { keyBy } from 'es-toolkit/array/keyBy';
+
 import { computeScore } from '@/domain/culling/score';
 import type { Reason, Verdict, VerdictOverride } from '@/domain/culling/verdict';
 import type { DayRange } from '@/domain/day';
@@ -17,6 +20,7 @@ import { getIds } from './groupedPhotoRepository';
 type GroupRow = Omit<PhotoGroup, 'best' | 'members' | 'isResolved'> & { isResolved: number };
 
 interface MemberRow extends AssetRow, ScoreRow {
+  groupId: string;
   verdict: Verdict;
   reasons: string;
   isSuggested: number;
@@ -57,22 +61,31 @@ export function getGroupOutline(
     WHERE id IN (SELECT group_id FROM ${buildMembersInRange(range)}) ORDER BY created_at, id`);
 }
 
-export async function getGroup(executor: SqlExecutor, groupId: string): Promise<PhotoGroup | null> {
-  const row = await executor.getFirst<GroupRow>(sql`
+/** One entry per id, in the order of `groupIds`; null for a group that no longer exists. */
+export async function getGroups(
+  executor: SqlExecutor,
+  groupIds: readonly string[],
+): Promise<(PhotoGroup | null)[]> {
+  const groupRows = await executor.getAll<GroupRow>(sql`
     SELECT id, kind, day, created_at AS createdAt, redundant_count AS redundantCount,
       redundant_bytes AS redundantByteCount, is_resolved AS isResolved
-    FROM photo_groups WHERE id = ${groupId}`);
+    FROM photo_groups WHERE id IN ${sqlList(groupIds)}`);
   const memberRows = await executor.getAll<MemberRow>(sql`
     SELECT ${ASSET_COLUMNS}, ${SCORE_COLUMNS}, verdict, reasons, override,
-      is_suggested AS isSuggested, is_redundant AS isRedundant
+      is_suggested AS isSuggested, is_redundant AS isRedundant, group_id AS groupId
     FROM group_members
     JOIN asset_analyses USING (asset_id)
     LEFT JOIN photo_decisions USING (asset_id)
     JOIN assets ON assets.id = group_members.asset_id
-    WHERE group_id = ${groupId} ORDER BY rank`);
-  const members = memberRows.map(toMember);
-  const [best] = members;
-  return row && best ? { ...row, isResolved: row.isResolved === 1, best, members } : null;
+    WHERE group_id IN ${sqlList(groupIds)} ORDER BY group_id, rank`);
+  const groupRowById = keyBy(groupRows, ({ id }) => id);
+  const memberRowsByGroupId = groupBy(memberRows, ({ groupId }) => groupId);
+  return groupIds.map((groupId) => {
+    const row = groupRowById[groupId];
+    const members = (memberRowsByGroupId[groupId] ?? []).map(toMember);
+    const [best] = members;
+    return row && best ? { ...row, isResolved: row.isResolved === 1, best, members } : null;
+  });
 }
 
 export async function getGroupSummary(

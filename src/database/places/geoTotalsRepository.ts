@@ -4,11 +4,17 @@ import type { GeoTotal, Place, PlaceCounts, PlaceSummary } from '@/domain/places
 import type { PlaceFilter } from '@/domain/places/placeFilter';
 
 import { ASSET_COLUMNS, toAssetRef, type AssetRow } from '../assetRow';
-import { buildAssetCondition } from '../buildAssetCondition';
 import type { SqlExecutor } from '../Database';
 import { sql, type SqlQuery } from '../sql';
 
 export type PlaceLevel = 'country' | 'city';
+
+export interface CoverRequest {
+  geoKey: string;
+  range?: DayRange;
+}
+
+export const ALL_DAYS: DayRange = { fromDay: '0000-01-01', toDay: '9999-12-31' };
 
 const COVER_CANDIDATE_COUNT = 50;
 
@@ -65,18 +71,28 @@ export async function getPlaceCounts(executor: SqlExecutor): Promise<PlaceCounts
   return counts ?? { countryCount: 0, cityCount: 0 };
 }
 
-/** Of the newest assets at `geoKey`: not pending if possible, then a favourite, then a photo. */
-export async function getCoverAsset(
+/**
+ * One cover per request, in the order of `requests`. Of the newest assets at its `geoKey`, that is
+ * one that is not pending if possible, then a favourite, then a photo.
+ */
+export async function getCoverAssets(
   executor: SqlExecutor,
-  geoKey: string,
-  range?: DayRange,
-): Promise<AssetRef | null> {
-  const row = await executor.getFirst<AssetRow>(
-    sql`SELECT * FROM (
-        SELECT ${ASSET_COLUMNS} FROM assets
-        WHERE assets.geo_key = ${geoKey} AND ${buildAssetCondition({ ...range })}
-        ORDER BY assets.day DESC, assets.created_at DESC LIMIT ${COVER_CANDIDATE_COUNT})
-      ORDER BY isPending, isFavorite DESC, kind IN ('screenshot', 'video'), createdAt DESC LIMIT 1`,
+  requests: readonly CoverRequest[],
+): Promise<(AssetRef | null)[]> {
+  const bounds = requests.map(({ geoKey, range }) => ({ geoKey, ...(range ?? ALL_DAYS) }));
+  const rows = await executor.getAll<AssetRow & { requestIndex: number }>(sql`
+    SELECT request.key AS requestIndex, ${ASSET_COLUMNS}
+    FROM json_each(${JSON.stringify(bounds)}) AS request
+    CROSS JOIN assets ON assets.row_id = (
+      SELECT row_id FROM (
+        SELECT row_id, id, is_favorite, kind, created_at FROM assets
+        WHERE is_accessible AND geo_key = request.value ->> 'geoKey'
+          AND day BETWEEN request.value ->> 'fromDay' AND request.value ->> 'toDay'
+        ORDER BY day DESC, created_at DESC LIMIT ${COVER_CANDIDATE_COUNT})
+      ORDER BY id IN (SELECT asset_id FROM pending_items), is_favorite DESC,
+        kind IN ('screenshot', 'video'), created_at DESC LIMIT 1)`);
+  const coverByIndex = new Map(
+    rows.map(({ requestIndex, ...row }) => [requestIndex, toAssetRef(row)]),
   );
-  return row && toAssetRef(row);
+  return requests.map((_request, index) => coverByIndex.get(index) ?? null);
 }

@@ -5,6 +5,7 @@ import { findTrips, summarizeTrip, type DayLocation, type Trip } from '@/domain/
 import { getAssetListOutline } from '../assetListRepository';
 import type { SqlExecutor } from '../Database';
 import { sql } from '../sql';
+import { ALL_DAYS } from './geoTotalsRepository';
 
 export interface CountedTrip extends Trip {
   /** Every asset of the trip's days, located or not. */
@@ -15,8 +16,6 @@ export interface TripDetails extends CountedTrip {
   /** Where each day was spent. */
   stops: GeoTotal[];
 }
-
-const ALL_DAYS: DayRange = { fromDay: '0000-01-01', toDay: '9999-12-31' };
 
 /** Newest first. */
 export async function getTrips(executor: SqlExecutor): Promise<CountedTrip[]> {

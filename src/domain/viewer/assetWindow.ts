@@ -1,4 +1,5 @@
 import { clamp } from 'es-toolkit/math/clamp';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { AssetRef } from '../asset';
 
@@ -22,7 +23,12 @@ export function applyAssetWindow(
 ): ViewerPosition {
   if (!window) return removeOpenAsset(position);
   const isListEmpty = !window.isAnchorListed && window.assets.length === 1;
-  return { assets: window.assets, openAssetId: isListEmpty ? null : position.openAssetId };
+  // An unchanged asset keeps its identity, so that its page and its frame do not render again.
+  const assets = window.assets.map((asset) => {
+    const previousAsset = position.assets.find(({ id }) => id === asset.id);
+    return previousAsset && isEqual(previousAsset, asset) ? previousAsset : asset;
+  });
+  return { assets, openAssetId: isListEmpty ? null : position.openAssetId };
 }
 
 /** Stops at either end of the window. */

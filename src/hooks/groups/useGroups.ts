@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
-  getGroup,
   getGroupIds,
   getGroupOutline,
+  getGroups,
   getGroupSummary,
 } from '@/database/groups/groupListRepository';
 import { getSuggestionTotals, type SuggestionScope } from '@/database/groups/suggestionRepository';
@@ -15,7 +15,10 @@ import type {
   SuggestionTotals,
 } from '@/domain/groups/photoGroup';
 
+import { createBatchLoader } from '../createBatchLoader';
 import { useDatabaseQuery } from '../useDatabaseQuery';
+
+const loadGroup = createBatchLoader(getGroups);
 
 export interface GroupListPage {
   openIds: string[];
@@ -56,7 +59,7 @@ export function useGroup(groupId: string): UseQueryResult<PhotoGroup | null> {
   return useDatabaseQuery({
     queryKey: ['group', groupId],
     topics: ['groups', 'assets', 'pending', 'favorites'],
-    load: (database) => getGroup(database, groupId),
+    load: (database) => loadGroup(database, groupId),
   });
 }
 

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
-  getCoverAsset,
+  getCoverAssets,
   getGeoTotals,
   getPlaceSummaries,
   type PlaceLevel,
@@ -16,10 +16,13 @@ import type { AssetRef } from '@/domain/asset';
 import type { DayRange } from '@/domain/day';
 import type { GeoTotal, PlaceSummary } from '@/domain/places/place';
 
+import { createBatchLoader } from '../createBatchLoader';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 
 const LOCATION_TOPICS = ['assets', 'assetDetails'] as const;
 const NAME_TOPICS = [...LOCATION_TOPICS, 'places'] as const;
+
+const loadCoverAsset = createBatchLoader(getCoverAssets);
 
 export function useGeoTotals(range?: DayRange): UseQueryResult<GeoTotal[]> {
   return useDatabaseQuery({
@@ -54,7 +57,7 @@ export function useCoverAsset(geoKey: string, range?: DayRange): AssetRef | null
   const { data } = useDatabaseQuery({
     queryKey: ['coverAsset', geoKey, range],
     topics: [...LOCATION_TOPICS, 'favorites', 'pending'],
-    load: (database) => getCoverAsset(database, geoKey, range),
+    load: (database) => loadCoverAsset(database, { geoKey, range }),
     keepsPreviousData: true,
   });
   return data ?? null;

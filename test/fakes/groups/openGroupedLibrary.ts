@@ -1,5 +1,5 @@
 import { saveAnalysisResult } from '@/database/analysis/assetAnalysisRepository';
-import { getGroup, getGroupIds } from '@/database/groups/groupListRepository';
+import { getGroupIds, getGroups } from '@/database/groups/groupListRepository';
 import type { PixelMetrics, Recognition } from '@/domain/analysis/assetAnalysis';
 import type { GroupCollection, PhotoGroup } from '@/domain/groups/photoGroup';
 import { createGroupUpdater, type GroupUpdater } from '@/services/groups/groupUpdater';
@@ -71,7 +71,7 @@ export async function openGroupedLibrary(photos: readonly PhotoSpec[]): Promise<
       ...(await getGroupIds(database, collection, { isResolved: false, limit: 1000 })),
       ...(await getGroupIds(database, collection, { isResolved: true, limit: 1000 })),
     ];
-    const groups = await Promise.all(groupIds.map((groupId) => getGroup(database, groupId)));
+    const groups = await getGroups(database, groupIds);
     return groups.filter((group) => group !== null);
   }
 

@@ -11,7 +11,7 @@ import { openSyncedContext, type SyncedContext } from '@test/openSyncedContext';
 import { addPendingItems } from '../../assetDecisionRepository';
 import { getAssetListOutline } from '../../assetListRepository';
 import {
-  getCoverAsset,
+  getCoverAssets,
   getGeoTotals,
   getPlaceCounts,
   getPlaceSummaries,
@@ -162,7 +162,24 @@ it('skips a pending asset when choosing a cover', async () => {
 
   await addPendingItems(database, [newer.id], 'manual');
 
-  expect(await getCoverAsset(database, '48.86,2.35')).toMatchObject({ id: older.id });
+  expect(await getCoverAssets(database, [{ geoKey: '48.86,2.35' }])).toMatchObject([
+    { id: older.id },
+  ]);
+});
+
+it('chooses each cover within the days of its own request', async () => {
+  const [older, newer] = [buildAssetAt(paris, '2026-05-01'), buildAssetAt(paris, '2026-05-02')];
+  const { database } = await openNamedLibrary([older, newer]);
+
+  const covers = await getCoverAssets(
+    database,
+    ['2026-05-02', '2026-05-03', '2026-05-01'].map((day) => ({
+      geoKey: '48.86,2.35',
+      range: { fromDay: day, toDay: day },
+    })),
+  );
+
+  expect(covers).toMatchObject([{ id: newer.id }, null, { id: older.id }]);
 });
 
 it('names a day after the city with the most assets', async () => {

@@ -20,6 +20,12 @@ describe('applyAssetWindow', () => {
     expect(applyAssetWindow(position, window).openAssetId).toBe('b');
   });
 
+  it('keeps the identity of an asset that has not changed', () => {
+    const window = { assets: buildAssets('b', 'c', 'd'), isAnchorListed: true };
+
+    expect(applyAssetWindow(position, window).assets[0]).toBe(position.assets[1]);
+  });
+
   it('opens nothing when the list becomes empty', () => {
     const window = { assets: buildAssets('b'), isAnchorListed: false };
 
