@@ -30,7 +30,7 @@ export const ResultGroupCard = memo(function ResultGroupCard({
   showsDay,
   onOpenVerdict,
 }: ResultGroupCardProps): ReactNode {
-  const { t, formatRelativeDay } = useLocale();
+  const { formatRelativeDay } = useLocale();
   const { openViewer } = useAssetNavigation();
   const { data: group, isError, refetch } = useGroup(groupId);
   if (isError) {

@@ -24,7 +24,6 @@ export const GroupCard = memo(function GroupCard({
   groupId,
   collection,
 }: GroupCardProps): ReactNode {
-  const { t } = useLocale();
   const { data: group, isError, refetch } = useGroup(groupId);
   if (group) return <LoadedGroupCard group={group} />;
   if (!isError) return <GroupCardSkeleton collection={collection} />;
