@@ -153,6 +153,24 @@ describe('the session', () => {
   });
 });
 
+describe('styles', () => {
+  it.each([
+    ['General', /^Pick one subject/],
+    ['Full-body outfit', /^Shoot from waist height/],
+    ['Black outfit', /^Exposure is lowered/],
+    ['Half-body portrait', /^Hold the phone at eye level/],
+    ['Candid kids', /^Get down to their height/],
+    ['Landscape', /^Level the horizon/],
+    ['Food', /^Use window light/],
+  ])('shows the tip of %s', async (styleName, expectedTip) => {
+    await openCamera();
+
+    await pressButton(styleName);
+
+    expect(screen.getByText(expectedTip)).toBeOnTheScreen();
+  });
+});
+
 describe('controls', () => {
   it('hides what the lens lacks', async () => {
     camera.capabilities = { ...camera.capabilities, hasFlash: false, exposureRange: null };

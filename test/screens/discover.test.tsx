@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { access } from '@/i18n/locales/en/access';
-import { buildAsset } from '@test/builders';
+import { buildAsset, parseLocalTime } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { pressButton, pressLastButton, UPDATE_DURATION_MS } from '@test/steps/screenSteps';
@@ -13,6 +13,16 @@ describe('Discover', () => {
 
     expect(screen.getByRole('button', { name: 'Photos, 2' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Videos, 1' })).toBeOnTheScreen();
+  });
+
+  it('counts the library by year', async () => {
+    const assets = ['2024-05-01', '2026-01-01', '2026-05-01'].map((day) =>
+      buildAsset({ capturedAt: parseLocalTime(`${day}T10:00`) }),
+    );
+    await renderApp(createTestServices({ assets }), '/discover');
+
+    expect(screen.getByRole('button', { name: '2024, 1' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '2026, 2' })).toBeOnTheScreen();
   });
 
   it('shows the empty state for an empty library', async () => {

@@ -121,6 +121,19 @@ describe('limited access', () => {
     expect(await getProgress()).toMatchObject({ totalCount: 1, doneCount: 1, remainingCount: 0 });
   });
 
+  it('keeps all 100 results when access is limited to 5 assets and then restored', async () => {
+    const assetIds = Array.from({ length: 100 }, (_, index) => `photo-${index}`);
+    const { queue, services, librarySync, getProgress } = await openQueue(buildPhotos(assetIds));
+    await queue.runUntilIdle();
+    services.photoLibrary.setAccess('limited', assetIds.slice(0, 5));
+    await librarySync.requestSync();
+
+    services.photoLibrary.setAccess('all');
+    await librarySync.requestSync();
+
+    expect(await getProgress()).toMatchObject({ doneCount: 100, remainingCount: 0 });
+  });
+
   it('keeps results and clears failures when full access returns', async () => {
     const { queue, analyzer, services, librarySync, getProgress } = await openQueue(PHOTOS);
     analyzer.setAsset('b', { failure: 'undecodable' });
