@@ -99,6 +99,12 @@ describe('search', () => {
       expect(findFullScans(await explainSearch(query))).toEqual([]);
     },
   );
+
+  it('seeks to the documents of a page for a broad prefix', async () => {
+    const steps = await explainList({ search: { type: 'documentPrefix', prefix: 'w:th' } });
+
+    expect(findFullScans(steps)).toEqual([]);
+  });
 });
 
 describe('the checks themselves', () => {

@@ -30,20 +30,15 @@ export async function indexAssets(run: SyncRun, ids: readonly string[]): Promise
 
 /** Removes the assets that the library has deleted. The screens follow batch by batch. */
 export async function removeDeletedAssets(run: SyncRun, ids: readonly string[]): Promise<void> {
-  let removedCount = 0;
-  try {
-    for (const [batchIndex, batchIds] of chunk(ids, REMOVAL_BATCH_SIZE).entries()) {
-      if (batchIndex > 0) {
-        run.changes.publishThrottled('assets', 'pending');
-        await run.scheduler.waitForIdle(run.signal);
-      }
-      // The wait can be long enough for an asset to return from the system's trash.
-      const restoredAssets = await run.services.photoLibrary.getAssets(batchIds);
-      const restoredIds = restoredAssets.map(({ id }) => id);
-      removedCount += await removeAssets(run.database, difference(batchIds, restoredIds));
-    }
-  } finally {
-    publishAssetChanges(run, removedCount);
+  const { services, database, changes, scheduler, signal } = run;
+  const [firstBatch, ...laterBatches] = chunk(ids, REMOVAL_BATCH_SIZE);
+  if (firstBatch) publishAssetChanges(run, await removeAssets(database, firstBatch));
+  for (const batchIds of laterBatches) {
+    await scheduler.waitForIdle(signal);
+    // The wait can be long enough for an asset to return from the system's trash.
+    const restoredIds = (await services.photoLibrary.getAssets(batchIds)).map(({ id }) => id);
+    const removedCount = await removeAssets(database, difference(batchIds, restoredIds));
+    if (removedCount > 0) changes.publishThrottled('assets', 'pending');
   }
 }
 
