@@ -8,8 +8,8 @@ import { ASSET_COLUMNS, toAssetRef, type AssetRow } from './assetRow';
 import { buildAssetCondition } from './buildAssetCondition';
 import { buildDayCondition } from './buildDayCondition';
 import type { SqlExecutor } from './Database';
-import { getIds } from './getIds';
 import { buildPlaceDayCountQuery } from './places/buildPlaceCondition';
+import { getCount, getIds } from './queryResults';
 import { buildSearchDayCountQuery } from './search/buildSearchCondition';
 import { sql, type SqlQuery } from './sql';
 
@@ -23,10 +23,11 @@ export async function getAssetListOutline(
   filter: AssetFilter,
 ): Promise<AssetListOutline> {
   if (filter.order === 'largest') {
-    const row = await executor.getFirst<{ count: number }>(
+    const count = await getCount(
+      executor,
       sql`SELECT count(*) AS count FROM assets WHERE ${buildAssetCondition(filter)}`,
     );
-    return { count: row?.count ?? 0, days: [] };
+    return { count, days: [] };
   }
   // Two flat JSON arrays cross the native boundary much faster than thousands of rows or pairs.
   // Oldest first, the only order in which SQLite groups merged search postings without sorting.

@@ -1,7 +1,7 @@
 import type { LibraryAlbum } from '@/platform/PhotoLibrary';
 
 import type { SqlExecutor } from '../Database';
-import { getIds } from '../getIds';
+import { getCount, getIds } from '../queryResults';
 import { sql, sqlList, type SqlQuery } from '../sql';
 
 /** Returns the number of albums inserted or changed. */
@@ -27,11 +27,8 @@ function selectStoredMembers(albumId: string): SqlQuery {
     UNION ALL SELECT asset_id FROM unindexed_album_assets WHERE album_id = ${albumId}`;
 }
 
-export async function countStoredMembers(executor: SqlExecutor, albumId: string): Promise<number> {
-  const row = await executor.getFirst<{ count: number }>(
-    sql`SELECT count(*) AS count FROM (${selectStoredMembers(albumId)})`,
-  );
-  return row?.count ?? 0;
+export function countStoredMembers(executor: SqlExecutor, albumId: string): Promise<number> {
+  return getCount(executor, sql`SELECT count(*) AS count FROM (${selectStoredMembers(albumId)})`);
 }
 
 /** The album's stored members that are not in `assetIds`. */

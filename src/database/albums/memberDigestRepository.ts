@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '../Database';
-import { getIds } from '../getIds';
+import { getIds } from '../queryResults';
 import { sql, sqlList } from '../sql';
 import { getStoredValue, setStoredValue } from '../storedValueRepository';
 

@@ -4,8 +4,8 @@ import type { Period } from '@/domain/culling/period';
 import type { Day, DayCount, DayRange } from '@/domain/day';
 
 import type { SqlExecutor } from '../Database';
-import { getIds } from '../getIds';
 import { buildMembersInRange } from '../groups/groupListRepository';
+import { getIds } from '../queryResults';
 import { sql, type SqlQuery } from '../sql';
 import { getCullRun } from './cullRunRepository';
 

@@ -13,9 +13,9 @@ import type {
 
 import { ASSET_COLUMNS, toAssetRef, type AssetRow } from '../assetRow';
 import type { SqlExecutor } from '../Database';
+import { getIds } from '../queryResults';
 import { sql, sqlList, type SqlQuery } from '../sql';
 import { SCORE_COLUMNS, toScoreParts, type ScoreRow } from './candidateRow';
-import { getIds } from './groupedPhotoRepository';
 
 type GroupRow = Omit<PhotoGroup, 'best' | 'members' | 'isResolved'> & { isResolved: number };
 

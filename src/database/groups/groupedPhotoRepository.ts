@@ -4,11 +4,9 @@ import type { GroupCandidate, GroupCollection, JudgedGroup } from '@/domain/grou
 import { SIMILARITY_WINDOW_MS } from '@/domain/groups/similarity';
 
 import type { SqlExecutor } from '../Database';
-import { getIds } from '../getIds';
+import { getIds } from '../queryResults';
 import { sql, sqlList } from '../sql';
 import { SELECT_CANDIDATES, toCandidate, type CandidateRow } from './candidateRow';
-
-export { getIds };
 
 /** Newest first, so that a batch is contiguous in time and recent groups appear first. */
 export function getDirtyIds(executor: SqlExecutor, limit: number): Promise<string[]> {

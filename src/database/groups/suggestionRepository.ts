@@ -2,7 +2,7 @@ import type { DayRange } from '@/domain/day';
 import type { SuggestionTotals } from '@/domain/groups/photoGroup';
 
 import type { SqlExecutor } from '../Database';
-import { getIds } from '../getIds';
+import { getIds } from '../queryResults';
 import { sql, type SqlQuery } from '../sql';
 import { buildMembersInRange } from './groupListRepository';
 

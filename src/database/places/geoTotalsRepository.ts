@@ -5,6 +5,7 @@ import type { PlaceFilter } from '@/domain/places/placeFilter';
 
 import { ASSET_COLUMNS, toAssetRef, type AssetRow } from '../assetRow';
 import type { SqlExecutor } from '../Database';
+import { getJsonArray } from '../queryResults';
 import { sql, type SqlQuery } from '../sql';
 
 export type PlaceLevel = 'country' | 'city';
@@ -27,14 +28,13 @@ export function buildGeoCountQuery(range?: DayRange): SqlQuery {
 }
 
 /** One entry per `geoKey`, of the whole library or of the days in `range`. */
-export async function getGeoTotals(executor: SqlExecutor, range?: DayRange): Promise<GeoTotal[]> {
-  // One JSON value crosses the native boundary much faster than thousands of rows.
-  const row = await executor.getFirst<{ json: string }>(
+export function getGeoTotals(executor: SqlExecutor, range?: DayRange): Promise<GeoTotal[]> {
+  return getJsonArray<GeoTotal>(
+    executor,
     sql`SELECT json_group_array(json_object('geoKey', geo_key, 'count', count,
         'lat', round(lat_sum / asset_count, 5), 'lon', round(lon_sum / asset_count, 5))) AS json
       FROM (${buildGeoCountQuery(range)}) JOIN geo_totals USING (geo_key)`,
   );
-  return JSON.parse(row?.json ?? '[]') as GeoTotal[];
 }
 
 /** Largest first, with the assets of unknown places as one last entry. */

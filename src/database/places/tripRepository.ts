@@ -4,6 +4,7 @@ import { findTrips, summarizeTrip, type DayLocation, type Trip } from '@/domain/
 
 import { getAssetListOutline } from '../assetListRepository';
 import type { SqlExecutor } from '../Database';
+import { getJsonArray } from '../queryResults';
 import { sql } from '../sql';
 import { ALL_DAYS } from './geoTotalsRepository';
 
@@ -41,9 +42,10 @@ export async function getTripDetails(
   return trip && { ...trip, assetCount: outline.count, stops };
 }
 
-async function getDayLocations(executor: SqlExecutor, range: DayRange): Promise<DayLocation[]> {
+function getDayLocations(executor: SqlExecutor, range: DayRange): Promise<DayLocation[]> {
   // With max(), SQLite takes geo_key from the day's largest row.
-  const row = await executor.getFirst<{ json: string }>(
+  return getJsonArray<DayLocation>(
+    executor,
     sql`SELECT json_group_array(json_object(
         'day', day, 'geoKey', geo_key, 'count', count, 'lat', key_lat, 'lon', key_lon,
         'place', json(iif(city IS NULL, NULL,
@@ -53,5 +55,4 @@ async function getDayLocations(executor: SqlExecutor, range: DayRange): Promise<
         WHERE day BETWEEN ${range.fromDay} AND ${range.toDay} GROUP BY day)
       JOIN geo_totals USING (geo_key) LEFT JOIN place_cache USING (geo_key)`,
   );
-  return JSON.parse(row?.json ?? '[]') as DayLocation[];
 }

@@ -4,6 +4,7 @@ import type { SearchFilter } from '@/domain/search/searchFilter';
 
 import { ASSET_COLUMNS, toAssetRef, type AssetRow } from '../assetRow';
 import type { SqlExecutor } from '../Database';
+import { getJsonArray } from '../queryResults';
 import { sql } from '../sql';
 import { buildMatchQuery, buildPrefixCondition } from './buildSearchCondition';
 
@@ -12,10 +13,13 @@ export async function getLibraryEntities(
   executor: SqlExecutor,
   type: IndexedEntity['type'],
 ): Promise<IndexedEntity[]> {
-  const row = await executor.getFirst<{ json: string }>(sql`
+  const terms = await getJsonArray<string>(
+    executor,
+    sql`
     SELECT json_group_array(term ORDER BY asset_count DESC, term) AS json FROM search_term_counts
-    WHERE term > ${`${type}:`} AND term < ${`${type};`} AND asset_count > 0`);
-  return (JSON.parse(row?.json ?? '[]') as string[]).map(parseEntityTerm);
+    WHERE term > ${`${type}:`} AND term < ${`${type};`} AND asset_count > 0`,
+  );
+  return terms.map(parseEntityTerm);
 }
 
 export async function hasMatches(executor: SqlExecutor, search: SearchFilter): Promise<boolean> {

@@ -2,16 +2,13 @@ import { getGeoKey, toValidCoordinates } from '@/domain/places/geoKey';
 import type { AssetDetails } from '@/platform/PhotoLibrary';
 
 import type { SqlExecutor } from '../Database';
-import { getIds } from '../getIds';
+import { getCount, getIds } from '../queryResults';
 import { sql, sqlList } from '../sql';
 
 const LACKS_DETAILS = sql`is_accessible AND NOT has_details`;
 
-export async function countAssetsWithoutDetails(executor: SqlExecutor): Promise<number> {
-  const row = await executor.getFirst<{ count: number }>(
-    sql`SELECT count(*) AS count FROM assets WHERE ${LACKS_DETAILS}`,
-  );
-  return row?.count ?? 0;
+export function countAssetsWithoutDetails(executor: SqlExecutor): Promise<number> {
+  return getCount(executor, sql`SELECT count(*) AS count FROM assets WHERE ${LACKS_DETAILS}`);
 }
 
 /** Newest first. */

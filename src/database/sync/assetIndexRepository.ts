@@ -3,7 +3,7 @@ import { getCreationTime, toValidTime } from '@/domain/sync/creationTime';
 import type { LibraryAsset } from '@/platform/PhotoLibrary';
 
 import type { SqlExecutor } from '../Database';
-import { getIds } from '../getIds';
+import { getIds } from '../queryResults';
 import { sql, sqlList } from '../sql';
 
 /** Assets per call of `removeAssets`, whose triggers would otherwise hold the connection for seconds. */

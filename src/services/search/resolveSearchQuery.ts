@@ -56,7 +56,13 @@ async function choosePrefixSource(
   }
   if (search.type !== 'all' && search.type !== 'any') return search;
   const [first, ...others] = search.operands;
-  const choose = (operand: SearchFilter): Promise<SearchFilter> =>
+  const chooseOperandSource = (operand: SearchFilter): Promise<SearchFilter> =>
     choosePrefixSource(executor, operand);
-  return { ...search, operands: [await choose(first), ...(await Promise.all(others.map(choose)))] };
+  return {
+    ...search,
+    operands: [
+      await chooseOperandSource(first),
+      ...(await Promise.all(others.map(chooseOperandSource))),
+    ],
+  };
 }
