@@ -25,13 +25,23 @@ export async function invalidateTopics(
 ): Promise<void> {
   const dependsOnTopics = (query: Query): boolean =>
     query.meta?.topics.some((topic) => topics.includes(topic)) ?? false;
-  const runningQueries = queryClient
-    .getQueryCache()
-    .findAll({ predicate: dependsOnTopics, fetchStatus: 'fetching' });
-  await Promise.allSettled(runningQueries.map((query) => query.promise));
-  // Invalidation alone does not restart a first load, which may have read another query's stale data.
+  const isFirstLoad = (query: Query): boolean => dependsOnTopics(query) && isAwaitingData(query);
+  await waitForLoads(queryClient, dependsOnTopics);
+  // A screen that opened meanwhile shows its first data before that is loaded again.
+  while (queryClient.isFetching({ predicate: isFirstLoad }) > 0) {
+    await waitForLoads(queryClient, isFirstLoad);
+  }
+  // Invalidation does not restart a covered screen's reload, which may have read a stale query.
   void queryClient.cancelQueries({ predicate: dependsOnTopics });
   await queryClient.invalidateQueries({ predicate: dependsOnTopics });
+}
+
+async function waitForLoads(
+  queryClient: QueryClient,
+  predicate: (query: Query) => boolean,
+): Promise<void> {
+  const queries = queryClient.getQueryCache().findAll({ predicate, fetchStatus: 'fetching' });
+  await Promise.allSettled(queries.map((query) => query.promise));
 }
 
 /** Loads what the focused screen has missed while it was covered. */

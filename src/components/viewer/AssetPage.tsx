@@ -1,7 +1,8 @@
 import { View } from '@tamagui/core';
-import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui';
+import { useIsAfterFirstFrame } from '@/hooks/viewer/useIsAfterFirstFrame';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { PageOverlay } from './PageOverlay';
@@ -17,7 +18,7 @@ export const AssetPage = memo(function AssetPage(
   const [hasFailed, setHasFailed] = useState(false);
   const reportError = (): void => setHasFailed(true);
   // A neighbour is off the screen, so it mounts after the open page has been drawn.
-  const isReady = useDeferredValue(true, isOpen) || isOpen;
+  const isReady = useIsAfterFirstFrame() || isOpen;
 
   if (!isReady) return null;
   if (hasFailed) {

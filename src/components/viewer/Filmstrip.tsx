@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { AssetImage } from '@/components/assets/AssetImage';
 import { Icon, Touchable } from '@/components/ui';
 import type { AssetRef } from '@/domain/asset';
 import { useAssetLabel } from '@/hooks/useAssetLabel';
+import { useIsAfterFirstFrame } from '@/hooks/viewer/useIsAfterFirstFrame';
 import { useScrubGesture } from '@/hooks/viewer/useScrubGesture';
 import type { ViewerSequence } from '@/hooks/viewer/useViewerSequence';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
@@ -29,7 +30,7 @@ export function Filmstrip({
   const { assets, openIndex, openAsset, moveBy } = sequence;
   const gesture = useScrubGesture(FRAME_WIDTH, moveBy);
   // The neighbours' frames mount after the open photo has been drawn.
-  const maxOffset = useDeferredValue(Math.ceil(width / 2 / FRAME_WIDTH) + 1, 0);
+  const maxOffset = useIsAfterFirstFrame() ? Math.ceil(width / 2 / FRAME_WIDTH) + 1 : 0;
   return (
     <GestureDetector gesture={gesture}>
       <View testID="filmstrip" collapsable={false} style={styles.strip}>

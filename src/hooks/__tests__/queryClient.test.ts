@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { delay } from 'es-toolkit/promise/delay';
 
 import type { ChangeTopic } from '@/services/changeBus';
 
@@ -19,6 +20,16 @@ it('invalidates only the queries that read a published topic', async () => {
 
   expect(queryClient.getQueryState(['pending'])?.isInvalidated).toBe(true);
   expect(queryClient.getQueryState(['places'])?.isInvalidated).toBe(false);
+});
+
+it('lets a first load finish that starts while an invalidation waits', async () => {
+  const invalidation = invalidateTopics(queryClient, ['groups']);
+  const load = loadQuery('groups', () => delay(10).then(() => 'rows'));
+
+  await invalidation;
+
+  await expect(load).resolves.toBe('rows');
+  expect(queryClient.getQueryState(['groups'])?.isInvalidated).toBe(true);
 });
 
 describe('pauseWorkDuringLoads', () => {
