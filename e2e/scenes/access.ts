@@ -1,3 +1,5 @@
+import { changeDevSettings } from '../browser';
+import { getTileIds } from '../deletionSteps';
 import type { Scene } from '../Scene';
 import { waitForTiles } from '../waitForTiles';
 
@@ -21,6 +23,15 @@ export const scenes: Scene[] = [
     name: 'syncError',
     settings: { failures: ['libraryCalls'] },
     prepare: (page, t) => page.getByText(t('common.loadErrorTitle')).waitFor(),
+  },
+  {
+    name: 'syncErrorBanner',
+    async prepare(page, t) {
+      await getTileIds(page);
+      await changeDevSettings(page, { failures: ['libraryCalls'] });
+      await page.evaluate(() => window.devContext.photoLibrary.putAssets([]));
+      await page.getByText(t('access.syncError')).waitFor();
+    },
   },
   {
     name: 'syncProgress',

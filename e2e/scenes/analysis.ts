@@ -1,3 +1,4 @@
+import { changeDevSettings } from '../browser';
 import type { Scene } from '../Scene';
 
 /** Matches the skipped count in either language. */
@@ -15,6 +16,15 @@ export const scenes: Scene[] = [
     async prepare(page, t) {
       await page.getByRole('button', { name: t('analysis.pause') }).click();
       await page.getByText(t('analysis.title.paused')).waitFor();
+    },
+  },
+  {
+    name: 'stopped',
+    path: '/similar',
+    async prepare(page, t) {
+      await page.getByRole('button', { name: t('analysis.pause') }).waitFor();
+      await changeDevSettings(page, { failures: ['diskSpace'] });
+      await page.getByText(t('analysis.title.stopped')).waitFor();
     },
   },
   {

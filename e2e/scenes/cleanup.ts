@@ -1,6 +1,23 @@
+import type { Page } from 'playwright-core';
+
+import type { Translate } from '@/i18n/translator';
+
+import { changeDevSettings } from '../browser';
 import { relaunchWithLibrarySize } from '../librarySize';
 import type { Scene } from '../Scene';
+import { scrollToText } from '../scrollToText';
 import { waitForTiles } from '../waitForTiles';
+
+/** The first analysis of the sample library takes minutes on a busy machine. */
+const ANALYSIS_TIMEOUT_MS = 600_000;
+/** Matches the counting banner in either language. */
+const COUNTING_MESSAGE = /^Still counting|的大小正在统计/;
+
+/** Resolves once the list is loaded and every size is known. */
+async function waitForSizes(page: Page, t: Translate): Promise<void> {
+  await page.getByText(t('cleanup.largestTitle')).waitFor();
+  await page.getByText(COUNTING_MESSAGE).waitFor({ state: 'hidden' });
+}
 
 export const scenes: Scene[] = [
   {
@@ -8,7 +25,17 @@ export const scenes: Scene[] = [
     path: '/cleanup',
     async prepare(page, t) {
       await page.getByText(t('cleanup.reclaimable'), { exact: true }).waitFor();
-      await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+      await page
+        .getByRole('progressbar')
+        .waitFor({ state: 'hidden', timeout: ANALYSIS_TIMEOUT_MS });
+    },
+  },
+  {
+    name: 'hubScrolled',
+    path: '/cleanup',
+    async prepare(page, t) {
+      await page.getByText(t('cleanup.reclaimable'), { exact: true }).waitFor();
+      await scrollToText(page, t('cleanup.culling'));
     },
   },
   {
@@ -25,10 +52,26 @@ export const scenes: Scene[] = [
       await page.getByText(t('home.emptyTitle')).waitFor();
     },
   },
+  { name: 'space', path: '/space', prepare: waitForSizes },
   {
-    name: 'space',
+    name: 'spaceScrolled',
     path: '/space',
-    prepare: (page, t) => page.getByText(t('cleanup.largestTitle')).waitFor(),
+    async prepare(page, t) {
+      await waitForSizes(page, t);
+      await scrollToText(page, t('cleanup.byYear'));
+    },
+  },
+  {
+    name: 'spaceCounting',
+    path: '/space',
+    settings: { access: 'denied' },
+    async prepare(page, t) {
+      await page.evaluate(() => {
+        window.devContext.photoLibrary.getAssetDetails = () => new Promise(() => undefined);
+      });
+      await changeDevSettings(page, { access: 'all' });
+      await page.getByText(t('cleanup.byYear')).waitFor();
+    },
   },
   {
     name: 'largeFiles',
@@ -52,4 +95,13 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'screenshots', path: '/screenshots', prepare: waitForTiles },
+  {
+    name: 'noScreenshots',
+    path: '/screenshots',
+    settings: { access: 'denied' },
+    async prepare(page, t) {
+      await relaunchWithLibrarySize(page, 0);
+      await page.getByText(t('cleanup.noScreenshotsTitle')).waitFor();
+    },
+  },
 ];

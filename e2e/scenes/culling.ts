@@ -2,7 +2,9 @@ import type { Page } from 'playwright-core';
 
 import type { Translate } from '@/i18n/translator';
 
+import { changeDevSettings } from '../browser';
 import { openBurstResults, openCompare, pressFirstButton, startRun } from '../cullingSteps';
+import { relaunchWithLibrarySize } from '../librarySize';
 import type { Scene } from '../Scene';
 
 const path = '/culling';
@@ -38,6 +40,16 @@ export const scenes: Scene[] = [
     path,
     prepare: (page, t) => page.getByText(t('culling.run.idle.title')).waitFor(),
   },
+  {
+    name: 'empty',
+    path,
+    settings: { access: 'denied' },
+    async prepare(page, t) {
+      await relaunchWithLibrarySize(page, 0);
+      await page.getByText(t('culling.emptyTitle')).waitFor();
+    },
+  },
+  { name: 'dayPicker', path, prepare: (page, t) => openPicker(page, t, 'day') },
   { name: 'weekPicker', path, prepare: (page, t) => openPicker(page, t, 'week') },
   { name: 'monthPicker', path, prepare: (page, t) => openPicker(page, t, 'month') },
   { name: 'running', path, prepare: startSlowRun },
@@ -48,6 +60,15 @@ export const scenes: Scene[] = [
       await startSlowRun(page, t);
       await pressFirstButton(page, t('common.cancel'));
       await page.getByText(t('culling.run.cancelled.title')).waitFor();
+    },
+  },
+  {
+    name: 'failed',
+    path,
+    async prepare(page, t) {
+      await startSlowRun(page, t);
+      await changeDevSettings(page, { failures: ['diskSpace'] });
+      await page.getByText(t('culling.run.failed.title')).waitFor();
     },
   },
   { name: 'results', path, prepare: openBurstResults },

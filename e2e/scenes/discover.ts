@@ -1,6 +1,7 @@
 import { changeDevSettings } from '../browser';
 import { relaunchWithLibrarySize } from '../librarySize';
 import type { Scene } from '../Scene';
+import { scrollToText } from '../scrollToText';
 import { waitForTiles } from '../waitForTiles';
 
 export const scenes: Scene[] = [
@@ -8,6 +9,11 @@ export const scenes: Scene[] = [
     name: 'statistics',
     path: '/discover',
     prepare: (page, t) => page.getByText(t('cleanup.byYear')).waitFor(),
+  },
+  {
+    name: 'statisticsScrolled',
+    path: '/discover',
+    prepare: (page, t) => scrollToText(page, t('cleanup.byYear')),
   },
   {
     name: 'limitedAccess',
@@ -28,6 +34,19 @@ export const scenes: Scene[] = [
     name: 'settings',
     path: '/settings',
     prepare: (page, t) => page.getByText(t('settings.theme')).waitFor(),
+  },
+  {
+    name: 'privacy',
+    path: '/settings',
+    prepare: (page, t) => scrollToText(page, t('settings.privacyTitle')),
+  },
+  {
+    name: 'reanalyze',
+    path: '/settings',
+    async prepare(page, t) {
+      await page.getByRole('button', { name: t('settings.reanalyze') }).click();
+      await page.getByText(t('settings.reanalyzeTitle')).waitFor();
+    },
   },
   {
     name: 'licenses',

@@ -20,6 +20,7 @@ const DATE_PATTERNS = {
     shortMonth: 'MMM yyyy',
     longMonth: 'MMMM yyyy',
     monthName: 'MMMM',
+    shortMonthName: 'MMM',
     time12Hour: 'h:mm a',
   },
   zh: {
@@ -32,6 +33,7 @@ const DATE_PATTERNS = {
     shortMonth: 'yyyy年M月',
     longMonth: 'yyyy年M月',
     monthName: 'M月',
+    shortMonthName: 'M月',
     time12Hour: 'a h:mm',
   },
 };
@@ -45,7 +47,7 @@ type SizeTotals = Pick<AssetTotals, 'byteCount' | 'unsizedCount'>;
 
 export interface Formatter {
   formatCount(count: number): string;
-  /** Decimal units, as both phones' storage settings use. Null reads as unknown. */
+  /** Decimal units, as both phones use, after a no-break space. Null reads as unknown. */
   formatBytes(byteCount: number | null): string;
   /** A sum of sizes, which says so while some are missing. */
   formatTotalSize(totals: SizeTotals): string;
@@ -111,7 +113,7 @@ function formatBytes(byteCount: number): string {
     unitIndex++;
   }
   const digitCount = unitIndex >= 2 && value < 99.95 ? 1 : 0;
-  return `${value.toFixed(digitCount)} ${BYTE_UNITS[unitIndex]}`;
+  return `${value.toFixed(digitCount)}\u00A0${BYTE_UNITS[unitIndex]}`;
 }
 
 function formatDuration(seconds: number): string {

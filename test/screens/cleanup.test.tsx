@@ -123,6 +123,13 @@ describe('Space', () => {
     expect(getTileIds()).toEqual(['small']);
   });
 
+  it('never charts an unknown size as 0', async () => {
+    await renderApp(createTestServices({ assets: [buildAsset({ fileSize: null })] }), '/space');
+
+    expect(screen.getByRole('button', { name: 'Photos, …' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^\d{4}, …$/ })).toBeOnTheScreen();
+  });
+
   it('says that it is still counting while a size is unknown', async () => {
     await renderApp(createTestServices({ assets: [buildAsset({ fileSize: null })] }), '/space');
 

@@ -9,6 +9,7 @@ import { canAddToAlbum } from '@/domain/albums/albumTitle';
 import type { AlbumEdit } from '@/hooks/albums/useAlbumEdit';
 import { useAlbums, useContainingAlbums } from '@/hooks/albums/useAlbums';
 import { useAlbumSearch } from '@/hooks/albums/useAlbumSearch';
+import { useFloatingBarOffset } from '@/hooks/useBottomClearance';
 import { useServices } from '@/hooks/useServices';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { RADIUS, SPACE } from '@/theme/metrics';
@@ -34,6 +35,7 @@ export function AlbumPicker({ assetIds, edit, onPick, onCreate }: AlbumPickerPro
   const { accentText } = useColors();
   const { albumModel } = useServices().photoLibrary;
   const maxListHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const paddingBottom = useFloatingBarOffset();
   const [query, setQuery] = useState('');
   const [pickedId, setPickedId] = useState<string | null>(null);
   const { albums, isSyncing, isError, refetch } = useAlbums();
@@ -81,8 +83,8 @@ export function AlbumPicker({ assetIds, edit, onPick, onCreate }: AlbumPickerPro
         keyExtractor={({ id }) => id}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
-        style={{ flexGrow: 0, maxHeight: maxListHeight }}
-        contentContainerStyle={{ paddingHorizontal: SPACE.xl }}
+        style={{ flexGrow: 0, maxHeight: maxListHeight + paddingBottom }}
+        contentContainerStyle={{ paddingHorizontal: SPACE.xl, paddingBottom }}
         ListHeaderComponent={
           <ListRow title={t('albums.newAlbum')} leading={<NewAlbumIcon />} onPress={onCreate} />
         }

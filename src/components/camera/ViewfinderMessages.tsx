@@ -8,6 +8,7 @@ import type { ShootingStyle } from '@/domain/camera/shootingStyle';
 import { useAnnouncement } from '@/hooks/camera/useAnnouncement';
 import type { CameraOutcome } from '@/hooks/camera/useCameraOutcome';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 import { METERING_COLOR } from './overlayColors';
 
@@ -28,7 +29,7 @@ export function FramingHint({ framing }: { framing: StoreApi<FramingState> }): R
     <XStack
       minHeight={32}
       maxWidth="100%"
-      paddingHorizontal="$md"
+      paddingHorizontal={10}
       paddingVertical="$xs"
       gap="$xs"
       alignItems="center"
@@ -42,6 +43,7 @@ export function FramingHint({ framing }: { framing: StoreApi<FramingState> }): R
         color={isAligned ? '$onAccent' : '$white'}
         textAlign="center"
         flexShrink={1}
+        maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
       >
         {message}
       </Text>
@@ -83,7 +85,13 @@ export function TipCard({ style, outcome }: TipCardProps): ReactNode {
       backgroundColor="$overlay"
     >
       {outcome && <Icon name={OUTCOME_ICONS[outcome]} size={18} color="$accent" />}
-      <Text variant="label" weight={outcome ? 600 : 400} color="$white" flex={1}>
+      <Text
+        variant="label"
+        weight={outcome ? 600 : 400}
+        color="$white"
+        flex={1}
+        maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+      >
         {outcomeMessage ?? t(`camera.styles.${style}.tip`)}
       </Text>
     </XStack>

@@ -35,7 +35,10 @@ export function KindChart({ kinds, measure }: KindChartProps): ReactNode {
   const { kindColors, formatValue } = useChartFormat(measure);
   const openSegment = useOpenSegment(measure);
   const shares = getKindShares(kinds, measure);
-  const [total, unit = t('cleanup.itemUnit')] = formatValue(sumTotals(kinds)).split(' ');
+  const libraryTotals = sumTotals(kinds);
+  const [total, byteUnit] = formatValue(libraryTotals).split(/\s/);
+  const unit =
+    measure === 'byteCount' ? byteUnit : t('cleanup.itemUnit', { count: libraryTotals.assetCount });
   const hasSideLegend = width >= MIN_WIDTH_FOR_SIDE_LEGEND * Math.min(fontScale, 1.5);
   const ring = { cx: CENTER, cy: CENTER, r: RING_RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
 

@@ -106,7 +106,13 @@ function YearBar({ totals, measure, height }: YearBarProps): ReactNode {
         <Text variant="caption" weight={600} style={styles.value}>
           {formatValue(totals)}
         </Text>
-        <View width={BAR_WIDTH} height={height} borderRadius={5} overflow="hidden">
+        <View
+          width={BAR_WIDTH}
+          height={height}
+          borderRadius={5}
+          overflow="hidden"
+          backgroundColor={segments.length === 0 ? '$fill' : undefined}
+        >
           <Svg width={BAR_WIDTH} height={height}>
             {segments.map(({ kind, top, height: segmentHeight }) => (
               <Rect

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { AssetImage } from '@/components/assets/AssetImage';
 import { CARD_STYLE, Icon, Skeleton, Text, Touchable, type IconName } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 interface ToolCardProps {
   href: Href;
@@ -21,8 +22,8 @@ export function ToolCard({ href, icon, title, detail, children }: ToolCardProps)
     <Touchable
       {...CARD_STYLE}
       onPress={() => router.navigate(href)}
-      flex={1}
-      flexBasis={0}
+      flexGrow={1}
+      flexBasis={useHasLargeText() ? '100%' : '40%'}
       padding={10}
       gap="$sm"
     >

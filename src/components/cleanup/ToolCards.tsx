@@ -22,16 +22,12 @@ const PREVIEW_YEAR_COUNT = 6;
 
 export function ToolCards({ totals }: { totals: AssetTotals }): ReactNode {
   return (
-    <>
-      <XStack gap="$md">
-        <SimilarCard />
-        <LargeFilesCard isCounting={totals.unsizedCount > 0} />
-      </XStack>
-      <XStack gap="$md">
-        <CullingCard />
-        <SpaceCard totals={totals} />
-      </XStack>
-    </>
+    <XStack gap="$md" flexWrap="wrap">
+      <SimilarCard />
+      <LargeFilesCard isCounting={totals.unsizedCount > 0} />
+      <CullingCard />
+      <SpaceCard totals={totals} />
+    </XStack>
   );
 }
 

@@ -8,6 +8,7 @@ import { AssetImage } from '@/components/assets/AssetImage';
 import { ReasonLabel } from '@/components/groups/ReasonLabel';
 import { Icon, Sheet, Text, Touchable } from '@/components/ui';
 import type { GroupMember } from '@/domain/groups/photoGroup';
+import { useFloatingBarOffset } from '@/hooks/useBottomClearance';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 interface MemberSheetProps {
@@ -22,6 +23,7 @@ interface MemberSheetProps {
 export function MemberSheet(props: MemberSheetProps): ReactNode {
   const { members, selectedId, isOpen, onClose, onSelect } = props;
   const { t } = useLocale();
+  const paddingBottom = useFloatingBarOffset();
   return (
     <Sheet
       isOpen={isOpen}
@@ -33,6 +35,7 @@ export function MemberSheet(props: MemberSheetProps): ReactNode {
         data={members}
         keyExtractor={({ assetId }) => assetId}
         windowSize={5}
+        contentContainerStyle={{ paddingBottom }}
         renderItem={({ item: { asset, verdict, score, reasons }, index }) => (
           <Touchable
             role="radio"

@@ -12,6 +12,7 @@ import {
 } from '@/domain/culling/periodCalendar';
 import type { Day } from '@/domain/day';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { RADIUS } from '@/theme/metrics';
 import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 const TITLE_HEIGHT = 48;
@@ -34,14 +35,19 @@ export function CalendarSectionView({
   const isYear = selectionProps.period.granularity === 'month';
   const rows = isYear ? buildMonthRows(section) : buildDayRows(section, weekStartsOn);
   return (
-    <YStack paddingHorizontal={6}>
-      <View height={TITLE_HEIGHT} padding="$md" paddingBottom="$sm" justifyContent="flex-end">
+    <YStack>
+      <View
+        height={TITLE_HEIGHT}
+        paddingHorizontal="$xl"
+        paddingBottom="$sm"
+        justifyContent="flex-end"
+      >
         <Text role="heading" variant="heading">
           {isYear ? section.key : formatDate(section.key, 'longMonth')}
         </Text>
       </View>
       {rows.map((cells, rowIndex) => (
-        <XStack key={rowIndex} height={ROW_HEIGHT}>
+        <XStack key={rowIndex} height={ROW_HEIGHT} paddingHorizontal={isYear ? 18 : 6}>
           {cells.map((cell, columnIndex) => (
             <View key={columnIndex} flex={1}>
               {cell && <CalendarCellView cell={cell} {...selectionProps} />}
@@ -61,24 +67,33 @@ function CalendarCellView({
   const { t, formatDate, formatCount } = useLocale();
   const isMonth = period.granularity === 'month';
   const isSelected = day >= period.fromDay && day <= period.toDay;
+  // The days of a selected week form one band.
+  const isInBand = isSelected && period.granularity === 'week';
+  const joinsPrevious = isInBand && day > period.fromDay;
+  const joinsNext = isInBand && day < period.toDay;
+  const leftRadius = joinsPrevious ? 0 : RADIUS.md;
+  const rightRadius = joinsNext ? 0 : RADIUS.md;
   const textProps = { maxFontSizeMultiplier: ROW_LABEL_MAX_SCALE, numberOfLines: 1 };
-  const title = isMonth ? formatDate(day, 'monthName') : Number(day.slice(-2));
+  const title = isMonth ? formatDate(day, 'shortMonthName') : Number(day.slice(-2));
   const unselectedColor = newestDay ? '$text' : '$textHint';
   const unselectedBackground = newestDay ? '$accentTint' : 'transparent';
 
   const content = (
     <YStack
       flex={1}
-      margin={2}
       alignItems="center"
       justifyContent="center"
-      borderRadius="$md"
+      marginVertical={2}
+      marginLeft={joinsPrevious ? 0 : 2}
+      marginRight={joinsNext ? 0 : 2}
+      borderTopLeftRadius={leftRadius}
+      borderBottomLeftRadius={leftRadius}
+      borderTopRightRadius={rightRadius}
+      borderBottomRightRadius={rightRadius}
       backgroundColor={isSelected ? '$accent' : unselectedBackground}
     >
       <Text
         {...textProps}
-        adjustsFontSizeToFit={isMonth}
-        variant={isMonth ? 'label' : 'body'}
         weight={newestDay ? 600 : 400}
         color={isSelected ? '$onAccent' : unselectedColor}
       >

@@ -8,11 +8,12 @@ import type { Period } from '@/domain/culling/period';
 import { buildCalendarSections, getSectionKey } from '@/domain/culling/periodCalendar';
 import type { Day, DayCount } from '@/domain/day';
 import { usePhotoDayCounts } from '@/hooks/culling/usePeriodQueries';
+import { useFloatingBarOffset } from '@/hooks/useBottomClearance';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { CalendarSectionView, getSectionHeight } from './CalendarSectionView';
 
-const WINDOW_HEIGHT_RATIO = 0.62;
+const WINDOW_HEIGHT_RATIO = 0.65;
 
 interface PickerProps {
   period: Period;
@@ -83,6 +84,7 @@ function CalendarList({
   onSelectDay,
 }: PickerProps & { dayCounts: DayCount[] }): ReactNode {
   const { weekStartsOn } = useLocale();
+  const paddingBottom = useFloatingBarOffset();
   const { granularity, toDay } = period;
   const items = useMemo(() => {
     const measuredItems = [];
@@ -109,6 +111,7 @@ function CalendarList({
       initialNumToRender={3}
       maxToRenderPerBatch={3}
       windowSize={5}
+      contentContainerStyle={{ paddingBottom }}
       renderItem={({ item }) => (
         <CalendarSectionView section={item.section} period={period} onSelectDay={onSelectDay} />
       )}

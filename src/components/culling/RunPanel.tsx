@@ -12,6 +12,8 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { RADIUS } from '@/theme/metrics';
 
+import { VerdictLegend } from './VerdictLegend';
+
 /** A period whose run has not started, is under way, or ended without results. */
 export function RunPanel({
   period,
@@ -69,6 +71,7 @@ export function RunPanel({
             <Text color="$textHint">{t(`culling.run.${state}.message`)}</Text>
           </YStack>
         </Card>
+        <VerdictLegend />
       </ScreenScrollView>
       <ActionBar>
         {run && isRunActive(run) ? (

@@ -46,12 +46,12 @@ export function VerdictSheet({ memberKey, isOpen, onClose }: VerdictSheetProps):
         </View>
         <YStack flex={1} gap="$xs">
           {score !== null && (
-            <Text variant="display">
-              {score}{' '}
+            <XStack alignItems="baseline" columnGap="$sm" flexWrap="wrap">
+              <Text variant="display">{score}</Text>{' '}
               <Text variant="label" color="$textHint">
                 {t('culling.scoreOutOf')}
               </Text>
-            </Text>
+            </XStack>
           )}
           <ReasonLabel reasons={reasons} />
           {asset.isPending && (

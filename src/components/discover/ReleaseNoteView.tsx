@@ -10,9 +10,13 @@ export function ReleaseNoteView({ note }: { note: ReleaseNote }): ReactNode {
   const { t, language, formatDate } = useLocale();
   return (
     <YStack gap="$md">
-      <XStack alignItems="center" gap="$sm">
-        <Badge tone="accent" title={t('discover.version', { version: note.version })} />
-        <Text variant="label" color="$textHint" flex={1}>
+      <XStack alignItems="center" columnGap="$sm" flexWrap="wrap">
+        <Badge
+          tone="accent"
+          alignSelf="center"
+          title={t('discover.version', { version: note.version })}
+        />
+        <Text variant="label" color="$textHint">
           {formatDate(note.date, 'longDate')}
         </Text>
       </XStack>

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import type { PhotoGroup } from '@/domain/groups/photoGroup';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { TITLE_MAX_SCALE } from '@/theme/typography';
 
 interface GroupHeaderProps {
   group: PhotoGroup;
@@ -20,9 +21,14 @@ export function GroupHeader({ group, subtitle }: GroupHeaderProps): ReactNode {
   return (
     <YStack paddingLeft={2}>
       <XStack minHeight={44} gap="$sm" alignItems="center">
-        <Text role="heading" weight={600} flex={1}>
+        <Text role="heading" weight={600} flex={1} maxFontSizeMultiplier={TITLE_MAX_SCALE}>
           {t(`similar.groupTitle.${kind}`, { count: members.length })}
-          {kind !== 'duplicate' && <Text color="$textHint"> · {formatTime(createdAt)}</Text>}
+          {kind !== 'duplicate' && (
+            <Text color="$textHint" maxFontSizeMultiplier={TITLE_MAX_SCALE}>
+              {' '}
+              · {formatTime(createdAt)}
+            </Text>
+          )}
         </Text>
         {kind !== 'duplicate' && kind !== 'lone' && (
           <Button

@@ -5,6 +5,7 @@ import { Icon, ListRow, ProgressRing, Sheet } from '@/components/ui';
 import { getReviewedPercent } from '@/domain/asset';
 import type { Month } from '@/domain/day';
 import type { ReviewMonth } from '@/domain/review/reviewDecision';
+import { useFloatingBarOffset } from '@/hooks/useBottomClearance';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { SPACE } from '@/theme/metrics';
 
@@ -22,13 +23,14 @@ export function MonthListSheet({
   onSelect,
 }: MonthListSheetProps): ReactNode {
   const { t, formatDate, formatItemsAndSize } = useLocale();
+  const paddingBottom = useFloatingBarOffset();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('review.months')} isScrollDisabled>
       <FlatList
         data={months}
         keyExtractor={({ month }) => month}
         windowSize={5}
-        contentContainerStyle={{ paddingHorizontal: SPACE.xl }}
+        contentContainerStyle={{ paddingHorizontal: SPACE.xl, paddingBottom }}
         renderItem={({ item }) => (
           <ListRow
             leading={<ProgressRing percent={getReviewedPercent(item)} size={44} />}

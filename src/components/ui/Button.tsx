@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 import { TITLE_MAX_SCALE } from '@/theme/typography';
 import { useColor } from '@/theme/useColors';
@@ -37,6 +38,7 @@ export function Button({
   const { background, foreground } = VARIANTS[variant];
   const spinnerColor = useColor(foreground);
   const isLarge = size === 'large';
+  const sidePadding = useHasLargeText() ? '$md' : isLarge ? '$xl' : '$lg';
   return (
     <Touchable
       flexDirection="row"
@@ -45,7 +47,7 @@ export function Button({
       gap="$sm"
       minHeight={isLarge ? 50 : MIN_TOUCH_SIZE}
       minWidth={MIN_TOUCH_SIZE}
-      paddingHorizontal={variant === 'link' ? '$sm' : isLarge ? '$xl' : '$lg'}
+      paddingHorizontal={variant === 'link' ? '$sm' : sidePadding}
       paddingVertical="$xs"
       borderRadius="$full"
       backgroundColor={background}

@@ -27,7 +27,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
   return (
     <YStack
       flexGrow={1}
-      paddingHorizontal="$xxxl"
+      paddingHorizontal="$xl"
       paddingVertical="$lg"
       gap="$sm"
       alignItems="center"

@@ -49,7 +49,7 @@ export function ListRow(props: ListRowProps): ReactNode {
       {leading}
       {icon && <Icon name={icon} color={iconColor} />}
       <YStack flex={1}>
-        <Text weight={500} numberOfLines={2}>
+        <Text weight={500} numberOfLines={isValueStacked ? 4 : 2}>
           {title}
         </Text>
         {subtitle ? (

@@ -32,7 +32,7 @@ export interface SheetProps {
   children?: ReactNode;
   /** Stays visible beneath the children. */
   footer?: ReactNode;
-  /** Set when the children bring their own list. */
+  /** Set when the children bring their own list, which reaches the bottom edge and pads its end. */
   isScrollDisabled?: boolean;
 }
 
@@ -71,7 +71,8 @@ function SheetContent({
   const themeName = useThemeName();
   const { height } = useWindowDimensions();
   const marginTop = useSafeAreaInsets().top + SPACE.xxl;
-  const paddingBottom = useFloatingBarOffset();
+  const bottomOffset = useFloatingBarOffset();
+  const paddingBottom = isScrollDisabled ? 0 : bottomOffset;
   const progress = useSharedValue(0);
   const dragDistance = useSharedValue(0);
 

@@ -3,6 +3,9 @@ import type { Measure } from '@/domain/totalsBreakdown';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useColors } from '@/theme/useColors';
 
+/** Stands for a size that is still being counted. */
+const UNKNOWN_VALUE = '…';
+
 interface ChartFormat {
   kindColors: Record<AssetKind, string>;
   formatValue(totals: AssetTotals): string;
@@ -18,6 +21,9 @@ export function useChartFormat(measure: Measure): ChartFormat {
       live: chartLive,
       screenshot: chartScreenshot,
     },
-    formatValue: (totals) => (measure === 'byteCount' ? formatBytes : formatCount)(totals[measure]),
+    formatValue({ assetCount, byteCount, unsizedCount }) {
+      if (measure === 'assetCount') return formatCount(assetCount);
+      return byteCount === 0 && unsizedCount > 0 ? UNKNOWN_VALUE : formatBytes(byteCount);
+    },
   };
 }

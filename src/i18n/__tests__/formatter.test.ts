@@ -6,10 +6,10 @@ const english = createFormatter('en', t, true);
 
 describe('the formatter', () => {
   it.each([
-    [0, '0 B'],
-    [999_600, '1.0 MB'],
-    [4_830_000, '4.8 MB'],
-    [184_200_000, '184 MB'],
+    [0, '0\u00A0B'],
+    [999_600, '1.0\u00A0MB'],
+    [4_830_000, '4.8\u00A0MB'],
+    [184_200_000, '184\u00A0MB'],
     [null, 'Size unknown'],
   ])('shows %p bytes as %s', (byteCount, expected) => {
     expect(english.formatBytes(byteCount)).toBe(expected);
@@ -17,7 +17,7 @@ describe('the formatter', () => {
 
   it('says that a total is still being counted while a size is unknown', () => {
     expect(english.formatTotalSize({ byteCount: 2_000_000, unsizedCount: 1 })).toBe(
-      '2.0 MB, still counting',
+      '2.0\u00A0MB, still counting',
     );
   });
 

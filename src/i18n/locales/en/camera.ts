@@ -66,7 +66,7 @@ export const camera = {
   },
   asking: {
     title: 'Allow the camera',
-    message: 'Keeplight helps you frame each shot. What the camera sees stays on your phone.',
+    message: 'What the camera sees stays on your phone.',
   },
   denied: {
     title: 'Camera access is off',

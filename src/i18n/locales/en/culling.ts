@@ -14,8 +14,7 @@ export const culling = {
   run: {
     idle: {
       title: 'Find your best shots',
-      message:
-        'Keeplight scores focus, exposure, framing, look and eyes, right on this phone. Nothing is deleted until you say so.',
+      message: 'Each photo is scored on this phone for focus, exposure, framing, look and eyes.',
     },
     queued: { title: 'Up next', message: 'This starts when the run in progress ends.' },
     running: {
@@ -27,6 +26,11 @@ export const culling = {
       title: 'Culling didn’t finish',
       message: 'Your photos are safe. Check that your phone has free space, then try again.',
     },
+  },
+  legend: {
+    pick: 'The best shot of each moment',
+    alternate: 'Nearly as good, or worth keeping',
+    delete: 'Only a suggestion, always with a reason',
   },
   progress: '%{finished} of %{total}',
   start: { one: 'Analyze %{count} photo', other: 'Analyze %{count} photos' },

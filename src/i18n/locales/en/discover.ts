@@ -4,7 +4,7 @@ export const discover = {
   progress: 'Organizing progress',
   countries: { one: 'Country', other: 'Countries' },
   cities: { one: 'City', other: 'Cities' },
-  freed: 'Freed so far',
+  freed: 'Freed up',
   whatsNew: 'What’s New',
   popupTitle: 'What’s new in Keeplight',
   version: 'Version %{version}',

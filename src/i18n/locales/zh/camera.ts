@@ -48,7 +48,7 @@ export const camera: typeof english = {
     },
     confirm: '确认放弃',
   },
-  asking: { title: '允许使用相机', message: '留光帮你构图，取景画面只留在手机上。' },
+  asking: { title: '允许使用相机', message: '取景画面只留在你的手机上。' },
   denied: { title: '相机权限已关闭', message: '在“设置”中允许留光使用相机，即可在这里拍照。' },
   noCamera: { title: '未找到相机', message: '这台设备没有留光可用的相机。' },
   failed: { title: '相机未能启动', message: '相机可能被其他应用占用，请关闭该应用后重试。' },

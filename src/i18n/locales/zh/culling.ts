@@ -15,12 +15,17 @@ export const culling: typeof english = {
   run: {
     idle: {
       title: '挑出最好的照片',
-      message: '在本机为对焦、曝光、构图、美感和睁眼打分。未经你确认，不会删除任何照片。',
+      message: '按对焦、曝光、构图、美感和是否睁眼为每张照片打分，全部在本机完成。',
     },
     queued: { title: '排队中', message: '上一个时间段分析完就开始。' },
     running: { title: '正在为照片打分', message: '可以离开此页面，只要应用在前台就会继续分析。' },
     cancelled: { title: '已停止', message: '已打分的照片不会重复分析。' },
     failed: { title: '选片未完成', message: '照片不受影响。请确认手机还有可用空间，然后重试。' },
+  },
+  legend: {
+    pick: '每组里最好的一张',
+    alternate: '相差不多，或另有保留价值',
+    delete: '附有理由，删不删由你决定',
   },
   progress: '%{finished} / %{total}',
   start: { one: '分析 %{count} 张照片', other: '分析 %{count} 张照片' },
