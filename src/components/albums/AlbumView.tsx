@@ -6,8 +6,8 @@ import { IconButton, ScreenHeader, SegmentedControl } from '@/components/ui';
 import { DISPLAY_MODES, getAlbumFilter, type Album, type DisplayMode } from '@/domain/albums/album';
 import type { GridMode } from '@/domain/grid/gridMetrics';
 import { useAlbumNavigation } from '@/hooks/albums/useAlbumNavigation';
+import { useAlbumPref } from '@/hooks/albums/useAlbumPref';
 import { useServices } from '@/hooks/useServices';
-import { useStoredValue } from '@/hooks/useStoredValue';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useSelectionStore } from '@/store/selectionStore';
 
@@ -21,11 +21,8 @@ const GRID_MODES: Record<DisplayMode, GridMode> = {
 
 export function AlbumView({ album }: { album: Album }): ReactNode {
   const { t } = useLocale();
-  // Stored apart from the mirrored albums, so that it outlives any listing that omits the album.
-  const [displayMode, setDisplayMode] = useStoredValue<DisplayMode>(
-    `albumPref.${album.id}.displayMode`,
-    'grid',
-  );
+  const [albumPref, setDisplayMode] = useAlbumPref(album.id);
+  const displayMode = albumPref?.displayMode;
   const hasAssets = album.assetCount > 0;
 
   return (

@@ -57,7 +57,7 @@ const LonePhoto = memo(function LonePhoto({
     <VerdictTile
       member={group.best}
       onOpenAsset={({ id }) => openViewer(range, id)}
-      onOpenVerdict={() => onOpenVerdict({ groupId, assetId: group.best.assetId })}
+      onOpenVerdict={() => onOpenVerdict({ groupId, assetId: group.bestId })}
     />
   );
 });

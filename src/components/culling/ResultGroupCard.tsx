@@ -39,8 +39,7 @@ export const ResultGroupCard = memo(function ResultGroupCard({
   if (!group) return <GroupCardSkeleton collection="similar" />;
 
   const { best, members } = group;
-  const openAsset = ({ id }: AssetRef): void =>
-    openViewer({ ids: members.map(({ assetId }) => assetId) }, id);
+  const openAsset = ({ id }: AssetRef): void => openViewer({ ids: group.assetIds }, id);
   return (
     <Card paddingHorizontal={GROUP_CARD_PADDING} paddingVertical="$xs" overflow="hidden">
       <YStack paddingBottom="$xs">

@@ -18,11 +18,10 @@ const MAX_ROW_COUNT = 5;
 export function DuplicateMembers({ group, onOpen, onChoosePick }: MembersProps): ReactNode {
   const { t, formatDate } = useLocale();
   const { openAssetList } = useAssetNavigation();
-  const { members, best } = group;
+  const { assetIds, bestId, members } = group;
 
   function openAllCopies(): void {
-    const ids = members.map(({ assetId }) => assetId);
-    openAssetList({ ids }, t('similar.groupTitle.duplicate', { count: ids.length }));
+    openAssetList({ ids: assetIds }, t('similar.groupTitle.duplicate', { count: assetIds.length }));
   }
 
   return (
@@ -45,7 +44,7 @@ export function DuplicateMembers({ group, onOpen, onChoosePick }: MembersProps):
             </Text>
             <ReasonLabel reasons={reasons} />
           </YStack>
-          {asset.id === best.assetId ? (
+          {asset.id === bestId ? (
             <Badge tone="pick" icon="checkmark" title={t('similar.keep')} alignSelf="center" />
           ) : (
             <IconButton

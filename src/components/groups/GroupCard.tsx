@@ -46,7 +46,7 @@ function LoadedGroupCard({ group }: { group: PhotoGroup }): ReactNode {
       <GroupHeader group={group} subtitle={subtitle.filter(Boolean).join(' · ')} />
       <Members
         group={group}
-        onOpen={({ id }) => openViewer({ ids: group.members.map(({ assetId }) => assetId) }, id)}
+        onOpen={({ id }) => openViewer({ ids: group.assetIds }, id)}
         onChoosePick={(assetId) => choosePick(group.id, assetId)}
       />
       <GroupFooter group={group} />

@@ -8,10 +8,11 @@ import { OnThisDayRow } from '@/components/review/OnThisDayRow';
 import { SyncErrorState } from '@/components/sync/SyncErrorState';
 import { setStoredValue } from '@/database/storedValueRepository';
 import type { TimelineMode } from '@/domain/grid/gridMetrics';
+import { INITIAL_UI_STATE, type UiState } from '@/domain/uiState';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useStoredValue } from '@/hooks/useStoredValue';
 
-const SCROLL_OFFSET_KEY = 'homeScrollOffset';
+const SCROLL_OFFSET_KEY: keyof UiState = 'homeScrollOffset';
 
 interface HomeTimelineProps {
   /** Undefined while the saved mode loads. */
@@ -21,7 +22,7 @@ interface HomeTimelineProps {
 
 export function HomeTimeline({ mode, onModeChange }: HomeTimelineProps): ReactNode {
   const { database } = useRuntime();
-  const [savedOffset] = useStoredValue(SCROLL_OFFSET_KEY, 0);
+  const [savedOffset] = useStoredValue(SCROLL_OFFSET_KEY, INITIAL_UI_STATE.homeScrollOffset);
   // Bypasses `useStoredValue`, so that scrolling renders nothing and a failure raises no toast.
   const saveOffset = useCallback(
     (offset: number) =>
@@ -29,7 +30,8 @@ export function HomeTimeline({ mode, onModeChange }: HomeTimelineProps): ReactNo
     [database],
   );
 
-  if (!mode || savedOffset === undefined) return <GridSkeleton mode={mode ?? 'day'} />;
+  if (!mode || savedOffset === undefined)
+    return <GridSkeleton mode={mode ?? INITIAL_UI_STATE.homeMode} />;
   return (
     <AssetGrid
       filter={{}}

@@ -17,7 +17,9 @@ import { getIds } from '../queryResults';
 import { sql, sqlList, type SqlQuery } from '../sql';
 import { SCORE_COLUMNS, toScoreParts, type ScoreRow } from './candidateRow';
 
-type GroupRow = Omit<PhotoGroup, 'best' | 'members' | 'isResolved'> & { isResolved: number };
+type GroupRow = Omit<PhotoGroup, 'assetIds' | 'bestId' | 'best' | 'members' | 'isResolved'> & {
+  isResolved: number;
+};
 
 interface MemberRow extends AssetRow, ScoreRow {
   groupId: string;
@@ -84,7 +86,10 @@ export async function getGroups(
     const row = groupRowById[groupId];
     const members = (memberRowsByGroupId[groupId] ?? []).map(toMember);
     const [best] = members;
-    return row && best ? { ...row, isResolved: row.isResolved === 1, best, members } : null;
+    if (!row || !best) return null;
+    const assetIds = members.map(({ assetId }) => assetId);
+    const isResolved = row.isResolved === 1;
+    return { ...row, assetIds, bestId: best.assetId, best, members, isResolved };
   });
 }
 
@@ -141,6 +146,7 @@ function toMember(row: MemberRow): GroupMember {
   const parts = row.isScored ? toScoreParts(row) : null;
   return {
     assetId: row.id,
+    groupId: row.groupId,
     asset: toAssetRef(row),
     verdict: row.verdict,
     reasons: JSON.parse(row.reasons) as Reason[],

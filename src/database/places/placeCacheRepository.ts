@@ -1,6 +1,6 @@
 import type { AssetFilter } from '@/domain/assetFilter';
 import type { Day, DayRange } from '@/domain/day';
-import { getTitleNames, type Place } from '@/domain/places/place';
+import { getTitleNames, type Place, type PlaceCache } from '@/domain/places/place';
 import type { PlaceFilter } from '@/domain/places/placeFilter';
 
 import { buildAssetCondition } from '../buildAssetCondition';
@@ -9,10 +9,10 @@ import { sql, sqlList } from '../sql';
 import { buildGeoKeyQuery } from './buildPlaceCondition';
 import { buildGeoCountQuery } from './geoTotalsRepository';
 
-export function getCachedPlace(executor: SqlExecutor, geoKey: string): Promise<Place | null> {
-  return executor.getFirst<Place>(
-    sql`SELECT city, country, country_code AS countryCode FROM place_cache WHERE geo_key = ${geoKey}`,
-  );
+export function getCachedPlace(executor: SqlExecutor, geoKey: string): Promise<PlaceCache | null> {
+  return executor.getFirst(sql`
+    SELECT geo_key AS geoKey, city, country, country_code AS countryCode, fetched_at AS fetchedAt
+    FROM place_cache WHERE geo_key = ${geoKey}`);
 }
 
 export async function saveCachedPlace(

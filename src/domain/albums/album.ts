@@ -6,6 +6,11 @@ export type AlbumOrigin = 'system' | 'user';
 export const DISPLAY_MODES = ['grid', 'list', 'journal'] as const;
 export type DisplayMode = (typeof DISPLAY_MODES)[number];
 
+export interface AlbumPref {
+  albumId: string;
+  displayMode: DisplayMode;
+}
+
 export interface AlbumContents {
   assetCount: number;
   /** The newest accessible member. */

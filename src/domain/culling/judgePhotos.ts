@@ -6,7 +6,7 @@ import {
   canQueueInBulk,
   isKeptByUser,
   type CullPhoto,
-  type CullVerdict,
+  type PhotoJudgment,
   type Reason,
   type Verdict,
 } from './verdict';
@@ -37,7 +37,7 @@ export function rankPhotos<Photo extends CullPhoto>(
 export function judgeGroup<Photo extends CullPhoto>(
   photos: readonly Photo[],
   isDuplicateOf: IsDuplicateOf<Photo>,
-): CullVerdict[] {
+): PhotoJudgment[] {
   const [pick, ...others] = rankPhotos(photos, [
     (photo) => Number(photo.isScored),
     (photo) => computeScore(photo.parts),
@@ -64,7 +64,7 @@ export function judgeGroup<Photo extends CullPhoto>(
   return [buildVerdict(pick, 'pick', getPickReasons(pick, 'bestOfGroup')), ...otherVerdicts];
 }
 
-export function judgeLonePhoto(photo: CullPhoto): CullVerdict {
+export function judgeLonePhoto(photo: CullPhoto): PhotoJudgment {
   if (photo.override === 'delete' || (photo.isScored && isBlurry(photo.parts))) {
     const protection = getProtection(photo);
     if (!protection) return buildVerdict(photo, 'delete', getDeleteReasons(photo, []));
@@ -74,7 +74,7 @@ export function judgeLonePhoto(photo: CullPhoto): CullVerdict {
   return buildVerdict(photo, 'pick', getPickReasons(photo, 'onlyShot'));
 }
 
-export function buildVerdict(photo: CullPhoto, verdict: Verdict, reasons: Reason[]): CullVerdict {
+export function buildVerdict(photo: CullPhoto, verdict: Verdict, reasons: Reason[]): PhotoJudgment {
   const isSuggested = verdict === 'delete' && canQueueInBulk(photo);
   return { assetId: photo.id, verdict, reasons, isSuggested, isRedundant: false };
 }

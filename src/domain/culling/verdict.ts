@@ -47,9 +47,16 @@ export interface CullPhoto {
 
 export interface CullVerdict {
   assetId: string;
+  groupId: string;
   verdict: Verdict;
+  /** 0–100, or null until recognition has run. */
+  score: number | null;
   /** Never empty. The first one explains the verdict best. */
   reasons: Reason[];
+}
+
+/** What the rules decide about a photo, before its group is stored. */
+export interface PhotoJudgment extends Pick<CullVerdict, 'assetId' | 'verdict' | 'reasons'> {
   /** "Queue suggested" may queue it. */
   isSuggested: boolean;
   /** "Keep best, queue rest" may queue it. Unlike `isSuggested`, this includes alternates. */

@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { buildVerdict, getProtection, rankPhotos } from '../culling/judgePhotos';
-import type { CullVerdict, Reason } from '../culling/verdict';
+import type { PhotoJudgment, Reason } from '../culling/verdict';
 import { MAX_GROUP_SIZE } from './findSimilarGroups';
 import { splitEvenly } from './linkNeighbors';
 import type { GroupCandidate, JudgedGroup } from './photoGroup';
@@ -42,7 +42,7 @@ function hasSameContent(first: GroupCandidate, second: GroupCandidate): boolean 
   );
 }
 
-function judgeCopies(copies: readonly GroupCandidate[]): CullVerdict[] {
+function judgeCopies(copies: readonly GroupCandidate[]): PhotoJudgment[] {
   const [kept, ...others] = rankPhotos(copies, [
     (photo) => Number(photo.isFavorite),
     (photo) => photo.albumCount,

@@ -1,6 +1,6 @@
 import type { AssetRef } from '../asset';
 import type { ScoreParts } from '../culling/score';
-import type { CullPhoto, CullVerdict, VerdictOverride } from '../culling/verdict';
+import type { CullPhoto, CullVerdict, PhotoJudgment, VerdictOverride } from '../culling/verdict';
 import type { Day } from '../day';
 import type { HashWords } from './hashDistance';
 
@@ -29,26 +29,32 @@ export interface JudgedGroup {
   /** In capture order. */
   photos: GroupCandidate[];
   /** Best first. */
-  verdicts: CullVerdict[];
+  verdicts: PhotoJudgment[];
 }
 
-export interface GroupMember extends CullVerdict {
+export interface GroupMember extends CullVerdict, PhotoJudgment {
   asset: AssetRef;
   /** Null until recognition has run. */
-  score: number | null;
   parts: ScoreParts | null;
   override: VerdictOverride | null;
 }
 
-export interface PhotoGroup {
+export interface SimilarGroup {
   id: string;
   kind: GroupKind;
+  /** Best first. */
+  assetIds: string[];
+  /** The pick, or a lone photo whatever its verdict. */
+  bestId: string;
+}
+
+/** A group with the members and totals that its card shows. */
+export interface PhotoGroup extends SimilarGroup {
   /** Day and time of the earliest member. */
   day: Day;
   createdAt: number;
-  /** `members[0]`: the pick, or a lone photo whatever its verdict. */
   best: GroupMember;
-  /** Best first. */
+  /** In the order of `assetIds`. */
   members: GroupMember[];
   /** What "keep best, queue rest" would queue. */
   redundantCount: number;

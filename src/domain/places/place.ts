@@ -11,6 +11,12 @@ export interface Place {
   countryCode: string;
 }
 
+/** A place as it is stored. `fetchedAt` is in epoch milliseconds. */
+export interface PlaceCache extends Place {
+  geoKey: string;
+  fetchedAt: number;
+}
+
 /** The assets that share one `geoKey`, positioned at the mean of their coordinates. */
 export interface GeoTotal extends Coordinates {
   geoKey: string;

@@ -1,13 +1,13 @@
 import { buildCandidate, buildParts } from '@test/fakes/groups/buildCandidate';
 
 import { judgeGroup, judgeLonePhoto } from '../judgePhotos';
-import type { CullPhoto, CullVerdict } from '../verdict';
+import type { CullPhoto, PhotoJudgment } from '../verdict';
 
 function buildPhoto(id: string, score: number, overrides: Partial<CullPhoto> = {}): CullPhoto {
   return buildCandidate({ id, parts: buildParts(score), ...overrides });
 }
 
-function judgeSimilarPhotos(...photos: CullPhoto[]): CullVerdict[] {
+function judgeSimilarPhotos(...photos: CullPhoto[]): PhotoJudgment[] {
   return judgeGroup(photos, () => true);
 }
 
