@@ -39,6 +39,7 @@ export const PlaceList = memo(function PlaceList({
   return (
     <SheetList
       query={query}
+      initialRowCount={11}
       bottomPadding={bottomPadding}
       skeleton={<PlaceListSkeleton />}
       header={

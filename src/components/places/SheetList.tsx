@@ -13,12 +13,15 @@ interface SheetListProps<Item> {
   skeleton: ReactElement;
   empty?: ReactElement;
   header?: ReactElement;
+  /** About as many rows as fill the expanded sheet. They mount together, and share one cover query. */
+  initialRowCount: number;
   /** Lets the last item scroll clear of the tab bar. */
   bottomPadding: number;
 }
 
 export function SheetList<Item>(props: SheetListProps<Item>): ReactNode {
-  const { query, getKey, renderItem, skeleton, empty, header, bottomPadding } = props;
+  const { query, getKey, renderItem, skeleton, empty, header, initialRowCount, bottomPadding } =
+    props;
   // The list is as tall as the expanded sheet, so its lower half is already overscan.
   const overscanProps = useListOverscan(1);
 
@@ -36,7 +39,7 @@ export function SheetList<Item>(props: SheetListProps<Item>): ReactNode {
       renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={renderPlaceholder()}
-      initialNumToRender={4}
+      initialNumToRender={initialRowCount}
       maxToRenderPerBatch={4}
       {...overscanProps}
       contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom: bottomPadding }}

@@ -21,6 +21,7 @@ export const TripList = memo(function TripList({
   return (
     <SheetList
       query={useTrips()}
+      initialRowCount={5}
       bottomPadding={bottomPadding}
       skeleton={<Skeleton height={CARD_HEIGHT} marginTop="$md" borderRadius="$hero" />}
       empty={

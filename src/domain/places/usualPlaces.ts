@@ -2,6 +2,7 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { memoize } from 'es-toolkit/function/memoize';
 import { meanBy } from 'es-toolkit/math/meanBy';
+import { range } from 'es-toolkit/math/range';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getMonth, type Day, type Month } from '../day';
@@ -11,7 +12,6 @@ type DatedPoint = Coordinates & { day: Day };
 
 /** The days of one month that were spent in one grid cell. */
 interface Stay extends Coordinates {
-  monthIndex: number;
   cellKey: string;
   dayCount: number;
 }
@@ -28,12 +28,14 @@ const MIN_HOME_MONTH_COUNT = 3;
  */
 export function findUsualPlaces(days: readonly DatedPoint[]): Map<Month, Coordinates[]> {
   const daysByMonth = Object.entries(groupBy(days, ({ day }) => getMonth(day)));
-  const stays = daysByMonth.flatMap(([month, monthDays]) => getStays(month, monthDays));
-  const overallHome = findHome(stays, 1);
+  const staysByMonthIndex = new Map(
+    daysByMonth.map(([month, monthDays]) => [getMonthIndex(month), getStays(monthDays)]),
+  );
+  const overallHome = findHome([...staysByMonthIndex.values()].flat(), 1);
   // Each window is the year after one month, and the year before another.
   const findWindowHome = memoize((firstIndex: number) => {
-    const windowStays = stays.filter(
-      ({ monthIndex }) => monthIndex >= firstIndex && monthIndex < firstIndex + WINDOW_MONTH_COUNT,
+    const windowStays = range(firstIndex, firstIndex + WINDOW_MONTH_COUNT).flatMap(
+      (monthIndex) => staysByMonthIndex.get(monthIndex) ?? [],
     );
     return findHome(windowStays, MIN_HOME_MONTH_COUNT);
   });
@@ -49,14 +51,13 @@ export function findUsualPlaces(days: readonly DatedPoint[]): Map<Month, Coordin
   );
 }
 
-function getStays(month: Month, days: readonly DatedPoint[]): Stay[] {
+function getStays(days: readonly DatedPoint[]): Stay[] {
   const daysByCell = groupBy(
     days,
     ({ lat, lon }) =>
       `${Math.floor(lat / CELL_SIZE_DEGREES)},${Math.floor(lon / CELL_SIZE_DEGREES)}`,
   );
   return Object.entries(daysByCell).map(([cellKey, cellDays]) => ({
-    monthIndex: getMonthIndex(month),
     cellKey,
     dayCount: cellDays.length,
     lat: meanBy(cellDays, ({ lat }) => lat),
