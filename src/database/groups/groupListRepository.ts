@@ -97,18 +97,19 @@ export async function getGroupSummary(
   executor: SqlExecutor,
   collection: GroupCollection,
 ): Promise<GroupSummary> {
+  const newestGroupId = sql`${selectReviewGroups(collection, sql`id`)} AND is_resolved = 0
+    ORDER BY created_at DESC, id LIMIT 1`;
+  // One statement, since during a sync each would wait for a batch of the background work.
   const columns = sql`count(*) AS groupCount, total(redundant_count) AS assetCount,
-    total(redundant_bytes) AS byteCount`;
-  const totals = await executor.getFirst<Omit<GroupSummary, 'coverIds'>>(
+    total(redundant_bytes) AS byteCount, (
+      SELECT json_group_array(asset_id) FROM (
+        SELECT asset_id FROM group_members WHERE group_id = (${newestGroupId}) ORDER BY rank LIMIT 2)
+    ) AS coverIds`;
+  const row = await executor.getFirst<Omit<GroupSummary, 'coverIds'> & { coverIds: string }>(
     sql`${selectReviewGroups(collection, columns)} AND is_resolved = 0`,
   );
-  const newestIds = await getGroupIds(executor, collection, { isResolved: false, limit: 1 });
-  const coverIds = await getIds(
-    executor,
-    sql`SELECT asset_id AS id FROM group_members WHERE group_id IN ${sqlList(newestIds)}
-      ORDER BY rank LIMIT 2`,
-  );
-  return { groupCount: 0, assetCount: 0, byteCount: 0, ...totals, coverIds };
+  const coverIds = JSON.parse(row?.coverIds ?? '[]') as string[];
+  return { groupCount: 0, assetCount: 0, byteCount: 0, ...row, coverIds };
 }
 
 export interface AssetVerdict {
