@@ -18,3 +18,11 @@ it('opens the camera from the header', async () => {
 
   expect(screen.getByTestId('camera-preview')).toBeOnTheScreen();
 });
+
+it('leads from an empty Recent back to Home', async () => {
+  await pressButton('Recent');
+
+  await pressButton('Go to Photos');
+
+  expect(screen.getByRole('tab', { name: 'Photos' })).toBeSelected();
+});

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -49,6 +50,7 @@ export function NoMatchesState(): ReactNode {
 export function EmptyAlbumState({ album }: { album: Album }): ReactNode {
   const { t } = useLocale();
   const { choosePhotos } = useAlbumNavigation();
+  const router = useRouter();
   const isUserAlbum = album.origin === 'user';
   const systemMessage = t(
     album.id === 'favorites' ? 'albums.emptyFavoritesMessage' : 'albums.emptySystemAlbumMessage',
@@ -61,7 +63,7 @@ export function EmptyAlbumState({ album }: { album: Album }): ReactNode {
       action={
         isUserAlbum
           ? { title: t('albums.choosePhotos'), onPress: () => choosePhotos(album.id) }
-          : undefined
+          : { title: t('common.goHome'), onPress: () => router.dismissTo('/') }
       }
     />
   );

@@ -2,15 +2,15 @@ import { View } from '@tamagui/core';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { EmptyState, ErrorState } from '@/components/ui';
+import { ErrorState } from '@/components/ui';
 import type { AssetRef, PendingSource } from '@/domain/asset';
 import { decodeAssetFilter, encodeAssetFilter, type AssetFilter } from '@/domain/assetFilter';
 import type { GridMode, TimelineMode } from '@/domain/grid/gridMetrics';
 import { useSelectionLifetime } from '@/hooks/grid/useSelectionLifetime';
 import { useAssetOutline } from '@/hooks/useAssetList';
 import { useFloatingBarClearance } from '@/hooks/useBottomClearance';
-import { useLocale } from '@/i18n/LocaleProvider';
 
+import { EmptyListState } from './EmptyListState';
 import { GridScrollView } from './grid/GridScrollView';
 import { GridSkeleton } from './grid/GridSkeleton';
 import { SelectionBar } from './grid/SelectionBar';
@@ -48,22 +48,12 @@ export function AssetGrid(props: AssetGridProps): ReactNode {
 
 function FilteredGrid(props: AssetGridProps): ReactNode {
   const { filter, mode, header, empty, pickerBar, pendingSource = 'manual' } = props;
-  const { t } = useLocale();
   const { data: outline, isError, refetch } = useAssetOutline(filter);
   const isSelecting = useSelectionLifetime(pickerBar !== undefined);
   const bottomInset = useFloatingBarClearance();
 
   function renderPlaceholder(): ReactNode {
-    if (outline)
-      return (
-        empty ?? (
-          <EmptyState
-            icon="images-outline"
-            title={t('grid.emptyTitle')}
-            message={t('grid.emptyMessage')}
-          />
-        )
-      );
+    if (outline) return empty ?? <EmptyListState />;
     return isError ? <ErrorState onRetry={() => void refetch()} /> : <GridSkeleton mode={mode} />;
   }
 

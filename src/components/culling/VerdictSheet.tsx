@@ -87,7 +87,7 @@ function VerdictActions({ group, member, onClose }: VerdictActionsProps): ReactN
       applyAction: () => overrideVerdict(group.id, assetId, 'keep'),
     },
     {
-      isOffered: assetId !== group.best.assetId,
+      isOffered: assetId !== group.bestId,
       title: t('culling.makePick'),
       applyAction: () => choosePick(group.id, assetId),
     },
