@@ -93,7 +93,7 @@ describe('search', () => {
   });
 
   // These combine the postings of many terms, and so sort their own matches.
-  it.each(['invoi', 'dog beach', 'video 2026', 'favorite 中关村'])(
+  it.each(['invoi', 'dog beach', 'video 2026', 'last week', 'dog summer', 'favorite 中关村'])(
     'finds "%s" with no full scan',
     async (query) => {
       expect(findFullScans(await explainSearch(query))).toEqual([]);
