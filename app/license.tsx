@@ -26,7 +26,7 @@ export default function LicenseScreen(): ReactNode {
         <SectionTitle title={t('settings.licensedPackages')} />
         <ListGroup>
           {license.notices.map(({ packageNames, copyright }) => (
-            <YStack key={copyright} paddingVertical="$sm">
+            <YStack key={copyright} paddingVertical="$md">
               <Text weight={500}>{packageNames.join(', ')}</Text>
               <Text variant="label" color="$textHint">
                 {copyright}

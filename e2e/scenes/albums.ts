@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 import type { Translate } from '@/i18n/translator';
 
 import { changeDevSettings } from '../browser';
+import { relaunchWithLibrarySize } from '../librarySize';
 import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
 
@@ -12,8 +13,13 @@ function pressTopmostButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).filter({ visible: true }).last().click();
 }
 
-function showUserAlbums(page: Page, t: Translate): Promise<void> {
-  return page.getByRole('tab', { name: t('albums.origins.user') }).click();
+function waitForPicture(page: Page): Promise<void> {
+  return page.locator('img').filter({ visible: true }).first().waitFor();
+}
+
+async function showUserAlbums(page: Page, t: Translate): Promise<void> {
+  await waitForPicture(page);
+  await page.getByRole('tab', { name: t('albums.origins.user') }).click();
 }
 
 async function openAlbumSheet(page: Page, t: Translate): Promise<void> {
@@ -32,9 +38,14 @@ async function submitTitle(page: Page, t: Translate, title: string): Promise<voi
 }
 
 const TAB_SCENES: Scene[] = [
+  { name: 'albumsSystem', prepare: waitForPicture },
   {
-    name: 'albumsSystem',
-    prepare: (page, t) => page.getByText(t('albums.derived.videos')).waitFor(),
+    name: 'albumsEmptyLibrary',
+    settings: { access: 'denied' },
+    async prepare(page, t) {
+      await relaunchWithLibrarySize(page, 0);
+      await page.getByText(t('albums.derived.videos')).waitFor();
+    },
   },
   {
     name: 'albumsUser',
@@ -110,7 +121,7 @@ const TAB_SCENES: Scene[] = [
       await showUserAlbums(page, t);
       await pressTopmostButton(page, /^Iceland/);
       await page.getByRole('tab', { name: t(`albums.displayModes.${mode}`) }).click();
-      await page.locator('img').filter({ visible: true }).first().waitFor();
+      await waitForPicture(page);
     },
   })),
 ];

@@ -56,8 +56,8 @@ export const scenes: Scene[] = [
     path: '/camera',
     async prepare(page, t) {
       await startCamera(page, t);
-      await pressButton(page, t('camera.flash.off'));
       await alignTarget(page, t);
+      await pressButton(page, t('camera.flash.off'));
     },
   },
   {

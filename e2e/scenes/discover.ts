@@ -1,25 +1,35 @@
+import type { Page } from 'playwright-core';
+
 import { changeDevSettings } from '../browser';
 import { relaunchWithLibrarySize } from '../librarySize';
 import type { Scene } from '../Scene';
 import { scrollToText } from '../scrollToText';
 import { waitForTiles } from '../waitForTiles';
 
+/** The size stands alone once the first sync has ended. */
+function waitForTotalSize(page: Page): Promise<void> {
+  return page.getByText(/^[\d.]+\s[MG]B$/).waitFor();
+}
+
 export const scenes: Scene[] = [
   {
     name: 'statistics',
     path: '/discover',
-    prepare: (page, t) => page.getByText(t('cleanup.byYear')).waitFor(),
+    prepare: waitForTotalSize,
   },
   {
     name: 'statisticsScrolled',
     path: '/discover',
-    prepare: (page, t) => scrollToText(page, t('cleanup.byYear')),
+    async prepare(page, t) {
+      await waitForTotalSize(page);
+      await scrollToText(page, t('cleanup.byYear'));
+    },
   },
   {
     name: 'limitedAccess',
     path: '/discover',
     settings: { access: 'limited' },
-    prepare: (page, t) => page.getByText(t('cleanup.byYear')).waitFor(),
+    prepare: waitForTotalSize,
   },
   {
     name: 'emptyLibrary',

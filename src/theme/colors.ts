@@ -2,6 +2,7 @@ const SHARED_COLORS = {
   onAccent: '#252525',
   danger: '#DC2626',
   pick: '#15803D',
+  alternate: '#525250',
   white: '#FFFFFF',
   black: '#000000',
   /** Behind white text or icons on a photo. */

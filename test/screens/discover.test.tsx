@@ -59,6 +59,13 @@ describe('Discover', () => {
 });
 
 describe('Settings', () => {
+  it('does not call the analysis up to date when there is nothing to analyze', async () => {
+    await renderApp(createTestServices({ assets: [] }), '/settings');
+
+    expect(screen.getByText('Photo analysis')).toBeOnTheScreen();
+    expect(screen.queryByText('Analysis is up to date')).toBeNull();
+  });
+
   it('changes the language at once', async () => {
     await renderApp(createTestServices(), '/settings');
 

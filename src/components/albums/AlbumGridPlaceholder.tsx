@@ -40,7 +40,7 @@ export function AlbumGridPlaceholder(props: AlbumGridPlaceholderProps): ReactNod
     );
   }
   if (hasQuery) return <NoMatchesState />;
-  if (!canAccessAlbums) return <FullAccessRequiredState />;
+  if (!canAccessAlbums) return <FullAccessRequiredState isBeneathCover />;
   if (syncStatus === 'failed')
     return <LoadErrorState onRetry={() => void albumSync.requestSync()} />;
   return (

@@ -11,11 +11,16 @@ import { useLocale } from '@/i18n/LocaleProvider';
 
 import { AlbumNotice } from './AlbumNotice';
 
-export function FullAccessRequiredState(): ReactNode {
+export function FullAccessRequiredState({
+  isBeneathCover = false,
+}: {
+  isBeneathCover?: boolean;
+}): ReactNode {
   const { t } = useLocale();
   const { openSettings } = useAccessActions();
+  const Notice = isBeneathCover ? AlbumNotice : EmptyState;
   return (
-    <AlbumNotice
+    <Notice
       icon="lock-closed-outline"
       title={t('albums.limitedTitle')}
       message={t('albums.limitedMessage')}

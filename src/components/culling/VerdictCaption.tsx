@@ -38,7 +38,7 @@ export function VerdictCaption({
       paddingTop="$xs"
       paddingBottom="$sm"
     >
-      <XStack gap={2} alignItems="center">
+      <XStack gap={2} paddingRight="$sm" alignItems="center">
         <View flex={1}>
           <ReasonLabel score={score} reasons={isCompact ? [] : reasons} numberOfLines={2} />
         </View>

@@ -39,7 +39,7 @@ export function VerdictSheet({ memberKey, isOpen, onClose }: VerdictSheetProps):
       title={t('culling.verdictTitle')}
       footer={<VerdictActions group={group} member={member} onClose={onClose} />}
     >
-      <XStack gap="$lg" alignItems="center">
+      <XStack paddingTop="$xs" gap="$lg" alignItems="center">
         <View>
           <AssetImage assetId={asset.id} version={asset.modifiedAt} style={styles.picture} />
           <VerdictBadge verdict={verdict} />
@@ -106,10 +106,10 @@ function VerdictActions({ group, member, onClose }: VerdictActionsProps): ReactN
     <YStack gap="$sm">
       {actions
         .filter(({ isOffered }) => isOffered)
-        .map(({ title, applyAction }) => (
+        .map(({ title, applyAction }, index) => (
           <Button
             key={title}
-            variant="secondary"
+            variant={index === 0 && isKeepOffered ? 'primary' : 'secondary'}
             size="small"
             title={title}
             onPress={() => {

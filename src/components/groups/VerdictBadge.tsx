@@ -4,7 +4,7 @@ import { Badge } from '@/components/ui';
 import type { Verdict } from '@/domain/culling/verdict';
 import { useLocale } from '@/i18n/LocaleProvider';
 
-const TONES = { pick: 'pick', alternate: 'overlay', delete: 'danger' } as const;
+const TONES = { pick: 'pick', alternate: 'alternate', delete: 'danger' } as const;
 
 interface VerdictBadgeProps {
   verdict: Verdict;

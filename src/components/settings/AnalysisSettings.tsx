@@ -17,7 +17,7 @@ export function AnalysisSettings(): ReactNode {
     <>
       <AnalysisProgressCard />
       <ListGroup>
-        {progress?.remainingCount === 0 && (
+        {progress?.remainingCount === 0 && progress.totalCount > 0 && (
           <ListRow icon="checkmark-circle-outline" title={t('settings.analysisDone')} />
         )}
         <ListRow

@@ -10,6 +10,7 @@ const TONES = {
   overlay: { background: '$overlay', foreground: '$white' },
   danger: { background: '$danger', foreground: '$white' },
   pick: { background: '$pick', foreground: '$white' },
+  alternate: { background: '$alternate', foreground: '$white' },
   accent: { background: '$accent', foreground: '$onAccent' },
   neutral: { background: '$fill', foreground: '$textSecondary' },
 } as const;

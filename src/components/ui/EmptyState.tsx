@@ -18,7 +18,7 @@ interface EmptyStateProps {
 
 /** In points at a font scale of 1. In a shorter window the text and the action need the room. */
 const MIN_HEIGHT_FOR_ILLUSTRATION = 500;
-const MAX_MESSAGE_WIDTH = 320;
+const MAX_MESSAGE_WIDTH = 300;
 const CARD = { position: 'absolute', width: 84, height: 104, borderRadius: 20 } as const;
 
 /** Fills and centres itself in the space that its parent has left. */

@@ -45,7 +45,12 @@ export function ListRow(props: ListRowProps): ReactNode {
     </Text>
   ) : null;
   const row = (
-    <XStack minHeight={leading ? 68 : 50} paddingVertical="$sm" gap="$md" alignItems="center">
+    <XStack
+      minHeight={leading ? 68 : 50}
+      paddingVertical={leading ? '$sm' : '$md'}
+      gap="$md"
+      alignItems="center"
+    >
       {leading}
       {icon && <Icon name={icon} color={iconColor} />}
       <YStack flex={1}>

@@ -6,7 +6,7 @@ export const analysis = {
     stopped: 'Analysis stopped',
   },
   progress: 'Step %{step} of 2 · %{finished}\u00A0of\u00A0%{total}',
-  stoppedHint: 'Results couldn’t be saved. Check that your phone has free space.',
+  stoppedHint: 'Results couldn’t be saved. Check your free space.',
   pause: 'Pause analysis',
   resume: 'Resume analysis',
   skippedCount: { one: '%{count} item skipped', other: '%{count} items skipped' },

@@ -21,7 +21,10 @@ export const culling = {
       title: 'Scoring your photos',
       message: 'You can leave this screen. It carries on while Keeplight is open.',
     },
-    cancelled: { title: 'Stopped', message: 'The photos scored so far won’t be scored again.' },
+    cancelled: {
+      title: 'Stopped',
+      message: 'The scores so far are saved. Continue whenever you like.',
+    },
     failed: {
       title: 'Culling didn’t finish',
       message: 'Your photos are safe. Check that your phone has free space, then try again.',
@@ -46,8 +49,7 @@ export const culling = {
   },
   skippedDetails: 'Why?',
   unscoredTitle: 'No scores to show',
-  unscoredMessage:
-    'None of the photos from these dates has been scored. The notice above says why.',
+  unscoredMessage: 'No photo from these dates has been scored yet.',
   section: { blurry: 'Blurry', lone: 'Single photos' },
   queueSuggested: 'Queue %{count} suggested · %{size}',
   nothingSuggested: 'Nothing to queue here',
@@ -80,6 +82,6 @@ export const culling = {
     pan: { left: 'Look left', up: 'Look up', down: 'Look down', right: 'Look right' },
     imageError: 'This photo can’t be shown',
     goneTitle: 'This group has changed',
-    goneMessage: 'Some of its photos were deleted or regrouped. Go back to see what’s left.',
+    goneMessage: 'Some of its photos were deleted or moved to another group.',
   },
 };

@@ -19,7 +19,7 @@ export const culling: typeof english = {
     },
     queued: { title: '排队中', message: '上一个时间段分析完就开始。' },
     running: { title: '正在为照片打分', message: '可以离开此页面，只要应用在前台就会继续分析。' },
-    cancelled: { title: '已停止', message: '已打分的照片不会重复分析。' },
+    cancelled: { title: '已停止', message: '已有的评分都已保存，可以随时继续。' },
     failed: { title: '选片未完成', message: '照片不受影响。请确认手机还有可用空间，然后重试。' },
   },
   legend: {
@@ -41,9 +41,9 @@ export const culling: typeof english = {
   },
   skippedDetails: '原因',
   unscoredTitle: '没有可显示的评分',
-  unscoredMessage: '这段时间的照片都还没有评分，原因见上方提示。',
+  unscoredMessage: '这段时间的照片都还没有评分。',
   section: { blurry: '模糊照片', lone: '单张照片' },
-  queueSuggested: '%{count} 张加入待删除 · %{size}',
+  queueSuggested: '将 %{count} 张加入待删除 · %{size}',
   nothingSuggested: '没有需要加入待删除的照片',
   part: {
     sharpness: '对焦',
@@ -54,7 +54,7 @@ export const culling: typeof english = {
   },
   verdictTitle: '评分与建议',
   openVerdict: '%{time} 照片的评分与建议：%{summary}',
-  scoreOutOf: '满分 100',
+  scoreOutOf: '/ 100',
   makePick: '设为精选',
   keepPhoto: '保留这张',
   suggestDeleting: '标记为删除',
@@ -74,6 +74,6 @@ export const culling: typeof english = {
     pan: { left: '向左看', up: '向上看', down: '向下看', right: '向右看' },
     imageError: '无法显示这张照片',
     goneTitle: '这一组已有变动',
-    goneMessage: '部分照片已被删除或重新分组。返回查看剩下的照片。',
+    goneMessage: '部分照片已被删除或重新分组。',
   },
 };

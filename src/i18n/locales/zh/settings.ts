@@ -10,7 +10,8 @@ export const settings: typeof english = {
   analysisDone: '分析已完成',
   reanalyze: '重新分析',
   reanalyzeTitle: '重新分析全部照片？',
-  reanalyzeMessage: '相似照片和搜索结果会随分析逐步恢复。你的选择、待删除项目和整理进度保持不变。',
+  reanalyzeMessage:
+    '相似照片和搜索结果会随分析逐步恢复。你的选择、待删除项目和整理进度都不受影响。',
   privacyTitle: '哪些信息会离开手机',
   privacy: {
     photos: {
@@ -23,7 +24,7 @@ export const settings: typeof english = {
     },
     map: {
       title: '你查看的地图范围',
-      message: '联网时，“足迹”会从 Apple 地图或 Google 地图加载该区域。',
+      message: '联网时，“足迹”会向 Apple 地图或 Google 地图请求这一区域的地图。',
     },
   },
   permissions: '权限',
