@@ -1,5 +1,7 @@
 import type { Page } from 'playwright-core';
 
+import type { MessageKey } from '@/i18n/translator';
+
 import type { FailureName } from '../../dev/devSettings';
 import { answerSystemDialog, changeDevSettings } from '../browser';
 import {
@@ -10,14 +12,37 @@ import {
   queueTiles,
 } from '../deletionSteps';
 import type { Scene } from '../Scene';
+import { waitForFirstSync } from '../waitForFirstSync';
 
 const TABS = ['albums', 'cleanup', 'footprints', 'discover'] as const;
 
 /** Opens a tab for the first time, once the database fails in the given way. */
 async function openTabWithFailure(page: Page, title: string, failure: FailureName): Promise<void> {
-  await getTileIds(page);
+  // Each change that the sync publishes would return a failed query to its loading state.
+  await waitForFirstSync(page);
   await changeDevSettings(page, { failures: [failure] });
   await page.getByRole('tab', { name: title }).click();
+}
+
+/** The screens that Home opens, by the message that names their button. */
+const BUTTON_KEY_BY_SCREEN: Record<string, MessageKey> = {
+  review: 'home.progress',
+  search: 'home.search',
+  recent: 'home.recent',
+  similar: 'home.similar',
+};
+
+/** Opens a screen from Home, once the database fails in the given way. */
+async function openScreenWithFailure(
+  page: Page,
+  name: string,
+  failure: FailureName,
+): Promise<void> {
+  const button = page.getByRole('button', { name, exact: true });
+  await waitForFirstSync(page);
+  await button.waitFor();
+  await changeDevSettings(page, { failures: [failure] });
+  await button.click();
 }
 
 export const scenes: Scene[] = [
@@ -32,6 +57,19 @@ export const scenes: Scene[] = [
         await openTabWithFailure(page, t(`common.tabs.${tab}`), 'databaseBusy');
         const message = t(tab === 'cleanup' ? 'discover.summaryError' : 'common.loadErrorTitle');
         await page.getByText(message).last().waitFor();
+      },
+    },
+  ]),
+  ...Object.entries(BUTTON_KEY_BY_SCREEN).flatMap(([screen, key]): Scene[] => [
+    {
+      name: `${screen}Loading`,
+      prepare: (page, t) => openScreenWithFailure(page, t(key, { percent: 0 }), 'databaseSlow'),
+    },
+    {
+      name: `${screen}LoadError`,
+      async prepare(page, t) {
+        await openScreenWithFailure(page, t(key, { percent: 0 }), 'databaseBusy');
+        await page.getByText(t('common.loadErrorTitle')).last().waitFor();
       },
     },
   ]),

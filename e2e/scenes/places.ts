@@ -82,7 +82,20 @@ const FOOTPRINTS_SCENES: Scene[] = [
   {
     name: 'footprintsPermission',
     settings: { platform: 'android' },
-    prepare: (page, t) => page.getByText(t('places.permission.title')).waitFor(),
+    prepare: (page, t) => page.getByText(t('places.permission.notice')).waitFor(),
+  },
+  {
+    name: 'footprintsPermissionReason',
+    settings: { platform: 'android' },
+    prepare: (page, t) => pressButton(page, t('places.permission.turnOn')),
+  },
+  {
+    name: 'footprintsNoTrips',
+    settings: { access: 'limited' },
+    async prepare(page, t) {
+      await showTab(page, t, 'trip');
+      await page.getByText(t('places.trip.emptyTitle')).waitFor();
+    },
   },
   {
     name: 'footprintsEmpty',
@@ -96,4 +109,11 @@ const FOOTPRINTS_SCENES: Scene[] = [
   },
 ];
 
-export const scenes = FOOTPRINTS_SCENES.map((scene) => ({ ...scene, path: '/footprints' }));
+export const scenes: Scene[] = [
+  ...FOOTPRINTS_SCENES.map((scene) => ({ ...scene, path: '/footprints' })),
+  {
+    name: 'tripGone',
+    path: '/trip?fromDay=1999-01-01&toDay=1999-01-03',
+    prepare: (page, t) => page.getByText(t('places.trip.goneTitle')).waitFor(),
+  },
+];

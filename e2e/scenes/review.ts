@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import type { Translate } from '@/i18n/translator';
 
+import { relaunchWithLibrarySize } from '../librarySize';
 import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
 
@@ -30,4 +31,13 @@ export const scenes: Scene[] = [
   },
   { name: 'months', path: '/review', prepare: (page, t) => pressButton(page, t('review.months')) },
   { name: 'summary', path: '/review', prepare: finishMonth },
+  {
+    name: 'empty',
+    path: '/review',
+    settings: { access: 'denied' },
+    async prepare(page, t) {
+      await relaunchWithLibrarySize(page, 0);
+      await page.getByText(t('home.emptyTitle')).last().waitFor();
+    },
+  },
 ];

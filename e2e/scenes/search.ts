@@ -47,5 +47,6 @@ export const scenes: Scene[] = [
   },
   defineQueryScene('results', 'mountains s', (t) => t('grid.select')),
   defineQueryScene('noMatches', 'mountian', (t) => t('search.noMatchesTitle')),
+  defineQueryScene('noSuggestions', 'qqqq', (t) => t('search.noMatchesMessage')),
   defineQueryScene('tooLong', 'cat '.repeat(60), (t) => t('search.tooLong', { count: 200 })),
 ];

@@ -1,13 +1,22 @@
+import type { Page } from 'playwright-core';
+
 import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
 import { openSample, VIEWER_SAMPLES } from '../viewerSteps';
+import { waitForFirstSync } from '../waitForFirstSync';
+
+/** Waits for the sync first, so that the header has its place and size. */
+async function openSyncedSample(page: Page, assetId: string): Promise<void> {
+  await waitForFirstSync(page);
+  await openSample(page, assetId);
+}
 
 export const scenes: Scene[] = [
-  { name: 'photo', prepare: (page) => openSample(page, VIEWER_SAMPLES.photo) },
+  { name: 'photo', prepare: (page) => openSyncedSample(page, VIEWER_SAMPLES.photo) },
   {
     name: 'pending',
     async prepare(page, t) {
-      await openSample(page, VIEWER_SAMPLES.live);
+      await openSyncedSample(page, VIEWER_SAMPLES.live);
       await pressButton(page, t('viewer.queueLabel'));
       await page.getByText(t('viewer.pendingMark')).waitFor();
     },
@@ -15,7 +24,7 @@ export const scenes: Scene[] = [
   {
     name: 'video',
     async prepare(page, t) {
-      await openSample(page, VIEWER_SAMPLES.video);
+      await openSyncedSample(page, VIEWER_SAMPLES.video);
       await page.waitForFunction(() => (document.querySelector('video')?.currentTime ?? 0) > 1);
       await pressButton(page, t('viewer.video.pause'));
     },
@@ -23,14 +32,14 @@ export const scenes: Scene[] = [
   {
     name: 'text',
     async prepare(page, t) {
-      await openSample(page, VIEWER_SAMPLES.receipt);
+      await openSyncedSample(page, VIEWER_SAMPLES.receipt);
       await pressButton(page, t('viewer.text.show'));
     },
   },
   {
     name: 'info',
     async prepare(page, t) {
-      await openSample(page, VIEWER_SAMPLES.olderPhoto);
+      await openSyncedSample(page, VIEWER_SAMPLES.olderPhoto);
       await pressButton(page, t('viewer.info'));
       await page.getByText(t('viewer.details.labels')).waitFor();
     },
@@ -38,7 +47,7 @@ export const scenes: Scene[] = [
   {
     name: 'menu',
     async prepare(page, t) {
-      await openSample(page, VIEWER_SAMPLES.photo);
+      await openSyncedSample(page, VIEWER_SAMPLES.photo);
       await pressButton(page, t('viewer.more'));
     },
   },
@@ -49,7 +58,7 @@ export const scenes: Scene[] = [
         ({ pathname }) => pathname.includes(VIEWER_SAMPLES.photo),
         (route) => route.fulfill({ body: 'not an image' }),
       );
-      await openSample(page, VIEWER_SAMPLES.photo);
+      await openSyncedSample(page, VIEWER_SAMPLES.photo);
       await page.getByText(t('viewer.loadErrorTitle')).waitFor();
     },
   },

@@ -117,6 +117,7 @@ describe('the location permission', () => {
     const services = createServicesAt(paris);
     services.placeLookup.permission = 'requestable';
     await renderApp(services, '/footprints');
+    await pressButton('Turn on');
     expect(screen.getByText(/never reads where you are/)).toBeOnTheScreen();
     expect(services.placeLookup.permissionRequestCount).toBe(0);
 
@@ -129,6 +130,7 @@ describe('the location permission', () => {
     const services = createServicesAt(paris);
     services.placeLookup.permission = 'blocked';
     await renderApp(services, '/footprints');
+    await pressButton('Turn on');
     await pressButton('Open Settings');
     expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
 

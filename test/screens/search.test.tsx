@@ -91,7 +91,7 @@ it('says how much is searchable while analysis is incomplete', async () => {
   await act(async () => services.photoLibrary.putAssets([buildAsset()]));
   await advanceTime(3000);
   await typeQuery('beach');
-  expect(screen.getByText(/^Searching the content of 2 of 3 items/)).toBeVisible();
+  expect(screen.getByText(/Content search covers 2 of 3 items/)).toBeVisible();
 });
 
 describe('recent searches', () => {

@@ -164,6 +164,18 @@ describe('Duplicates', () => {
     expect(screen.getByRole('button', { name: /2026.*Pending deletion/ })).toBeOnTheScreen();
   });
 
+  it('offers no action while a verdict predates its score', async () => {
+    const services = await openScreen(COPIES, '/duplicates');
+    const connection = await services.openDatabase();
+    await connection.execAsync(`UPDATE group_members SET reasons = '["unscored"]' WHERE rank = 1`);
+
+    await relaunchApp(services, '/duplicates');
+    await advanceTime(UPDATE_DURATION_MS);
+
+    expect(screen.queryByRole('button', { name: 'Keep one, queue rest' })).toBeNull();
+    expect(screen.getByText('Still checking which shot is best')).toBeOnTheScreen();
+  });
+
   it('keeps the copy that the user chooses', async () => {
     await openScreen(COPIES, '/duplicates');
 

@@ -176,7 +176,8 @@ describe('actions', () => {
     await pressButton('Info');
 
     expect(screen.getByText('middle.jpg')).toBeOnTheScreen();
-    expect(screen.getByText('4032 × 3024 · 12.2 MP')).toBeOnTheScreen();
+    expect(screen.getByText('4032 × 3024')).toBeOnTheScreen();
+    expect(screen.getByText('12.2 MP')).toBeOnTheScreen();
   });
 
   it('shows zero dimensions as unknown', async () => {

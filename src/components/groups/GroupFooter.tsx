@@ -1,3 +1,4 @@
+import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 
@@ -5,6 +6,7 @@ import { Button, Icon, Text, type IconName } from '@/components/ui';
 import type { PhotoGroup } from '@/domain/groups/photoGroup';
 import { useGroupActions } from '@/hooks/groups/useGroupActions';
 import { useSuggestionTotals } from '@/hooks/groups/useGroups';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 
@@ -20,7 +22,8 @@ export function GroupFooter({ group }: { group: PhotoGroup }): ReactNode {
   const actions = useGroupActions();
   const { id: groupId, members } = group;
 
-  if (members.some(({ score }) => score === null)) {
+  // A score is stored before the group is judged again, so its verdict can still be `unscored`.
+  if (members.some(({ score, reasons }) => score === null || reasons.includes('unscored'))) {
     return <GroupStatus icon="hourglass-outline" message={t('similar.stillChecking')} />;
   }
   if (!group.isResolved) return <OpenGroupActions group={group} />;
@@ -53,6 +56,7 @@ export function GroupFooter({ group }: { group: PhotoGroup }): ReactNode {
 function OpenGroupActions({ group }: { group: PhotoGroup }): ReactNode {
   const { t } = useLocale();
   const actions = useGroupActions();
+  const isStacked = useHasLargeText();
   const groupId = group.id;
   const { data: queueable } = useSuggestionTotals({ groupId });
   const withheldMember =
@@ -71,7 +75,7 @@ function OpenGroupActions({ group }: { group: PhotoGroup }): ReactNode {
     );
   }
   return (
-    <XStack gap="$xs">
+    <View flexDirection={isStacked ? 'column-reverse' : 'row'} gap="$xs">
       <Button
         variant="plain"
         size="small"
@@ -82,13 +86,13 @@ function OpenGroupActions({ group }: { group: PhotoGroup }): ReactNode {
       <Button
         variant="secondary"
         size="small"
-        flex={1}
+        flex={isStacked ? undefined : 1}
         paddingHorizontal="$sm"
         title={t(group.kind === 'duplicate' ? 'similar.queueCopies' : 'similar.queueRest')}
         isLoading={actions.isQueueing}
         onPress={() => actions.queueSuggestions({ groupId })}
       />
-    </XStack>
+    </View>
   );
 }
 

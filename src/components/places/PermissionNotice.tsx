@@ -1,7 +1,6 @@
-import { XStack } from '@tamagui/stacks';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { Button, Card, Icon, Text } from '@/components/ui';
+import { Banner, ConfirmSheet } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -12,27 +11,35 @@ interface PermissionNoticeProps {
   onAllow(): Promise<void>;
 }
 
-/** Gives the reason before Android's location dialog appears. */
+/**
+ * Gives the reason before Android's location dialog appears. The reason has its own sheet, because
+ * on a small phone only one row of the list is above the tab bar.
+ */
 export function PermissionNotice({ isBlocked, onAllow }: PermissionNoticeProps): ReactNode {
   const { t } = useLocale();
   const { openSystemSettings } = useServices();
   const runAction = useAction();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <Card marginVertical="$sm" padding="$md" gap="$sm">
-      <XStack gap="$sm" alignItems="center">
-        <Icon name="location-outline" color="$accentText" />
-        <Text role="heading" weight={600} flex={1}>
-          {t('places.permission.title')}
-        </Text>
-      </XStack>
-      <Text variant="label" color="$textSecondary">
-        {t('places.permission.message')}
-      </Text>
-      <Button
-        size="small"
-        title={t(isBlocked ? 'common.openSettings' : 'places.permission.allow')}
-        onPress={() => runAction(isBlocked ? openSystemSettings : onAllow)}
+    <>
+      <Banner
+        icon="location-outline"
+        message={t('places.permission.notice')}
+        action={{ title: t('places.permission.turnOn'), onPress: () => setIsSheetOpen(true) }}
+        marginTop="$sm"
+        marginBottom="$xs"
       />
-    </Card>
+      <ConfirmSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={t('places.permission.title')}
+        message={t('places.permission.message')}
+        confirmTitle={t(isBlocked ? 'common.openSettings' : 'places.permission.allow')}
+        onConfirm={() => {
+          setIsSheetOpen(false);
+          runAction(isBlocked ? openSystemSettings : onAllow);
+        }}
+      />
+    </>
   );
 }

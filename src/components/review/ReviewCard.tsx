@@ -84,6 +84,7 @@ function DecisionStamp({
   icon,
   background,
   foreground,
+  stampTextColor,
   translation,
 }: DecisionStyle & { translation: SharedValue<Point> }): ReactNode {
   const { t } = useLocale();
@@ -103,7 +104,7 @@ function DecisionStamp({
         backgroundColor={background}
       >
         <Icon name={icon} size={24} color={foreground} />
-        <Text variant="subtitle" color={foreground}>
+        <Text variant="subtitle" color={stampTextColor}>
           {t(`review.decisions.${decision}`)}
         </Text>
       </XStack>

@@ -48,10 +48,13 @@ export function ReviewDeck({ session }: { session: ReviewSession }): ReactNode {
           isDisabled={!undoableEntry}
           onPress={undoDecision}
         />
-        {DECISION_STYLES.map(({ decision, ...style }) => (
+        {DECISION_STYLES.map(({ decision, icon, swipeIcon, background, foreground }) => (
           <DeckButton
             key={decision}
-            {...style}
+            icon={icon}
+            swipeIcon={swipeIcon}
+            background={background}
+            foreground={foreground}
             title={t(`review.decisions.${decision}`)}
             isDisabled={!topAsset}
             onPress={() => decideTopCard(decision)}

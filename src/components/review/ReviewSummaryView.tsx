@@ -77,7 +77,7 @@ export function ReviewSummaryView({
         {nextMonth ? (
           <Button
             variant={secondaryVariant}
-            title={t('review.nextMonth', { month: formatDate(nextMonth, 'longMonth') })}
+            title={t('review.nextMonth', { month: formatDate(nextMonth, 'shortMonth') })}
             onPress={() => onMonthChange(nextMonth)}
           />
         ) : (

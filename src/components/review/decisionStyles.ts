@@ -6,13 +6,16 @@ export const DECISION_STYLES = [
     swipeIcon: 'arrow-back',
     background: '$danger',
     foreground: '$white',
+    stampTextColor: '$white',
   },
   {
     decision: 'favorite',
     icon: 'heart',
     swipeIcon: 'arrow-up',
-    background: '$accent',
-    foreground: '$onAccent',
+    // A tint, because the solid accent is hard to tell from the red button beside it.
+    background: '$accentTint',
+    foreground: '$accentText',
+    stampTextColor: '$text',
   },
   {
     decision: 'keep',
@@ -20,6 +23,7 @@ export const DECISION_STYLES = [
     swipeIcon: 'arrow-forward',
     background: '$pick',
     foreground: '$white',
+    stampTextColor: '$white',
   },
 ] as const;
 

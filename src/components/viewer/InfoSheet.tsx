@@ -41,8 +41,7 @@ function AssetInfo({ asset }: { asset: AssetRef }): ReactNode {
   const labelNames = useLabelNames(useAssetRecognition(asset.id)?.labels ?? []);
   const { width, height, duration } = asset;
   const megapixels = t('viewer.details.megapixels', { value: ((width * height) / 1e6).toFixed(1) });
-  const dimensions =
-    width > 0 && height > 0 ? `${width} × ${height} · ${megapixels}` : t('viewer.details.unknown');
+  const hasDimensions = width > 0 && height > 0;
 
   return (
     <>
@@ -59,7 +58,8 @@ function AssetInfo({ asset }: { asset: AssetRef }): ReactNode {
       <ListGroup>
         <ListRow
           icon="calendar-outline"
-          title={`${formatDate(asset.day, 'weekdayDate')} · ${formatTime(asset.createdAt)}`}
+          title={formatDate(asset.day, 'weekdayDate')}
+          value={formatTime(asset.createdAt)}
           subtitle={asset.hasCaptureTime ? undefined : t('viewer.details.estimatedDate')}
         />
         <ListRow
@@ -67,7 +67,11 @@ function AssetInfo({ asset }: { asset: AssetRef }): ReactNode {
           title={placeName ?? coordinates ?? t('viewer.details.noLocation')}
           subtitle={(placeName && coordinates) ?? undefined}
         />
-        <ListRow icon="resize-outline" title={dimensions} />
+        <ListRow
+          icon="resize-outline"
+          title={hasDimensions ? `${width} × ${height}` : t('viewer.details.unknown')}
+          value={hasDimensions ? megapixels : undefined}
+        />
         <ListRow icon="document-outline" title={formatBytes(asset.fileSize)} />
       </ListGroup>
       <TagList title={t('viewer.details.albums')} tags={albumTitles} />

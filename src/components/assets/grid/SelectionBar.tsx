@@ -6,6 +6,7 @@ import type { PendingSource } from '@/domain/asset';
 import { useSelectionActions } from '@/hooks/grid/useSelectionActions';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { clearSelection, useSelectionStore } from '@/store/selectionStore';
+import { ROW_LABEL_MAX_SCALE } from '@/theme/typography';
 
 export function SelectionBar({ pendingSource }: { pendingSource: PendingSource }): ReactNode {
   const { t } = useLocale();
@@ -22,7 +23,14 @@ export function SelectionBar({ pendingSource }: { pendingSource: PendingSource }
     <>
       <FloatingBar role="toolbar">
         <IconButton icon="close" label={t('grid.cancelSelection')} onPress={clearSelection} />
-        <Text aria-live="polite" weight={600} numberOfLines={1} adjustsFontSizeToFit flex={1}>
+        <Text
+          aria-live="polite"
+          weight={600}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={ROW_LABEL_MAX_SCALE}
+          flex={1}
+        >
           {t('grid.selectedCount', { count: assetIds.length })}
         </Text>
         <IconButton

@@ -40,7 +40,7 @@ export const common = {
     damaged: {
       title: 'Keeplight’s data is damaged',
       message:
-        'Your photos are not affected. If trying again doesn’t help, reinstalling Keeplight rebuilds its index, without your pending list and progress.',
+        'Your photos are not affected. If trying again doesn’t help, reinstall Keeplight. That resets your pending list and progress.',
     },
     newerVersion: {
       title: 'Update Keeplight',

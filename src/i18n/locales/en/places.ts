@@ -25,6 +25,8 @@ export const places = {
   scanningTitle: 'Finding your places',
   scanningMessage: 'Pins appear as Keeplight reads your library.',
   permission: {
+    notice: 'Place names are off',
+    turnOn: 'Turn on',
     title: 'Name your places',
     message:
       'Android looks up city names only for apps with approximate location access. Keeplight never reads where you are.',

@@ -21,10 +21,8 @@ export const search = {
   nearQueriesMessage: 'Try one of these instead.',
   clearSearch: 'Clear search',
   tooLong: 'That search is too long. Use %{count} characters or fewer.',
-  coverage:
-    'Searching the content of %{doneCount} of %{totalCount} items. The rest are still being analyzed.',
-  coveragePaused:
-    'Searching the content of %{doneCount} of %{totalCount} items. Analysis is paused.',
+  coverage: 'Still analyzing. Content search covers %{doneCount} of %{totalCount} items so far.',
+  coveragePaused: 'Analysis is paused. Content search covers %{doneCount} of %{totalCount} items.',
   resume: 'Resume',
   favorites: 'Favorites',
   seasons: { spring: 'Spring', summer: 'Summer', autumn: 'Fall', winter: 'Winter' },

@@ -34,8 +34,7 @@ export const common: typeof english = {
     },
     damaged: {
       title: '留光的数据已损坏',
-      message:
-        '你的照片没有受到影响。如果重试无效，重新安装留光可以重建索引，但待删除列表和整理进度会丢失。',
+      message: '你的照片没有受到影响。如果重试无效，请重新安装留光，但待删除列表和整理进度会丢失。',
     },
     newerVersion: {
       title: '请更新留光',

@@ -27,6 +27,8 @@ export const places: typeof english = {
   scanningTitle: '正在查找足迹',
   scanningMessage: '留光读取图库时，地点会陆续出现。',
   permission: {
+    notice: '地名显示尚未开启',
+    turnOn: '开启',
     title: '显示地名',
     message: 'Android 只为获得大致位置权限的应用查询城市名称。留光从不读取你所在的位置。',
     allow: '允许',
