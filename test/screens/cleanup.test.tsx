@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
 import * as reclaimableRepository from '@/database/cleanup/reclaimableRepository';
+import * as groupListRepository from '@/database/groups/groupListRepository';
 import { sql } from '@/database/sql';
 import { buildAsset, parseLocalTime } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/createTestServices';
@@ -37,6 +38,17 @@ describe('the Cleanup hub', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
     expect(await screen.findByText('185 MB')).toBeOnTheScreen();
+  });
+
+  it('replaces the skeleton of a card whose read failed', async () => {
+    const readSpy = jest
+      .spyOn(groupListRepository, 'getGroupSummary')
+      .mockRejectedValue(new Error('database is locked'));
+    await renderApp(createServices(), '/cleanup');
+    await advanceTime(8000);
+    readSpy.mockRestore();
+
+    expect(screen.getByText('Didn’t load')).toBeOnTheScreen();
   });
 
   it('shows the count and size of the large files', async () => {

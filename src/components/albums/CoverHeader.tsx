@@ -16,7 +16,7 @@ import { SPACE } from '@/theme/metrics';
 const CANDIDATE_COUNT = 24;
 /** Holds the summary's height while it loads. */
 const BLANK_LINE = '\u00A0';
-/** Stands in for a photo, and is dark enough for white text in both themes. */
+/** The cover of an empty library, dark enough for white text in both themes. */
 const BACKDROP_COLORS = [THEMES.light.accentText, THEMES.dark.accentTint] as const;
 
 /** Keeps the title readable on a white photo, and grows with the text. */
@@ -47,8 +47,10 @@ export function CoverHeader({ height, albumCount, onCreate }: CoverHeaderProps):
         });
 
   return (
-    <YStack height={height} justifyContent="flex-end">
-      <LinearGradient colors={BACKDROP_COLORS} style={StyleSheet.absoluteFill} />
+    <YStack height={height} justifyContent="flex-end" backgroundColor={THEMES.dark.fill}>
+      {assetCount === 0 && (
+        <LinearGradient colors={BACKDROP_COLORS} style={StyleSheet.absoluteFill} />
+      )}
       {photo && (
         <AssetImage
           assetId={photo.id}

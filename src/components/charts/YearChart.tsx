@@ -163,6 +163,7 @@ function YearBar({ totals, measure, height }: YearBarProps): ReactNode {
 const styles = StyleSheet.create({
   bars: {
     flexGrow: 1,
+    minHeight: MAX_BAR_HEIGHT + MIN_TOUCH_SIZE,
     alignItems: 'flex-end',
     justifyContent: 'space-around',
     paddingHorizontal: SPACE.lg,

@@ -33,12 +33,13 @@ export function ToolCards({ totals }: { totals: AssetTotals }): ReactNode {
 
 function SimilarCard(): ReactNode {
   const { t, formatBytes } = useLocale();
-  const { data: summary } = useGroupSummary('similar');
+  const { data: summary, isError } = useGroupSummary('similar');
   const { data: retakes } = useGroupSummary('retake');
   const isHashing = useIsHashing();
   const hasOnlyRetakes = summary?.groupCount === 0 && Boolean(retakes?.groupCount);
 
   function getDetail(): string | undefined {
+    if (isError) return t('cleanup.notLoaded');
     if (!summary || !retakes) return undefined;
     if (summary.groupCount > 0) {
       return `${t('cleanup.groupCount', { count: summary.groupCount })} · ${formatBytes(summary.byteCount)}`;
@@ -61,7 +62,7 @@ function SimilarCard(): ReactNode {
 
 function LargeFilesCard({ isCounting }: { isCounting: boolean }): ReactNode {
   const { t, formatItemsAndSize } = useLocale();
-  const { data: totals } = useAssetTotals(LARGE_FILES);
+  const { data: totals, isError } = useAssetTotals(LARGE_FILES);
   const { data: covers } = useFirstAssets(LARGE_FILES, 2);
   const emptyDetail = t(isCounting ? 'cleanup.searching' : 'cleanup.noneFound');
   const detail = totals && (totals.assetCount === 0 ? emptyDetail : formatItemsAndSize(totals));
@@ -70,7 +71,7 @@ function LargeFilesCard({ isCounting }: { isCounting: boolean }): ReactNode {
       href="/large-files"
       icon="document-outline"
       title={t('home.largeFiles')}
-      detail={detail}
+      detail={isError ? t('cleanup.notLoaded') : detail}
     >
       <ToolCovers assetIds={covers?.map(({ id }) => id)} icon="document-outline" />
     </ToolCard>

@@ -9,6 +9,7 @@ export const cleanup = {
   nothingToSort: 'Nothing to sort',
   noneFound: 'None found',
   searching: 'Still looking…',
+  notLoaded: 'Didn’t load',
   none: 'None',
   culling: 'Culling',
   cullingDetail: 'By day, week or month',
@@ -28,7 +29,7 @@ export const cleanup = {
   noLargeFilesMessage: 'Nothing here takes %{size}\u00A0MB or more.',
   olderThan: 'Older than %{days} days',
   noScreenshotsTitle: 'No screenshots',
-  noScreenshotsMessage: 'Your screenshots will show up here by month.',
+  noScreenshotsMessage: 'They’ll appear here by month.',
   noOldScreenshotsMessage: 'You have none older than %{days} days.',
   showAllScreenshots: 'Show all screenshots',
 };

@@ -11,6 +11,7 @@ export const cleanup: typeof english = {
   nothingToSort: '无需整理',
   noneFound: '暂未发现',
   searching: '正在查找…',
+  notLoaded: '未能加载',
   none: '无',
   culling: '选片',
   cullingDetail: '按日、周或月',

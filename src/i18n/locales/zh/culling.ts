@@ -9,7 +9,7 @@ export const culling: typeof english = {
   choose: { day: '选择一天', week: '选择一周', month: '选择月份' },
   weekdayInitials: '日一二三四五六',
   emptyTitle: '没有可挑选的照片',
-  emptyMessage: '选片只针对照片和实况照片，不包括视频和截图。',
+  emptyMessage: '视频和截图不参与选片。',
   emptyPeriodTitle: '这段时间没有照片了',
   emptyPeriodMessage: '换个日期继续吧。',
   run: {
