@@ -40,10 +40,10 @@ export default function RootLayout(): ReactNode {
   );
 }
 
-export function ErrorBoundary(props: ErrorBoundaryProps): ReactNode {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (
     <AppearanceProvider>
-      <FailureScreen {...props} />
+      <FailureScreen error={error} onRetry={() => void retry()} />
     </AppearanceProvider>
   );
 }

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import type { Translate } from '@/i18n/translator';
 
-const LONG_PRESS_DURATION_MS = 700;
+import { startSelection } from './startSelection';
 
 /** Selects the tiles of Home's grid that `assetIds` names, and queues them. */
 export async function queueTiles(
@@ -11,9 +11,8 @@ export async function queueTiles(
   assetIds: readonly string[],
 ): Promise<void> {
   for (const [index, assetId] of assetIds.entries()) {
-    await page
-      .getByTestId(`tile-${assetId}`)
-      .click({ delay: index === 0 ? LONG_PRESS_DURATION_MS : 0 });
+    const tile = page.getByTestId(`tile-${assetId}`);
+    await (index === 0 ? startSelection(tile) : tile.click());
   }
   await page.getByRole('button', { name: t('grid.queue') }).click();
 }

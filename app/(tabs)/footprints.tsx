@@ -19,7 +19,7 @@ export default function FootprintsScreen(): ReactNode {
     <Screen>
       <TabHeader title={t('common.tabs.footprints')} />
       <LimitedAccessBanner />
-      <SyncStatusBanner />
+      {!isError && <SyncStatusBanner />}
       <ScreenScrollView>
         {isError ? <ErrorState onRetry={() => void refetch()} /> : <NoPlacesState />}
       </ScreenScrollView>

@@ -86,6 +86,7 @@ export const scenes: Scene[] = [
   {
     name: 'failedSave',
     async prepare(page, t) {
+      await waitForFirstSync(page);
       const assetIds = await getTileIds(page);
       await changeDevSettings(page, { failures: ['diskSpace'] });
       await queueTiles(page, t, assetIds.slice(0, 1));
@@ -95,6 +96,7 @@ export const scenes: Scene[] = [
   {
     name: 'deletedOnFullDisk',
     async prepare(page, t) {
+      await waitForFirstSync(page);
       const assetIds = (await getTileIds(page)).slice(0, 2);
       await queueTiles(page, t, assetIds);
       await openPendingScreen(page, t, assetIds.length);

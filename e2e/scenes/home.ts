@@ -1,5 +1,7 @@
 import { relaunchWithLibrarySize } from '../librarySize';
 import type { Scene } from '../Scene';
+import { startSelection } from '../startSelection';
+import { waitForFirstSync } from '../waitForFirstSync';
 import { waitForTiles } from '../waitForTiles';
 
 const MODES = ['year', 'month', 'day', 'journal', 'expanded'] as const;
@@ -8,7 +10,7 @@ export const scenes: Scene[] = [
   ...MODES.map((mode): Scene => ({
     name: mode,
     async prepare(page, t) {
-      await waitForTiles(page);
+      await waitForFirstSync(page);
       await page.getByRole('tab', { name: t(`home.modes.${mode}`), exact: true }).click();
       await page.waitForTimeout(2000);
     },
@@ -16,19 +18,18 @@ export const scenes: Scene[] = [
   {
     name: 'selection',
     async prepare(page) {
+      await waitForFirstSync(page);
       const tiles = page.getByTestId(/^tile-/);
-      await tiles.nth(1).click({ delay: 600 });
+      await startSelection(tiles.nth(1));
       await tiles.nth(3).click();
     },
   },
   {
     name: 'journalSelection',
     async prepare(page, t) {
+      await waitForFirstSync(page);
       await page.getByRole('tab', { name: t('home.modes.journal') }).click();
-      await page
-        .getByTestId(/^tile-/)
-        .nth(1)
-        .click({ delay: 600 });
+      await startSelection(page.getByTestId(/^tile-/).nth(1));
     },
   },
   {
@@ -42,10 +43,8 @@ export const scenes: Scene[] = [
   {
     name: 'queued',
     async prepare(page, t) {
-      await page
-        .getByTestId(/^tile-/)
-        .nth(1)
-        .click({ delay: 600 });
+      await waitForFirstSync(page);
+      await startSelection(page.getByTestId(/^tile-/).nth(1));
       await page.getByRole('button', { name: t('grid.queue') }).click();
       await page.getByTestId('pending-badge').waitFor();
     },

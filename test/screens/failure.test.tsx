@@ -1,13 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAsset } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import { advanceTime, relaunchApp, renderApp } from '@test/renderApp';
-
-beforeEach(() => {
-  // React logs each error that a boundary catches.
-  jest.spyOn(console, 'error').mockImplementation(() => undefined);
-});
 
 describe('the failure screen', () => {
   it('asks for an update when the database is from a newer version', async () => {
@@ -17,6 +12,17 @@ describe('the failure screen', () => {
     await renderApp(services);
 
     expect(screen.getByText('Update Keeplight')).toBeOnTheScreen();
+  });
+
+  it('logs no error for a database that cannot be opened', async () => {
+    const services = createTestServices();
+    const logError = jest.spyOn(console, 'error');
+    jest.spyOn(services, 'openDatabase').mockRejectedValue(new Error('database or disk is full'));
+
+    await renderApp(services);
+
+    expect(screen.getByText('Your phone is out of space')).toBeOnTheScreen();
+    expect(logError).not.toHaveBeenCalled();
   });
 
   it('opens the app on retry once the disk has space again', async () => {
@@ -39,7 +45,7 @@ describe('the failure screen', () => {
       .spyOn(await services.openDatabase(), 'runAsync')
       .mockRejectedValue(new Error('database disk image is malformed'));
 
-    services.photoLibrary.putAssets([buildAsset()]);
+    await act(async () => services.photoLibrary.putAssets([buildAsset()]));
     await advanceTime(500);
 
     expect(screen.getByText('Keeplight’s data is damaged')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ErrorState, Skeleton } from '@/components/ui';
+import { RetryBanner, Skeleton } from '@/components/ui';
 import { getTotalsByKind, getTotalsByYear, type Measure } from '@/domain/totalsBreakdown';
 import { useMonthTotals } from '@/hooks/useAssetTotals';
 
@@ -10,7 +10,7 @@ import { YearChart } from './YearChart';
 /** The library by kind and by year. Both charts come from the same rows, so their totals agree. */
 export function LibraryCharts({ measure }: { measure: Measure }): ReactNode {
   const { data: months, isError, refetch } = useMonthTotals();
-  if (isError) return <ErrorState onRetry={() => void refetch()} />;
+  if (isError) return <RetryBanner onRetry={() => void refetch()} />;
   if (!months) {
     return (
       <>

@@ -35,7 +35,7 @@ export function DraggableSheet({
   header,
   children,
 }: DraggableSheetProps): ReactNode {
-  const { surface, fill } = useColors();
+  const { surface, fill, textHint } = useColors();
   const restingTop = tops[stop];
   const top = useSharedValue(restingTop);
   useEffect(() => top.set(withTiming(restingTop, SETTLE_ANIMATION)), [top, restingTop]);
@@ -60,7 +60,7 @@ export function DraggableSheet({
     >
       <GestureDetector gesture={drag}>
         <View collapsable={false}>
-          <View style={[styles.grabber, { backgroundColor: fill }]} />
+          <View style={[styles.grabber, { backgroundColor: textHint }]} />
           {header}
         </View>
       </GestureDetector>
@@ -87,5 +87,6 @@ const styles = StyleSheet.create({
     height: 5,
     marginTop: SPACE.sm,
     borderRadius: RADIUS.full,
+    opacity: 0.35,
   },
 });

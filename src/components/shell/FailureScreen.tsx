@@ -1,4 +1,4 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { EmptyState, Screen, ScreenScrollView } from '@/components/ui';
@@ -13,17 +13,22 @@ const ICONS: Record<FailureCause, IconName> = {
   unknown: 'alert-circle-outline',
 };
 
-export function FailureScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+interface FailureScreenProps {
+  error: unknown;
+  onRetry(): void;
+}
+
+export function FailureScreen({ error, onRetry }: FailureScreenProps): ReactNode {
   const { t } = useLocale();
   const cause = classifyFailure(error);
   return (
-    <Screen>
+    <Screen onLayout={() => SplashScreen.hide()}>
       <ScreenScrollView>
         <EmptyState
           icon={ICONS[cause]}
           title={t(`common.failure.${cause}.title`)}
           message={t(`common.failure.${cause}.message`)}
-          action={{ title: t('common.retry'), onPress: () => void retry() }}
+          action={{ title: t('common.retry'), onPress: onRetry }}
         />
       </ScreenScrollView>
     </Screen>

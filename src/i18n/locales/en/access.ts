@@ -17,6 +17,5 @@ export const access = {
     details: 'Reading details · %{done}\u00A0of\u00A0%{total}',
   },
   syncError: 'Your library couldn’t be read in full.',
-  syncDiskFull:
-    'Your phone is out of space, so recent changes aren’t shown. You can still delete what’s pending.',
+  syncDiskFull: 'Out of space, so recent changes aren’t shown. Deleting still works.',
 };

@@ -19,5 +19,5 @@ export const access: typeof english = {
     details: '正在读取详情 · %{done} / %{total}',
   },
   syncError: '未能完整读取图库。',
-  syncDiskFull: '手机存储空间已满，最近的变化暂未显示。你仍可以删除待删除的项目。',
+  syncDiskFull: '存储空间已满，最新变化暂未显示，但仍可删除照片。',
 };

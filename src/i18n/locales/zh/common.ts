@@ -24,7 +24,7 @@ export const common: typeof english = {
   kinds: { photo: '照片', video: '视频', live: '实况照片', screenshot: '截图' },
   tabs: { index: '照片', albums: '相册', cleanup: '清理', footprints: '足迹', discover: '发现' },
   loadErrorTitle: '加载失败',
-  loadErrorMessage: '你的照片没有受到影响，请稍后重试。',
+  loadErrorMessage: '照片未受影响，请稍后重试。',
   saveError: '更改未能保存，请重试。',
   diskFullError: '手机存储空间已满，更改未能保存。',
   failure: {

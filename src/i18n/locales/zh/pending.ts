@@ -23,7 +23,7 @@ export const pending: typeof english = {
   photosAndVideos: '%{photos}，%{videos}',
   favoriteCount: { one: '包含 %{count} 个收藏', other: '包含 %{count} 个收藏' },
   deleted: { one: '已删除 %{count} 项', other: '已删除 %{count} 项' },
-  deletedButListed: '已删除。列表暂时无法保存，稍后会更新。',
+  deletedButListed: '已删除，列表稍后会更新。',
   notDeleted: '未删除，内容仍在待删除中。',
   partlyDeleted: {
     one: '已删除 %{count} 项，其余仍在待删除中。',
