@@ -47,7 +47,7 @@ export function VerdictSheet({ memberKey, isOpen, onClose }: VerdictSheetProps):
         <YStack flex={1} gap="$xs">
           {score !== null && (
             <XStack alignItems="baseline" columnGap="$sm" flexWrap="wrap">
-              <Text variant="display">{score}</Text>{' '}
+              <Text variant="display">{score}</Text>
               <Text variant="label" color="$textHint">
                 {t('culling.scoreOutOf')}
               </Text>
