@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import './browser/overlays.css';
 
 import { registerRootComponent } from 'expo';
+import { InteractionManager } from 'react-native';
 
 import { App } from '@/App';
 
@@ -12,6 +13,11 @@ import { fetchManifest } from './browser/mediaClient';
 import { eraseOtherLibrary, importPhoneDatabase } from './browser/phoneStorage';
 import { SystemDialogHost } from './browser/SystemDialogHost';
 import { LIBRARY_SET_UP_MEASURE, type DevSettings } from './devSettings';
+
+// In a browser, `FlatList` renders its next rows in an idle callback, which a busy page may not run
+// until the next input. With a deadline it uses a timer instead, as it does on a phone.
+const INTERACTION_DEADLINE_MS = 100;
+InteractionManager.setDeadline(INTERACTION_DEADLINE_MS);
 
 function applySettingsChange(settings: DevSettings, previous: DevSettings): void {
   if (settings.platform !== previous.platform || settings.appVersion !== previous.appVersion) {

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
-  Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -11,6 +10,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { findRestingStop, type SheetStop, type SheetTops } from '@/domain/places/sheetStops';
+import { easeOut } from '@/theme/easing';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
@@ -24,7 +24,7 @@ interface DraggableSheetProps {
   children: ReactNode;
 }
 
-const SETTLE_ANIMATION = { duration: 280, easing: Easing.out(Easing.cubic) };
+const SETTLE_ANIMATION = { duration: 280, easing: easeOut };
 const DRAG_THRESHOLD = 6;
 
 /** A sheet that is always present and leaves the content behind it usable. */

@@ -1,15 +1,16 @@
 import { Fragment, useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 
 import type { AssetRef } from '@/domain/asset';
 import type { Size } from '@/domain/geometry';
 import { getRestingPage, resistOverscroll } from '@/domain/viewer/paging';
+import { easeOut } from '@/theme/easing';
 
 const SLOTS = [0, 1, 2];
 const PAGE_GAP = 20;
-const PAGE_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
+const PAGE_TIMING = { duration: 280, easing: easeOut };
 const ACTIVATION_DISTANCE = 10;
 
 interface AssetPagerProps {

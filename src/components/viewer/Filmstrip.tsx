@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { AssetImage } from '@/components/assets/AssetImage';
 import { Icon, Touchable } from '@/components/ui';
@@ -10,6 +10,7 @@ import { useAssetLabel } from '@/hooks/useAssetLabel';
 import { useIsAfterFirstFrame } from '@/hooks/viewer/useIsAfterFirstFrame';
 import { useScrubGesture } from '@/hooks/viewer/useScrubGesture';
 import type { ViewerSequence } from '@/hooks/viewer/useViewerSequence';
+import { easeOut } from '@/theme/easing';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 
 import { FILMSTRIP_HEIGHT } from './viewerState';
@@ -17,7 +18,7 @@ import { FILMSTRIP_HEIGHT } from './viewerState';
 const FRAME_WIDTH = MIN_TOUCH_SIZE;
 /** The extra space on each side of the open asset's frame. */
 const OPEN_FRAME_GAP = 6;
-const SLIDE_TIMING = { duration: 160, easing: Easing.out(Easing.quad) };
+const SLIDE_TIMING = { duration: 160, easing: easeOut };
 
 /** The open asset's neighbours, centred on it. A tap opens one and a drag moves through the list. */
 export function Filmstrip({
