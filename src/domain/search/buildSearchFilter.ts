@@ -6,7 +6,7 @@ import type { SearchPeriod } from './dates/searchPeriod';
 import { getEntityTerm, getWordTerm, type Entity } from './entity';
 import type { QueryTerm } from './queryTerms';
 import type { SearchFilter } from './searchFilter';
-import { areAdjacentCharacters, getCharacterPairs, type Token } from './tokens';
+import { areAdjacentCharacters, getCharacterPairs, getClosedCompounds, type Token } from './tokens';
 import { getWordForms } from './wordForms';
 
 /** SQLite recurses once per operand of a condition, so long lists become a balanced tree. */
@@ -46,8 +46,15 @@ function buildTermFilter(term: QueryTerm, isOnlyTerm: boolean): SearchFilter {
   const entityFilters = buildEntityFilters(entities);
   return combineFilters(
     'any',
-    isKindQuery ? entityFilters : [...entityFilters, buildTextFilter(term)],
+    isKindQuery ? entityFilters : [...entityFilters, ...getSpellings(term).map(buildTextFilter)],
   );
+}
+
+/** A term that is one hyphenated compound also matches without its hyphens. */
+function getSpellings(term: QueryTerm): QueryTerm[] {
+  const [compound] = getClosedCompounds(term.tokens);
+  const isOneCompound = compound?.text === term.tokens.map(({ text }) => text).join('');
+  return isOneCompound ? [term, { ...term, tokens: [compound] }] : [term];
 }
 
 function buildEntityFilters(entities: readonly Entity[]): SearchFilter[] {

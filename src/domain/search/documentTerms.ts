@@ -1,12 +1,12 @@
 import { getEntityTerm, getWordTerm } from './entity';
 import { findConceptId, getBroaderConceptIds } from './synonymMap';
-import { getCharacterPairs, tokenizeText } from './tokens';
+import { getCharacterPairs, getClosedCompounds, tokenizeText } from './tokens';
 
 /**
  * A digest of the synonym map and of what `getDocumentTerms` produces. A database indexed under
  * another value is indexed again. A test computes the current value.
  */
-export const SEARCH_INDEX_VERSION = 'c9c98f58';
+export const SEARCH_INDEX_VERSION = 'b278115e';
 
 /** Everything that an asset can be found by, apart from its date and kind. */
 export interface SearchDocument {
@@ -37,7 +37,8 @@ function getLabelTerms(label: string): string[] {
 
 function getTextTerms(text: string): string[] {
   const tokens = tokenizeText(text);
-  return [...tokens.map((token) => token.text), ...getCharacterPairs(tokens)].map(getWordTerm);
+  const words = [...tokens, ...getClosedCompounds(tokens)].map((token) => token.text);
+  return [...words, ...getCharacterPairs(tokens)].map(getWordTerm);
 }
 
 /** Single characters are left out, so that 海 (sea) does not find every photo from 上海. */

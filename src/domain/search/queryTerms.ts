@@ -1,6 +1,6 @@
 import { isFillerWord, type Dictionary } from './dictionary';
 import type { EntityName } from './entity';
-import { areAdjacentCharacters, getPhraseKey, type Token } from './tokens';
+import { areAdjacentCharacters, areHyphenatedWords, getPhraseKey, type Token } from './tokens';
 
 export const MAX_QUERY_LENGTH = 200;
 
@@ -31,9 +31,9 @@ export function parseQueryTerms(
     dictionary,
     isLastWordIndexed,
   );
-  const terms = mergeAdjacent(
-    mergeAdjacent(phrases, areAttachedUnknownPhrases),
-    arePartsOfUnknownWord,
+  const terms = [areAttachedUnknownPhrases, arePartsOfUnknownWord, arePartsOfCompound].reduce(
+    mergeAdjacent,
+    phrases,
   );
   const contentTerms = terms.filter((term) => !isFiller(term));
   return contentTerms.length > 0 ? contentTerms : terms;
@@ -103,7 +103,7 @@ function mergeAdjacent(
     const previous = merged.at(-1);
     if (previous && shouldMerge(previous, phrase)) {
       const tokens = [...previous.tokens, ...phrase.tokens];
-      merged[merged.length - 1] = { tokens, names: [], isPrefix: false };
+      merged[merged.length - 1] = { tokens, names: [], isPrefix: phrase.isPrefix };
     } else {
       merged.push(phrase);
     }
@@ -124,6 +124,15 @@ function arePartsOfUnknownWord(first: QueryTerm, second: QueryTerm): boolean {
     first.tokens.length + second.tokens.length === 2 &&
     areAdjacentCharacters(firstToken, second.tokens[0]) &&
     (isUnknown(first) || isUnknown(second))
+  );
+}
+
+/** Keeps a hyphenated word whose parts name nothing, such as Wi-Fi, as one term. */
+function arePartsOfCompound(first: QueryTerm, second: QueryTerm): boolean {
+  return (
+    areHyphenatedWords(first.tokens.at(-1), second.tokens[0]) &&
+    first.names.length === 0 &&
+    (second.names.length === 0 || second.isPrefix)
   );
 }
 

@@ -8,6 +8,8 @@ export interface Token {
   type: 'word' | 'character' | 'symbol';
   /** True when no space or punctuation separates the token from the previous one. */
   isAttached: boolean;
+  /** True when only a hyphen separates the token from the previous one. */
+  followsHyphen: boolean;
 }
 
 const HAN_PATTERN = /\p{Script=Han}/u;
@@ -16,6 +18,7 @@ const TOKEN_PATTERN =
   /([\p{Script=Han}ぁ-ヺー])|((?:(?![\p{Script=Han}ぁ-ヺー])[\p{L}\p{N}\p{M}])+)|[\p{S}%_"'#@]/gu;
 /** Variation selectors and skin tones, which do not change what an emoji depicts. */
 const EMOJI_MODIFIER_PATTERN = /\ufe0e|\ufe0f|[\u{1f3fb}-\u{1f3ff}]/gu;
+const HYPHEN_PATTERN = /^[-‐–]$/;
 const ASCII_PATTERN = /^[ -~]*$/;
 
 const getSimplifier = once(() => Converter({ from: 't', to: 'cn' }));
@@ -37,13 +40,19 @@ function foldUnicode(text: string): string {
 
 /** Spaces and sentence punctuation separate tokens. `%`, `_`, quotes and emoji are tokens. */
 export function tokenizeText(text: string): Token[] {
-  let previousEnd = -1;
-  return Array.from(normalizeText(text).matchAll(TOKEN_PATTERN), (match) => {
+  const normalizedText = normalizeText(text);
+  let previousEnd: number | null = null;
+  return Array.from(normalizedText.matchAll(TOKEN_PATTERN), (match) => {
     const [tokenText, character, word] = match;
-    const isAttached = match.index === previousEnd;
+    const separator = previousEnd === null ? ' ' : normalizedText.slice(previousEnd, match.index);
     previousEnd = match.index + tokenText.length;
     const type = character ? 'character' : word ? 'word' : 'symbol';
-    return { text: tokenText, type, isAttached };
+    return {
+      text: tokenText,
+      type,
+      isAttached: separator === '',
+      followsHyphen: HYPHEN_PATTERN.test(separator),
+    };
   });
 }
 
@@ -70,6 +79,26 @@ export function getCharacterPairs(tokens: readonly Token[]): string[] {
       ? [previousToken.text + token.text]
       : [];
   });
+}
+
+/** Each hyphenated compound as one word: `Wi-Fi` gives `wifi`, and `555-0123` gives `5550123`. */
+export function getClosedCompounds(tokens: readonly Token[]): Token[] {
+  const compounds: Token[] = [];
+  let compound: Token | undefined;
+  for (const [index, token] of tokens.entries()) {
+    compound = compound ? { ...compound, text: compound.text + token.text } : token;
+    if (areHyphenatedWords(token, tokens[index + 1])) continue;
+    if (compound !== token) compounds.push(compound);
+    compound = undefined;
+  }
+  return compounds;
+}
+
+export function areHyphenatedWords(
+  token: Token | undefined,
+  nextToken: Token | undefined,
+): boolean {
+  return token?.type === 'word' && nextToken?.type === 'word' && nextToken.followsHyphen;
 }
 
 export function areAdjacentCharacters(token: Token, nextToken: Token | undefined): boolean {

@@ -104,3 +104,28 @@ describe('recognised text', () => {
     await expect(library.search('a'.repeat(201))).rejects.toThrow(RangeError);
   });
 });
+
+describe('hyphenated words', () => {
+  let library: SearchLibrary;
+  beforeAll(async () => {
+    library = await openSearchLibrary({
+      closed: { text: 'Guest WiFi' },
+      hyphenated: { text: 'Free Wi-Fi' },
+      phone: { text: 'Call 555-867-5309' },
+      pet: { text: 'Milo', labels: ['cat'] },
+    });
+  });
+
+  it.each(['wifi', 'wi-fi', 'Wi‑Fi'])('finds both spellings for %s', async (query) => {
+    expect((await library.search(query)).sort()).toEqual(['closed', 'hyphenated']);
+  });
+
+  it.each(['5558675309', '555-867-5309', '555-86', '867'])(
+    'finds a phone number for %s',
+    async (query) => expect(await library.search(query)).toEqual(['phone']),
+  );
+
+  it('still reads a subject after a hyphen', async () => {
+    expect(await library.search('milo-cat')).toEqual(['pet']);
+  });
+});
