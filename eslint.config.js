@@ -31,6 +31,12 @@ const BARRELS = {
 };
 const SERVICES = { regex: '^@/services/', message: 'src/database must not import src/services.' };
 
+const RAW_TEXT = {
+  selector:
+    'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=type(string)])',
+  message: 'A string outside Text renders in a browser and throws on a phone.',
+};
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -65,6 +71,10 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
     },
+  },
+  {
+    files: ['{app,src}/**/*.tsx'],
+    rules: { 'no-restricted-syntax': ['error', RAW_TEXT] },
   },
   restrictImports(['app/**', 'src/**'], [TOOLING, DEVICE, PHONE_ONLY]),
   restrictImports(['index.tsx', 'src/device/**', 'modules/**'], [TOOLING]),
