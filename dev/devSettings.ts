@@ -1,5 +1,7 @@
 import type { LibraryAccess } from '@/platform/PhotoLibrary';
 
+import { version } from '../package.json';
+
 /** Operations that the stand-ins can be told to fail. */
 export const FAILURE_NAMES = [
   'libraryCalls',
@@ -30,7 +32,7 @@ export const DEFAULT_DEV_SETTINGS: DevSettings = {
   platform: 'ios',
   isOffline: false,
   failures: [],
-  appVersion: '1.0.0',
+  appVersion: version,
   isControlHidden: false,
 };
 

@@ -75,10 +75,10 @@ export const scenes: Scene[] = [
   },
   {
     name: 'upgradePopup',
-    settings: { appVersion: '0.9.0' },
+    settings: { appVersion: '1.0.0' },
     async prepare(page, t) {
       await waitForTiles(page);
-      await changeDevSettings(page, { appVersion: '1.0.0' });
+      await changeDevSettings(page, { appVersion: '1.1.0' });
       await page.getByText(t('discover.popupTitle')).waitFor();
     },
   },
