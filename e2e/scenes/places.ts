@@ -5,6 +5,7 @@ import type { Translate } from '@/i18n/translator';
 import { changeDevSettings } from '../browser';
 import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
+import { VIEWER_SAMPLES } from '../viewerSteps';
 
 async function waitForNames(page: Page, t: Translate): Promise<void> {
   await page.getByText(/Berlin|柏林/).waitFor();
@@ -91,8 +92,12 @@ const FOOTPRINTS_SCENES: Scene[] = [
   },
   {
     name: 'footprintsNoTrips',
-    settings: { access: 'limited' },
     async prepare(page, t) {
+      await page.evaluate(async (keptId) => {
+        const { photoLibrary } = window.devContext;
+        const assetIds = await photoLibrary.listAssetIds();
+        photoLibrary.removeAssets(assetIds.filter((assetId) => assetId !== keptId));
+      }, VIEWER_SAMPLES.photo);
       await showTab(page, t, 'trip');
       await page.getByText(t('places.trip.emptyTitle')).waitFor();
     },

@@ -48,7 +48,7 @@ export function AssetGrid(props: AssetGridProps): ReactNode {
 
 function FilteredGrid(props: AssetGridProps): ReactNode {
   const { filter, mode, header, empty, pickerBar, pendingSource = 'manual' } = props;
-  const { data: outline, isError, refetch } = useAssetOutline(filter);
+  const { data: outline, isPending, isError, refetch } = useAssetOutline(filter);
   const isSelecting = useSelectionLifetime(pickerBar !== undefined);
   const bottomInset = useFloatingBarClearance();
 
@@ -64,7 +64,7 @@ function FilteredGrid(props: AssetGridProps): ReactNode {
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
+          contentContainerStyle={{ flexGrow: 1, paddingBottom: isPending ? 0 : bottomInset }}
         >
           {header}
           {renderPlaceholder()}

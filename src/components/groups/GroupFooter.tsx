@@ -22,8 +22,7 @@ export function GroupFooter({ group }: { group: PhotoGroup }): ReactNode {
   const actions = useGroupActions();
   const { id: groupId, members } = group;
 
-  // A score is stored before the group is judged again, so its verdict can still be `unscored`.
-  if (members.some(({ score, reasons }) => score === null || reasons.includes('unscored'))) {
+  if (members.some(({ score }) => score === null)) {
     return <GroupStatus icon="hourglass-outline" message={t('similar.stillChecking')} />;
   }
   if (!group.isResolved) return <OpenGroupActions group={group} />;

@@ -11,6 +11,8 @@ export const GROUP_CARD_PADDING = SPACE.md;
 const CARD_BORDER_WIDTH = 1;
 const TILE_GAP = SPACE.sm;
 const PEEK_FRACTION = 0.2;
+/** In a narrower card, a tile's badge would overlap its button. */
+const MIN_WIDTH_FOR_THREE_TILES = 300;
 
 interface MemberStripProps {
   members: readonly GroupMember[];
@@ -21,7 +23,7 @@ interface MemberStripProps {
 export function MemberStrip({ members, renderMember }: MemberStripProps): ReactNode {
   const contentWidth =
     useWindowDimensions().width - 2 * (SCREEN_GUTTER + CARD_BORDER_WIDTH + GROUP_CARD_PADDING);
-  const maxCount = useHasLargeText() ? 2 : 3;
+  const maxCount = useHasLargeText() || contentWidth < MIN_WIDTH_FOR_THREE_TILES ? 2 : 3;
   const visibleCount =
     members.length > maxCount ? maxCount + PEEK_FRACTION : Math.max(2, members.length);
   const tileWidth = (contentWidth + TILE_GAP) / visibleCount - TILE_GAP;

@@ -86,5 +86,5 @@ const MemoryCard = memo(function MemoryCard({
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0 },
-  cards: { gap: CARD_GAP, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACE.sm },
+  cards: { gap: CARD_GAP, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACE.md },
 });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import {
   Button,
   Chip,
-  ErrorState,
+  RetryBanner,
   ListGroup,
   ListRow,
   ScreenScrollView,
@@ -36,7 +36,7 @@ export function SearchOverview({ onSearch }: SearchOverviewProps): ReactNode {
     <ScreenScrollView>
       <CoverageBanner />
       <RecentSearches onSearch={onSearch} />
-      {isError && <ErrorState onRetry={() => void refetch()} />}
+      {isError && <RetryBanner onRetry={() => void refetch()} />}
       {!isError && !tiles && <SearchTileSkeleton />}
       {tiles && (
         <>

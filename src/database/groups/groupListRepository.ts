@@ -144,13 +144,15 @@ export async function getAllAssetVerdicts(executor: SqlExecutor): Promise<AssetV
 }
 
 function toMember(row: MemberRow): GroupMember {
-  const parts = row.isScored ? toScoreParts(row) : null;
+  const reasons = JSON.parse(row.reasons) as Reason[];
+  // A score is stored before its group is judged again, and is withheld until then.
+  const parts = row.isScored && !reasons.includes('unscored') ? toScoreParts(row) : null;
   return {
     assetId: row.id,
     groupId: row.groupId,
     asset: toAssetRef(row),
     verdict: row.verdict,
-    reasons: JSON.parse(row.reasons) as Reason[],
+    reasons,
     isSuggested: row.isSuggested === 1,
     isRedundant: row.isRedundant === 1,
     override: row.override,

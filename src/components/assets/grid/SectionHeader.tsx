@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     paddingTop: 2,
   },
   titles: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
-  idleMark: { opacity: 0.45, transform: [{ scale: 0.85 }] },
+  idleMark: { opacity: 0.8, transform: [{ scale: 0.85 }] },
 });

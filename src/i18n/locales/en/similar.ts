@@ -36,8 +36,8 @@ export const similar = {
   resolvedSection: 'Sorted',
   allResolved: 'You’ve been through every group.',
   hint: {
-    similar: '“Queue rest” includes the runners-up. Shots marked Best or Keep always stay.',
-    retake: 'Same scene, framed a little differently. You decide on these one group at a time.',
+    similar: '“Queue rest” keeps only the shots marked Best or Keep.',
+    retake: 'Same scene, framed differently. Decide one group at a time.',
   },
   empty: {
     similar: {

@@ -38,8 +38,8 @@ export const similar: typeof english = {
   resolvedSection: '已整理',
   allResolved: '每一组都整理完了。',
   hint: {
-    similar: '“其余待删”也包括接近最佳的照片，只留下标有“最佳”或“保留”的。',
-    retake: '同一场景，取景略有不同，请逐组确认。',
+    similar: '“其余待删”只留下标有“最佳”或“保留”的照片。',
+    retake: '同一场景的不同取景，请逐组确认。',
   },
   empty: {
     similar: { title: '没有相似照片', message: '连拍和几乎相同的照片会显示在这里。' },
@@ -47,7 +47,7 @@ export const similar: typeof english = {
     duplicate: { title: '没有重复照片', message: '完全相同的副本会显示在这里，无论何时保存。' },
   },
   searchingTitle: '暂时还没找到',
-  searchingMessage: '照片分析过程中，找到的分组会显示在这里。',
+  searchingMessage: '找到的分组会陆续显示在这里。',
   backToCleanup: '返回清理',
   verdict: { pick: '精选', alternate: '备选', delete: '建议删除' },
   best: '最佳',
