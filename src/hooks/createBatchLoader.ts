@@ -7,8 +7,8 @@ interface Batch<Key, Value> {
 
 /**
  * Turns `loadAll`, which returns one value per key in the order of `keys`, into a function that
- * loads one key. Calls made in one task share one `loadAll`, so rows that mount together can each
- * have a query without each waiting for a turn of the database queue.
+ * loads one key. Calls made before the next microtask share one `loadAll`, so rows that mount
+ * together can each have a query without each waiting for a turn of the database queue.
  */
 export function createBatchLoader<Key, Value>(
   loadAll: (executor: SqlExecutor, keys: readonly Key[]) => Promise<(Value | null)[]>,

@@ -90,8 +90,11 @@ export function useScrollWindow(options: ScrollWindowOptions): ScrollWindow {
     const offset = jump.origin + Math.max(0, nativeEvent.contentOffset.y);
     offsetStore.setState(offset);
     // A jump also emits a scroll event, at its offset rounded to a pixel.
-    const isJumpEvent = windowOffset === null && Math.abs(offset - jump.offset) <= 1;
-    if (!isJumpEvent) setWindowOffset(offset - (offset % WINDOW_STEP));
+    const isAtJump = Math.abs(offset - jump.offset) <= 1;
+    // An updater, because a late event from an earlier offset can precede it before any render.
+    setWindowOffset((current) =>
+      current === null && isAtJump ? null : offset - (offset % WINDOW_STEP),
+    );
   }
 
   const top = Math.min(windowOffset ?? jump.offset, maxOffset);
