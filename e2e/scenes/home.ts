@@ -56,6 +56,14 @@ export const scenes: Scene[] = [
         .getByTestId(/^tile-/)
         .first()
         .hover();
+      // The handle hides once the list rests, so the list keeps moving by a point at a time.
+      await page.evaluate(() =>
+        document.addEventListener(
+          'scroll',
+          ({ target }) => setInterval(() => (target as Element).scrollBy(0, 1), 500),
+          { capture: true, once: true },
+        ),
+      );
       await page.mouse.wheel(0, 3000);
     },
   },

@@ -23,7 +23,7 @@ export const scenes: Scene[] = [
     name: 'swiping',
     path: '/review',
     async prepare(page) {
-      await page.getByText(/\d [KM]B/).waitFor();
+      await page.getByText(/\d\s[KM]B/).waitFor();
       await page.mouse.move(220, 280);
       await page.mouse.down();
       await page.mouse.move(110, 290, { steps: 6 });

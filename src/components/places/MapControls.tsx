@@ -25,6 +25,8 @@ export function MapControls({ top, zoom, limits, onZoom, onShowAll }: MapControl
       top={top}
       right="$lg"
       borderRadius="$full"
+      borderWidth={1}
+      borderColor="$fill"
       backgroundColor="$surface"
       boxShadow={RAISED_SHADOW}
     >

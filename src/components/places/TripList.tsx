@@ -1,15 +1,17 @@
 import { YStack } from '@tamagui/stacks';
 import { useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Icon, Skeleton, Text, Touchable } from '@/components/ui';
 import { useTrips } from '@/hooks/places/usePlaceQueries';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { SCREEN_GUTTER } from '@/theme/metrics';
 
 import { SheetList } from './SheetList';
 import { TripCover } from './TripCover';
 
-const CARD_HEIGHT = 156;
+const CARD_ASPECT_RATIO = 16 / 9;
 
 export const TripList = memo(function TripList({
   bottomPadding,
@@ -18,12 +20,13 @@ export const TripList = memo(function TripList({
 }): ReactNode {
   const { t } = useLocale();
   const router = useRouter();
+  const cardHeight = (useWindowDimensions().width - 2 * SCREEN_GUTTER) / CARD_ASPECT_RATIO;
   return (
     <SheetList
       query={useTrips()}
       initialRowCount={5}
       bottomPadding={bottomPadding}
-      skeleton={<Skeleton height={CARD_HEIGHT} marginTop="$md" borderRadius="$hero" />}
+      skeleton={<Skeleton height={cardHeight} marginTop="$md" borderRadius="$hero" />}
       empty={
         <YStack padding="$lg" gap="$xs" alignItems="center">
           <Icon name="airplane-outline" size={32} color="$accentText" />
@@ -47,7 +50,7 @@ export const TripList = memo(function TripList({
             })
           }
         >
-          <TripCover trip={trip} minHeight={CARD_HEIGHT} />
+          <TripCover trip={trip} minHeight={cardHeight} />
         </Touchable>
       )}
     />

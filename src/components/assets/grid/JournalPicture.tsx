@@ -14,7 +14,7 @@ interface JournalPictureProps {
   asset: AssetRef | undefined;
   size?: ImageSize;
   style: ViewStyle;
-  /** Drawn over the picture and its badges. */
+  /** Drawn over the picture and under its badges. */
   children?: ReactNode;
 }
 
@@ -32,8 +32,8 @@ export function JournalPicture({ asset, size, style, children }: JournalPictureP
         size={size}
         style={StyleSheet.absoluteFill}
       />
-      {asset && <AssetBadges asset={asset} />}
       {children}
+      {asset && <AssetBadges asset={asset} />}
       {isSelected !== undefined && (
         <SelectionMark isSelected={isSelected} isOverPhoto style={styles.mark} />
       )}

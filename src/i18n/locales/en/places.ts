@@ -20,7 +20,7 @@ export const places = {
   showAll: 'Show all places',
   pinLabel: { one: 'Map pin, %{count} item', other: 'Map pin, %{count} items' },
   emptyTitle: 'No places yet',
-  emptyMessage: 'Photos taken with location turned on in your camera appear on this map.',
+  emptyMessage: 'Photos taken with location turned on appear here on a map.',
   emptyAction: 'Browse photos',
   scanningTitle: 'Finding your places',
   scanningMessage: 'Pins appear as Keeplight reads your library.',

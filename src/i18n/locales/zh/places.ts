@@ -22,7 +22,7 @@ export const places: typeof english = {
   showAll: '显示全部地点',
   pinLabel: { one: '地图标记，%{count} 项', other: '地图标记，%{count} 项' },
   emptyTitle: '还没有足迹',
-  emptyMessage: '在相机中开启位置信息后，拍下的照片会出现在这张地图上。',
+  emptyMessage: '在相机中开启位置信息后，拍下的照片会显示在地图上。',
   emptyAction: '浏览照片',
   scanningTitle: '正在查找足迹',
   scanningMessage: '留光读取图库时，地点会陆续出现。',
