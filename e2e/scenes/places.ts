@@ -98,6 +98,7 @@ const FOOTPRINTS_SCENES: Scene[] = [
         const assetIds = await photoLibrary.listAssetIds();
         photoLibrary.removeAssets(assetIds.filter((assetId) => assetId !== keptId));
       }, VIEWER_SAMPLES.photo);
+      await page.getByText(t('places.cityCount', { count: 1 })).waitFor();
       await showTab(page, t, 'trip');
       await page.getByText(t('places.trip.emptyTitle')).waitFor();
     },

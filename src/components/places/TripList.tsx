@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Icon, Skeleton, Text, Touchable } from '@/components/ui';
+import { Skeleton, Text, Touchable } from '@/components/ui';
 import { useTrips } from '@/hooks/places/usePlaceQueries';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { SCREEN_GUTTER } from '@/theme/metrics';
@@ -28,12 +28,12 @@ export const TripList = memo(function TripList({
       bottomPadding={bottomPadding}
       skeleton={<Skeleton height={cardHeight} marginTop="$md" borderRadius="$hero" />}
       empty={
-        <YStack padding="$lg" gap="$xs" alignItems="center">
-          <Icon name="airplane-outline" size={32} color="$accentText" />
+        // Short, because on a small phone only one row's height is above the tab bar.
+        <YStack padding="$md" gap="$xs" alignItems="center">
           <Text role="heading" variant="heading" textAlign="center">
             {t('places.trip.emptyTitle')}
           </Text>
-          <Text color="$textHint" textAlign="center">
+          <Text variant="label" color="$textHint" textAlign="center">
             {t('places.trip.emptyMessage')}
           </Text>
         </YStack>

@@ -2,7 +2,7 @@ import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { Icon, Text } from '@/components/ui';
 import { getFitScale, type Point, type Size } from '@/domain/geometry';
@@ -22,6 +22,8 @@ import { CardFace } from './CardFace';
 import { DECISION_STYLES, type DecisionStyle } from './decisionStyles';
 
 const STAMP_START_DISTANCE = 24;
+/** The stamp moves this far against a swipe, which keeps it on the screen. */
+const MAX_STAMP_OFFSET = 60;
 
 interface ReviewCardProps {
   assetId: string;
@@ -91,7 +93,10 @@ function DecisionStamp({
   const style = useAnimatedStyle(() => {
     const point = translation.get();
     const isShown = getSwipeDecision(point, STAMP_START_DISTANCE) === decision;
-    return { opacity: isShown ? Math.min(1, Math.hypot(point.x, point.y) / SWIPE_DISTANCE) : 0 };
+    return {
+      opacity: isShown ? Math.min(1, Math.hypot(point.x, point.y) / SWIPE_DISTANCE) : 0,
+      transform: [{ translateX: clamp(-point.x, -MAX_STAMP_OFFSET, MAX_STAMP_OFFSET) }],
+    };
   });
   return (
     <Animated.View aria-hidden style={[styles.layer, styles.stamp, style]}>

@@ -6,7 +6,7 @@ export const review = {
   decisions: { queue: 'Queue', favorite: 'Favorite', keep: 'Keep' },
   monthDoneTitle: '%{month} is done',
   allDoneTitle: 'You’re all caught up',
-  pendingMessage: 'Nothing is deleted until you confirm it in Pending deletion.',
+  pendingMessage: 'Nothing is deleted until you confirm.',
   doneMessage: 'Nothing is waiting to be deleted.',
   kept: 'Kept',
   favorited: 'Favorited',

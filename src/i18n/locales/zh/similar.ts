@@ -42,8 +42,8 @@ export const similar: typeof english = {
     retake: '同一场景的不同取景，请逐组确认。',
   },
   empty: {
-    similar: { title: '没有相似照片', message: '连拍和几乎相同的照片会显示在这里。' },
-    retake: { title: '没有重拍的照片', message: '对同一场景的多次拍摄会显示在这里。' },
+    similar: { title: '没有相似照片', message: '连拍和相近的照片会显示在这里。' },
+    retake: { title: '没有重拍的照片', message: '反复拍摄的场景会显示在这里。' },
     duplicate: { title: '没有重复照片', message: '完全相同的副本会显示在这里，无论何时保存。' },
   },
   searchingTitle: '暂时还没找到',
