@@ -6,7 +6,7 @@ import * as groupListRepository from '@/database/groups/groupListRepository';
 import { sql } from '@/database/sql';
 import { buildAsset, parseLocalTime } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/createTestServices';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { advanceTime, relaunchApp, renderApp } from '@test/renderApp';
 import { getTileIds, performGesture, pressButton, pressTab } from '@test/steps/screenSteps';
 
 const DAY_MS = 86_400_000;
@@ -24,6 +24,41 @@ function createServices(): TestServices {
     ],
   });
 }
+
+describe('the total of the last launch', () => {
+  async function relaunchWithStalledTotal(services: TestServices): Promise<void> {
+    const readSpy = jest
+      .spyOn(reclaimableRepository, 'getReclaimableBytes')
+      .mockReturnValue(new Promise(() => {}));
+    await relaunchApp(services, '/cleanup');
+    readSpy.mockRestore();
+  }
+
+  async function launchUntilPersisted(services: TestServices): Promise<void> {
+    await renderApp(services, '/cleanup');
+    await advanceTime(3000);
+  }
+
+  it('shows until the new one has loaded', async () => {
+    const services = createServices();
+    await launchUntilPersisted(services);
+
+    await relaunchWithStalledTotal(services);
+
+    expect(screen.getByText('185 MB')).toBeOnTheScreen();
+  });
+
+  it('is dropped once access is limited', async () => {
+    const services = createServices();
+    await launchUntilPersisted(services);
+    services.photoLibrary.setAccess('limited', ['small']);
+
+    await relaunchWithStalledTotal(services);
+
+    expect(screen.getByText('You could free up')).toBeOnTheScreen();
+    expect(screen.queryByText('185 MB')).toBeNull();
+  });
+});
 
 describe('the Cleanup hub', () => {
   it('loads the total again after a failed read', async () => {

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { TestServices } from '@test/createTestServices';
+import * as regroupBatch from '@/services/groups/regroupBatch';
+import { createTestServices, type TestServices } from '@test/createTestServices';
+import { buildHourlyAssets } from '@test/indexQueries';
 import { advanceTime, relaunchApp, renderApp } from '@test/renderApp';
 import { pressAndAwaitUpdate, UPDATE_DURATION_MS } from '@test/steps/screenSteps';
 
@@ -20,6 +22,17 @@ async function openScreen(shots: Shot[], route = '/similar'): Promise<TestServic
 }
 
 describe('Similar', () => {
+  it('keeps looking while many analysed photos await grouping', async () => {
+    const regroupSpy = jest.spyOn(regroupBatch, 'regroupNextBatch').mockResolvedValue(false);
+
+    await renderApp(createTestServices({ assets: buildHourlyAssets(100) }), '/similar');
+    await advanceTime(4 * UPDATE_DURATION_MS);
+    regroupSpy.mockRestore();
+
+    expect(screen.queryByRole('progressbar')).toBeNull();
+    expect(screen.getByText('Nothing found yet')).toBeOnTheScreen();
+  });
+
   it('marks the best shot and says why the others lost', async () => {
     await openScreen(SIMILAR_SHOTS);
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { ListGroup, ListRow } from '@/components/ui';
 import { sumTotals } from '@/domain/asset';
-import { useIsHashing } from '@/hooks/analysis/useAnalysisProgress';
 import { useGroupSummary } from '@/hooks/groups/useGroups';
+import { useIsFindingGroups } from '@/hooks/groups/useIsFindingGroups';
 import { useAssetTotals, useMonthTotals } from '@/hooks/useAssetTotals';
 import { useLocale } from '@/i18n/LocaleProvider';
 
@@ -14,7 +14,7 @@ export function CleanupRows(): ReactNode {
   const { data: pending } = useAssetTotals({ isPending: true });
   const { data: duplicates } = useGroupSummary('duplicate');
   const { data: months } = useMonthTotals();
-  const isHashing = useIsHashing();
+  const isFindingGroups = useIsFindingGroups();
   const screenshots = months && sumTotals(months.filter(({ kind }) => kind === 'screenshot'));
 
   function formatValue(
@@ -45,7 +45,9 @@ export function CleanupRows(): ReactNode {
         icon="duplicate-outline"
         title={t('cleanup.duplicates')}
         value={
-          isHashing && !duplicates?.assetCount ? t('cleanup.searching') : formatValue(duplicates)
+          isFindingGroups && !duplicates?.assetCount
+            ? t('cleanup.searching')
+            : formatValue(duplicates)
         }
         onPress={() => router.navigate('/duplicates')}
       />

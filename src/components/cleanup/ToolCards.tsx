@@ -9,8 +9,8 @@ import {
   getLargeFileFilter,
 } from '@/domain/cleanup/cleanupFilters';
 import { getTotalsByYear } from '@/domain/totalsBreakdown';
-import { useIsHashing } from '@/hooks/analysis/useAnalysisProgress';
 import { useGroupSummary } from '@/hooks/groups/useGroups';
+import { useIsFindingGroups } from '@/hooks/groups/useIsFindingGroups';
 import { useFirstAssets } from '@/hooks/useAssetList';
 import { useAssetTotals, useMonthTotals } from '@/hooks/useAssetTotals';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -35,7 +35,7 @@ function SimilarCard(): ReactNode {
   const { t, formatBytes } = useLocale();
   const { data: summary, isError } = useGroupSummary('similar');
   const { data: retakes } = useGroupSummary('retake');
-  const isHashing = useIsHashing();
+  const isFindingGroups = useIsFindingGroups();
   const hasOnlyRetakes = summary?.groupCount === 0 && Boolean(retakes?.groupCount);
 
   function getDetail(): string | undefined {
@@ -45,7 +45,7 @@ function SimilarCard(): ReactNode {
       return `${t('cleanup.groupCount', { count: summary.groupCount })} · ${formatBytes(summary.byteCount)}`;
     }
     if (hasOnlyRetakes) return t('cleanup.retakeGroupCount', { count: retakes.groupCount });
-    return t(isHashing ? 'cleanup.searching' : 'cleanup.nothingToSort');
+    return t(isFindingGroups ? 'cleanup.searching' : 'cleanup.nothingToSort');
   }
 
   return (

@@ -7,6 +7,7 @@ import { AnalysisProgressCard } from '@/components/analysis/AnalysisProgressCard
 import { Banner, ErrorState, ScreenScrollView, SectionTitle } from '@/components/ui';
 import type { GroupCollection } from '@/domain/groups/photoGroup';
 import { useGroupList, type GroupListPage } from '@/hooks/groups/useGroups';
+import { useHasGroupingBacklog } from '@/hooks/groups/useIsFindingGroups';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useListOverscan } from '@/hooks/useListOverscan';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -22,6 +23,29 @@ const RESOLVED_TITLE_ROW = 'resolvedTitle';
 
 function buildRows({ openIds, resolvedIds }: GroupListPage): string[] {
   return resolvedIds.length === 0 ? openIds : [...openIds, RESOLVED_TITLE_ROW, ...resolvedIds];
+}
+
+interface ListBannerProps {
+  collection: GroupCollection;
+  isResolved: boolean;
+}
+
+function ListBanner({ collection, isResolved }: ListBannerProps): ReactNode {
+  const { t } = useLocale();
+  if (useHasGroupingBacklog()) {
+    return <Banner icon="sparkles-outline" message={t('similar.updating')} marginBottom="$md" />;
+  }
+  if (isResolved) {
+    return <Banner icon="checkmark-done" message={t('similar.allResolved')} marginBottom="$md" />;
+  }
+  if (collection === 'duplicate') return null;
+  return (
+    <Banner
+      icon="information-circle-outline"
+      message={t(`similar.hint.${collection}`)}
+      marginBottom="$md"
+    />
+  );
 }
 
 export function GroupList({ collection }: { collection: GroupCollection }): ReactNode {
@@ -64,17 +88,7 @@ export function GroupList({ collection }: { collection: GroupCollection }): Reac
       ListHeaderComponent={
         <YStack paddingHorizontal={SCREEN_GUTTER}>
           <AnalysisProgressCard marginBottom="$md" />
-          {page.openIds.length === 0 ? (
-            <Banner icon="checkmark-done" message={t('similar.allResolved')} marginBottom="$md" />
-          ) : (
-            collection !== 'duplicate' && (
-              <Banner
-                icon="information-circle-outline"
-                message={t(`similar.hint.${collection}`)}
-                marginBottom="$md"
-              />
-            )
-          )}
+          <ListBanner collection={collection} isResolved={page.openIds.length === 0} />
         </YStack>
       }
       renderItem={({ item: row }) => (

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { EmptyState, ErrorState } from '@/components/ui';
 import type { GroupCollection } from '@/domain/groups/photoGroup';
 import { useAnalysisProgress } from '@/hooks/analysis/useAnalysisProgress';
+import { useIsFindingGroups } from '@/hooks/groups/useIsFindingGroups';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocale } from '@/i18n/LocaleProvider';
 
@@ -14,17 +15,18 @@ const ICONS = {
   duplicate: 'duplicate-outline',
 } as const;
 
-/** Says that there are no groups only once every photo has been hashed. */
+/** Says that there are no groups only once every photo has been hashed and grouped. */
 export function NoGroupsState({ collection }: { collection: GroupCollection }): ReactNode {
   const { t } = useLocale();
   const router = useRouter();
   const { groupUpdater } = useRuntime();
   const hasFailed = useStore(groupUpdater.state, ({ error }) => error !== null);
   const progress = useAnalysisProgress();
+  const isFindingGroups = useIsFindingGroups();
 
   if (hasFailed) return <ErrorState onRetry={() => void groupUpdater.requestUpdate()} />;
   if (!progress) return null;
-  if (progress.unhashedCount > 0) {
+  if (isFindingGroups) {
     return (
       <EmptyState
         icon="sparkles-outline"

@@ -13,13 +13,19 @@ function isPersistedQuery(query: Query): boolean {
 
 /** Mounted only while the library is readable, so that losing access empties the cache. */
 export function QueryProvider({ children }: PropsWithChildren): ReactNode {
-  const { changes, scheduler, services } = useRuntime();
+  const { changes, libraryAccess, scheduler, services } = useRuntime();
   const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(() => ({
-    persister: createAsyncStoragePersister({ storage: AsyncStorage }),
-    buster: services.appVersion,
-    dehydrateOptions: { shouldDehydrateQuery: isPersistedQuery },
-  }));
+  const [persistOptions] = useState(() => {
+    // A total from full access, or from an earlier selection, would count assets that are now hidden.
+    const access = libraryAccess.getState();
+    return {
+      persister: createAsyncStoragePersister({ storage: AsyncStorage }),
+      buster: `${services.appVersion} ${access}`,
+      dehydrateOptions: {
+        shouldDehydrateQuery: (query: Query) => access === 'all' && isPersistedQuery(query),
+      },
+    };
+  });
 
   useEffect(
     () => changes.subscribe((topics) => void invalidateTopics(queryClient, topics)),

@@ -12,8 +12,3 @@ export function useAnalysisProgress(): AnalysisProgress | null {
   });
   return data ?? null;
 }
-
-/** Whether more groups can still appear, because the hash pass has not reached every asset. */
-export function useIsHashing(): boolean {
-  return useAnalysisProgress()?.unhashedCount !== 0;
-}

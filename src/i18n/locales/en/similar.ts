@@ -53,6 +53,7 @@ export const similar = {
       message: 'Exact copies of a picture will show up here, whenever they were saved.',
     },
   },
+  updating: 'Updating groups. More may appear.',
   searchingTitle: 'Nothing found yet',
   searchingMessage: 'Groups appear here as your photos are checked.',
   backToCleanup: 'Back to Cleanup',

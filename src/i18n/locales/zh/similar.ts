@@ -46,6 +46,7 @@ export const similar: typeof english = {
     retake: { title: '没有重拍的照片', message: '反复拍摄的场景会显示在这里。' },
     duplicate: { title: '没有重复照片', message: '完全相同的副本会显示在这里，无论何时保存。' },
   },
+  updating: '正在更新分组，可能还会有更多。',
   searchingTitle: '暂时还没找到',
   searchingMessage: '找到的分组会陆续显示在这里。',
   backToCleanup: '返回清理',
