@@ -15,10 +15,10 @@ import type { Scene } from '../Scene';
 import { waitForFirstSync } from '../waitForFirstSync';
 
 const TABS = ['albums', 'cleanup', 'footprints', 'discover'] as const;
+const RELOAD_SETTLE_DELAY_MS = 6000;
 
 /** Opens a tab for the first time, once the database fails in the given way. */
 async function openTabWithFailure(page: Page, title: string, failure: FailureName): Promise<void> {
-  // Each change that the sync publishes would return a failed query to its loading state.
   await waitForFirstSync(page);
   await changeDevSettings(page, { failures: [failure] });
   await page.getByRole('tab', { name: title }).click();
@@ -45,6 +45,12 @@ async function openScreenWithFailure(
   await button.click();
 }
 
+/** A change published before the failure reloads the failed queries, which hides their error. */
+async function waitForLoadError(page: Page, message: string): Promise<void> {
+  await page.waitForTimeout(RELOAD_SETTLE_DELAY_MS);
+  await page.getByText(message).last().waitFor();
+}
+
 export const scenes: Scene[] = [
   ...TABS.flatMap((tab): Scene[] => [
     {
@@ -56,7 +62,7 @@ export const scenes: Scene[] = [
       async prepare(page, t) {
         await openTabWithFailure(page, t(`common.tabs.${tab}`), 'databaseBusy');
         const message = t(tab === 'cleanup' ? 'discover.summaryError' : 'common.loadErrorTitle');
-        await page.getByText(message).last().waitFor();
+        await waitForLoadError(page, message);
       },
     },
   ]),
@@ -69,7 +75,7 @@ export const scenes: Scene[] = [
       name: `${screen}LoadError`,
       async prepare(page, t) {
         await openScreenWithFailure(page, t(key, { percent: 0 }), 'databaseBusy');
-        await page.getByText(t('common.loadErrorTitle')).last().waitFor();
+        await waitForLoadError(page, t('common.loadErrorTitle'));
       },
     },
   ]),

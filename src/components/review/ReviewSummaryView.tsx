@@ -34,7 +34,7 @@ export function ReviewSummaryView({
     <>
       <ScreenScrollView>
         <YStack flexGrow={1} gap="$md" justifyContent="center">
-          <YStack alignItems="center" gap="$xs" paddingHorizontal="$lg" paddingBottom="$xs">
+          <YStack alignItems="center" gap="$xs" paddingBottom="$xs">
             <View
               width={60}
               height={60}

@@ -19,5 +19,5 @@ export const access: typeof english = {
     details: '正在读取详情 · %{done} / %{total}',
   },
   syncError: '未能完整读取图库。',
-  syncDiskFull: '存储空间已满，最新变化暂未显示，但仍可删除照片。',
+  syncDiskFull: '存储空间已满，暂不更新，但仍可删除。',
 };
