@@ -7,6 +7,7 @@ export const FAILURE_NAMES = [
   'libraryCalls',
   'deletion',
   'analysis',
+  'localOriginals',
   'geocoder',
   'cameraPermission',
   'save',

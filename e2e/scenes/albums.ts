@@ -128,6 +128,15 @@ const TAB_SCENES: Scene[] = [
 
 export const scenes: Scene[] = [
   ...TAB_SCENES.map((scene) => ({ ...scene, path: '/albums' })),
+  ...(['videos', 'favorites'] as const).map((id): Scene => ({
+    name: `systemAlbumEmpty-${id}`,
+    path: `/album?id=${id}`,
+    settings: { access: 'denied' },
+    async prepare(page, t) {
+      await relaunchWithLibrarySize(page, 0);
+      await page.getByText(t('albums.emptyAlbumTitle')).waitFor();
+    },
+  })),
   {
     name: 'albumMissing',
     path: '/album?id=missing',

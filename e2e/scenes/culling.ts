@@ -1,3 +1,4 @@
+import { startOfToday } from 'date-fns/startOfToday';
 import type { Page } from 'playwright-core';
 
 import type { Translate } from '@/i18n/translator';
@@ -49,10 +50,36 @@ export const scenes: Scene[] = [
       await page.getByText(t('culling.emptyTitle')).waitFor();
     },
   },
+  {
+    name: 'emptyPeriod',
+    path,
+    async prepare(page, t) {
+      await page.getByText(t('culling.run.idle.title')).waitFor();
+      await page.evaluate(async (startTime) => {
+        const { photoLibrary } = window.devContext;
+        const { assets } = await photoLibrary.listAssets(null, 100);
+        const todayAssets = assets.filter(
+          ({ capturedAt }) => capturedAt && capturedAt >= startTime,
+        );
+        photoLibrary.removeAssets(todayAssets.map(({ id }) => id));
+      }, startOfToday().getTime());
+      await page.getByText(t('culling.emptyPeriodTitle')).waitFor();
+    },
+  },
   { name: 'dayPicker', path, prepare: (page, t) => openPicker(page, t, 'day') },
   { name: 'weekPicker', path, prepare: (page, t) => openPicker(page, t, 'week') },
   { name: 'monthPicker', path, prepare: (page, t) => openPicker(page, t, 'month') },
   { name: 'running', path, prepare: startSlowRun },
+  {
+    name: 'upNext',
+    path,
+    async prepare(page, t) {
+      await startSlowRun(page, t);
+      await pressFirstButton(page, t('culling.previous'));
+      await startRun(page);
+      await page.getByText(t('culling.run.queued.title')).waitFor();
+    },
+  },
   {
     name: 'cancelled',
     path,
@@ -85,6 +112,24 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'outdated',
+    path,
+    async prepare(page, t) {
+      await openBurstResults(page, t);
+      await page.evaluate(async (endTime) => {
+        const { photoLibrary } = window.devContext;
+        const { assets } = await photoLibrary.listAssets(null, 100);
+        const croppedAssets = assets
+          .filter(({ capturedAt }) => capturedAt && capturedAt < endTime)
+          .slice(0, 2)
+          .flatMap(({ id }) => photoLibrary.findAsset(id) ?? [])
+          .map((asset) => ({ ...asset, width: asset.width - 1, modifiedAt: Date.now() }));
+        photoLibrary.putAssets(croppedAssets);
+      }, startOfToday().getTime());
+      await page.getByRole('button', { name: t('culling.update') }).waitFor();
+    },
+  },
+  {
     name: 'verdict',
     path,
     async prepare(page, t) {
@@ -100,6 +145,16 @@ export const scenes: Scene[] = [
     async prepare(page, t) {
       await startRun(page);
       await page.getByText(t('culling.nothingSuggested')).waitFor();
+    },
+  },
+  {
+    name: 'cloudOnly',
+    path,
+    settings: { failures: ['localOriginals'] },
+    async prepare(page, t) {
+      await startRun(page);
+      await pressFirstButton(page, t('culling.skippedDetails'));
+      await page.getByText(t('analysis.cloudOnlyHint')).waitFor();
     },
   },
   { name: 'compare', path, prepare: openCompare },

@@ -47,6 +47,8 @@ export function useAssetActions(): AssetActions {
 
     async function restoreAndOfferUndo(assetIds: readonly string[]): Promise<void> {
       const restoredItems = await restoreAssets(runtime, assetIds);
+      // The second tap of a double tap restores nothing, and must not replace the first one's undo.
+      if (restoredItems.length === 0) return;
       const onPress = (): void => runAction(() => undoRestore(runtime, restoredItems));
       showToast(t('grid.restored', { count: restoredItems.length }), {
         icon: 'arrow-undo-outline',

@@ -4,6 +4,8 @@ export const RADIUS = { sm: 8, md: 12, card: 16, hero: 24, full: 999 };
 
 export const SCREEN_GUTTER = SPACE.lg;
 export const MIN_TOUCH_SIZE = 44;
+/** Android's default. */
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
 export const HEADER_HEIGHT = 52;
 export const FLOATING_BAR_HEIGHT = 64;
 

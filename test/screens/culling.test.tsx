@@ -151,6 +151,15 @@ describe('results', () => {
     expect(screen.getByText(/^Queue 1 suggested/)).toBeOnTheScreen();
   });
 
+  it('keeps offering the undo after a double tap', async () => {
+    await openResults(LONE_SHOTS);
+    fireEvent.press(screen.getByRole('button', { name: /^Queue 1 suggested/ }));
+
+    await pressAndAwaitUpdate(/^Queue 1 suggested/);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
   it('no longer suggests a photo that the user keeps', async () => {
     await openResults(LONE_SHOTS);
     await pressAndAwaitUpdate(/: Delete, \d+, Blurry/);

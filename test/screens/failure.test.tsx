@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
 
 import { buildAsset } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import { advanceTime, relaunchApp, renderApp } from '@test/renderApp';
+
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 
 describe('the failure screen', () => {
   it('asks for an update when the database is from a newer version', async () => {
@@ -23,6 +26,16 @@ describe('the failure screen', () => {
 
     expect(screen.getByText('Your phone is out of space')).toBeOnTheScreen();
     expect(logError).not.toHaveBeenCalled();
+  });
+
+  it('hides the splash screen', async () => {
+    const services = createTestServices();
+    jest.spyOn(services, 'openDatabase').mockRejectedValue(new Error('database or disk is full'));
+    await renderApp(services);
+
+    fireEvent(screen.getByText('Your phone is out of space'), 'layout');
+
+    expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
   });
 
   it('opens the app on retry once the disk has space again', async () => {

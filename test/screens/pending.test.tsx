@@ -75,6 +75,16 @@ describe('the Pending deletion screen', () => {
     expect(screen.getByText('2 items · 42.0 MB')).toBeOnTheScreen();
   });
 
+  it('undoes Restore all after a double tap', async () => {
+    await openPendingScreen();
+    fireEvent.press(screen.getByRole('button', { name: 'Restore all' }));
+    await pressButton('Restore all');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('2 items · 42.0 MB')).toBeOnTheScreen();
+  });
+
   it('counts photos, videos and favourites in the confirmation', async () => {
     await openPendingScreen();
 

@@ -7,16 +7,19 @@ import type { HeadlessDevContext } from '../../DevContext';
 
 /** Real pixels, with the labels, text and faces of `library.json`. */
 export function createDevAnalysisServices(context: HeadlessDevContext): AnalysisServices {
-  async function readThumbnail(assetId: string): Promise<LuminanceImage> {
-    if (context.settings.getState().failures.includes('analysis')) {
+  async function readThumbnail(assetId: string): Promise<LuminanceImage | null> {
+    const { failures } = context.settings.getState();
+    if (failures.includes('analysis')) {
       throw new Error(`Simulated analysis failure for asset ${assetId}`);
     }
-    return context.readPixels(assetId);
+    return failures.includes('localOriginals') ? null : context.readPixels(assetId);
   }
 
-  async function analyze(assetId: string): Promise<Observations> {
+  async function analyze(assetId: string): Promise<Observations | null> {
+    const thumbnail = await readThumbnail(assetId);
+    if (!thumbnail) return null;
     const { labels, textBlocks, faces, salientBox } = context.getEntryRecognition(assetId);
-    return buildObservations(await readThumbnail(assetId), {
+    return buildObservations(thumbnail, {
       labels,
       textBlocks,
       faces: faces.map(({ eyesClosed, box }) => buildFace(eyesClosed, box)),

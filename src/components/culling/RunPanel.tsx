@@ -3,7 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AssetImage } from '@/components/assets/AssetImage';
-import { ActionBar, Button, Card, ProgressBar, ScreenScrollView, Text } from '@/components/ui';
+import {
+  ActionBar,
+  Button,
+  Card,
+  DoubleTapGuard,
+  ProgressBar,
+  ScreenScrollView,
+  Text,
+} from '@/components/ui';
 import { isRunActive, type PeriodSummary } from '@/domain/culling/cullRun';
 import type { Period } from '@/domain/culling/period';
 import { useLiveRun } from '@/hooks/culling/useLiveRun';
@@ -75,11 +83,14 @@ export function RunPanel({
       </ScreenScrollView>
       <ActionBar>
         {run && isRunActive(run) ? (
-          <Button
-            variant="secondary"
-            title={t('common.cancel')}
-            onPress={() => runAction(() => cullRunner.cancelRun(period))}
-          />
+          <YStack>
+            <Button
+              variant="secondary"
+              title={t('common.cancel')}
+              onPress={() => runAction(() => cullRunner.cancelRun(period))}
+            />
+            <DoubleTapGuard />
+          </YStack>
         ) : (
           <Button
             title={getStartTitle()}

@@ -19,6 +19,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Text } from './Text';
 
 const SLIDE_DURATION_MS = 220;
@@ -53,6 +54,7 @@ export function Sheet(props: SheetProps): ReactNode {
       {/* On Android a modal is a separate window, which needs its own gesture root. */}
       <GestureHandlerRootView style={styles.root}>
         <SheetContent {...props} />
+        <DoubleTapGuard />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -5,6 +5,7 @@ export { Button } from './Button';
 export { Card, CARD_STYLE } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState, ErrorState } from './EmptyState';
 export { FloatingBar } from './FloatingBar';
 export { Icon, type IconName } from './Icon';

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import type { SuggestionScope } from '@/database/groups/suggestionRepository';
 import type { VerdictOverride } from '@/domain/culling/verdict';
@@ -13,6 +14,7 @@ import {
   undoDecision,
   type DecisionUndo,
 } from '@/services/groups/groupDecisions';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/theme/metrics';
 
 import { useAction } from '../useAction';
 import { useAssetActions } from '../useAssetActions';
@@ -41,6 +43,14 @@ export function useGroupActions(): GroupActions {
     mutationFn: (scope: SuggestionScope) => queueSuggestions(runtime, scope),
     networkMode: 'always',
   });
+  const lastQueueTime = useRef(-Infinity);
+
+  /** Ignores the second tap of a double tap, whose empty result would replace the undo. */
+  function queueWithUndo(scope: SuggestionScope): void {
+    if (performance.now() - lastQueueTime.current < DOUBLE_TAP_TIMEOUT_MS) return;
+    lastQueueTime.current = performance.now();
+    runAction(async () => showQueuedToast(await queueing.mutateAsync(scope)));
+  }
 
   function decideWithUndo(message: string, saveDecision: () => Promise<DecisionUndo>): void {
     runAction(async () => {
@@ -52,8 +62,7 @@ export function useGroupActions(): GroupActions {
 
   return {
     isQueueing: queueing.isPending,
-    queueSuggestions: (scope) =>
-      runAction(async () => showQueuedToast(await queueing.mutateAsync(scope))),
+    queueSuggestions: queueWithUndo,
     restoreSuggestions: (assetIds) => runAction(() => restoreSuggestions(runtime, assetIds)),
     choosePick: (groupId, assetId) =>
       decideWithUndo(t('similar.pickChanged'), () => choosePick(runtime, groupId, assetId)),

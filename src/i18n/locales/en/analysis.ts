@@ -13,7 +13,7 @@ export const analysis = {
   skippedTitle: 'Skipped items',
   skippedMessage: 'Keeplight couldn’t analyze these, so it never suggests deleting them.',
   cloudOnlyCount: { one: '%{count} is only in iCloud', other: '%{count} are only in iCloud' },
-  cloudOnlyHint: 'Keeplight doesn’t download photos. Open them in Photos, then try again.',
+  cloudOnlyHint: 'Keeplight doesn’t download photos. Open them in Apple Photos, then try again.',
   failedCount: { one: '%{count} couldn’t be read', other: '%{count} couldn’t be read' },
   failedHint: 'The usual cause is a damaged file, or a format this phone can’t open.',
 };

@@ -15,7 +15,7 @@ export const analysis: typeof english = {
   skippedTitle: '已跳过的项目',
   skippedMessage: '这些项目无法分析，不会被建议删除。',
   cloudOnlyCount: { one: '%{count} 项仅存于 iCloud', other: '%{count} 项仅存于 iCloud' },
-  cloudOnlyHint: '留光不会下载照片。请先在“照片”中打开它们，然后重试。',
+  cloudOnlyHint: '留光不会下载照片。请先在系统的“照片”应用中打开它们，然后重试。',
   failedCount: { one: '%{count} 项无法读取', other: '%{count} 项无法读取' },
   failedHint: '文件可能已损坏，或这部手机不支持其格式。',
 };
