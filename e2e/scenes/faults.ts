@@ -1,7 +1,9 @@
 import type { Page } from 'playwright-core';
 
 import type { MessageKey } from '@/i18n/translator';
+import { openNodeConnection } from '@test/openNodeConnection';
 
+import { createDatabasePath } from '../../bench/benchLibrary';
 import type { FailureName } from '../../dev/devSettings';
 import { answerSystemDialog, changeDevSettings } from '../browser';
 import {
@@ -51,6 +53,27 @@ async function waitForLoadError(page: Page, message: string): Promise<void> {
   await page.getByText(message).last().waitFor();
 }
 
+async function openViewerWithFailure(page: Page, failure: FailureName): Promise<void> {
+  await waitForFirstSync(page);
+  await changeDevSettings(page, { failures: [failure] });
+  await page
+    .getByTestId(/^tile-/)
+    .first()
+    .click();
+}
+
+async function relaunchWithNewerDatabase(page: Page): Promise<void> {
+  const path = createDatabasePath();
+  const connection = openNodeConnection(path);
+  await connection.execAsync('PRAGMA user_version = 999');
+  await connection.closeAsync();
+  await page.route(
+    ({ pathname }) => pathname === '/index.db',
+    (route) => route.fulfill({ path }),
+  );
+  await page.goto('/?database=/index.db');
+}
+
 export const scenes: Scene[] = [
   ...TABS.flatMap((tab): Scene[] => [
     {
@@ -79,6 +102,21 @@ export const scenes: Scene[] = [
       },
     },
   ]),
+  { name: 'viewerLoading', prepare: (page) => openViewerWithFailure(page, 'databaseSlow') },
+  {
+    name: 'viewerLoadError',
+    async prepare(page, t) {
+      await openViewerWithFailure(page, 'databaseBusy');
+      await waitForLoadError(page, t('common.loadErrorTitle'));
+    },
+  },
+  {
+    name: 'newerDatabase',
+    async prepare(page, t) {
+      await relaunchWithNewerDatabase(page);
+      await page.getByText(t('common.failure.newerVersion.title'), { exact: true }).waitFor();
+    },
+  },
   {
     name: 'diskFull',
     settings: { failures: ['diskSpace'] },

@@ -37,6 +37,8 @@ export function InfoSheet({ asset, isOpen, onClose }: InfoSheetProps): ReactNode
 function AssetInfo({ asset }: { asset: AssetRef }): ReactNode {
   const { t, formatBytes, formatDate, formatDuration, formatTime } = useLocale();
   const { placeName, coordinates } = useLocationText(asset);
+  // Sync reads an asset's size and location together, after listing it.
+  const isLocationKnown = coordinates !== null || asset.fileSize !== null;
   const albumTitles = useAssetAlbumTitles(asset.id);
   const labelNames = useLabelNames(useAssetRecognition(asset.id)?.labels ?? []);
   const { width, height, duration } = asset;
@@ -62,11 +64,13 @@ function AssetInfo({ asset }: { asset: AssetRef }): ReactNode {
           value={formatTime(asset.createdAt)}
           subtitle={asset.hasCaptureTime ? undefined : t('viewer.details.estimatedDate')}
         />
-        <ListRow
-          icon="location-outline"
-          title={placeName ?? coordinates ?? t('viewer.details.noLocation')}
-          subtitle={(placeName && coordinates) ?? undefined}
-        />
+        {isLocationKnown && (
+          <ListRow
+            icon="location-outline"
+            title={placeName ?? coordinates ?? t('viewer.details.noLocation')}
+            subtitle={(placeName && coordinates) ?? undefined}
+          />
+        )}
         <ListRow
           icon="resize-outline"
           title={hasDimensions ? `${width} × ${height}` : t('viewer.details.unknown')}
