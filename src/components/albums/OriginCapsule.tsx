@@ -26,6 +26,8 @@ export function OriginCapsule({ origin, onChange }: OriginCapsuleProps): ReactNo
         options={ORIGINS.map((value) => ({ value, title: t(`albums.origins.${value}`) }))}
         value={origin}
         onChange={onChange}
+        borderWidth={1}
+        borderColor="$background"
         boxShadow={FLOATING_SHADOW}
       />
     </XStack>

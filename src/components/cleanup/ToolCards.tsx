@@ -42,7 +42,11 @@ function SimilarCard(): ReactNode {
     if (isError) return t('cleanup.notLoaded');
     if (!summary || !retakes) return undefined;
     if (summary.groupCount > 0) {
-      return `${t('cleanup.groupCount', { count: summary.groupCount })} · ${formatBytes(summary.byteCount)}`;
+      const groupCount = t('cleanup.groupCount', { count: summary.groupCount });
+      // No photo is redundant until its group has been scored.
+      return summary.byteCount > 0
+        ? `${groupCount} · ${formatBytes(summary.byteCount)}`
+        : groupCount;
     }
     if (hasOnlyRetakes) return t('cleanup.retakeGroupCount', { count: retakes.groupCount });
     return t(isFindingGroups ? 'cleanup.searching' : 'cleanup.nothingToSort');

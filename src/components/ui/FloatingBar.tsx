@@ -13,9 +13,12 @@ export function FloatingBar(props: XStackProps): ReactNode {
       right={SCREEN_GUTTER}
       bottom={useFloatingBarOffset()}
       height={FLOATING_BAR_HEIGHT}
-      paddingHorizontal={10}
+      paddingHorizontal={9}
       alignItems="center"
       borderRadius="$full"
+      // Parts the bar from a tile or skeleton of its own colour, where a shadow alone does not.
+      borderWidth={1}
+      borderColor="$background"
       backgroundColor="$fill"
       boxShadow={FLOATING_SHADOW}
       {...props}
