@@ -53,6 +53,8 @@ async function relaunchWithGeneration(
     },
     { times: 1 },
   );
+  // The gate's button appears once the database exists. Leaving earlier damages the browser's file.
+  await page.getByRole('button').first().waitFor();
   await page.goto(url);
   await waitForAppStart(page);
   await changeDevSettings(page, { access: 'all' });
