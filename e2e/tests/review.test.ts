@@ -8,7 +8,7 @@ import { setUpBrowser } from '../setUpBrowser';
 const launchApp = setUpBrowser();
 
 async function dragCard(page: Page, deltaX: number, deltaY: number): Promise<void> {
-  await page.getByText(/\d [KM]B/).waitFor();
+  await page.getByText(/\d\s[KM]B/).waitFor();
   await page.mouse.move(195, 420);
   await page.mouse.down();
   await page.mouse.move(195 + deltaX, 420 + deltaY, { steps: 6 });
