@@ -104,7 +104,7 @@ export const scenes: Scene[] = [
     path,
     async prepare(page, t) {
       await openBurstResults(page, t);
-      await page.getByRole('button', { name: / · .* MB$/ }).click();
+      await page.getByRole('button', { name: / · .*\sMB$/ }).click();
       await page.getByRole('button', { name: t('similar.openPending') }).waitFor();
       await page
         .getByText(t('culling.section.lone'))

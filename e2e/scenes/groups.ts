@@ -42,7 +42,7 @@ export const scenes: Scene[] = [
     async prepare(page, t) {
       await waitForAllGroups(page, t);
       await page
-        .getByRole('button', { name: / · .* MB$/ })
+        .getByRole('button', { name: / · .*\sMB$/ })
         .last()
         .click();
       await page.getByText(t('similar.allResolved')).waitFor();
