@@ -53,9 +53,14 @@ async function relaunchWithGeneration(
     },
     { times: 1 },
   );
-  // The gate's button appears once the database exists. Leaving earlier damages the browser's file.
-  await page.getByRole('button').first().waitFor();
+  await waitForGate(page);
   await page.goto(url);
   await waitForAppStart(page);
+  await waitForGate(page);
   await changeDevSettings(page, { access: 'all' });
+}
+
+/** Until the gate shows, navigating can damage the browser's database file, and a change of access is missed. */
+function waitForGate(page: Page): Promise<void> {
+  return page.getByRole('button').first().waitFor();
 }

@@ -23,7 +23,7 @@ export const albums: typeof english = {
   syncFailed: '相册未能更新。',
   emptyAlbumTitle: '这里还没有内容',
   emptyAlbumMessage: '选择要放进这个相册的照片和视频。',
-  emptySystemAlbumMessage: '图库里有相应内容时，会自动出现在这里。',
+  emptySystemAlbumMessage: '相应内容会自动出现在这里。',
   emptyFavoritesMessage: '点按照片上的爱心，即可收藏到这里。',
   missingTitle: '无法打开这个相册',
   missingMessage: '它已被删除，或其中的照片已移走。',
